@@ -1,0 +1,57 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+
+import { rasterizeMarkup } from '../illustration/rasterizeMarkup';
+import type { RenderContext } from '../imageDefinition';
+import { parseLinearColor } from '../scene/colors';
+import type { Material, Texture, Tile } from '../scene/types';
+
+const TILE_RESOLUTION = 768;
+
+/** Returns a PNG with the tile's mix in the red channel and its height in the green channel. */
+function bakeTile(tile: Tile): Promise<Buffer> {
+  const pixels = new Uint8ClampedArray(TILE_RESOLUTION ** 2 * 3);
+  for (let index = 0; index < TILE_RESOLUTION ** 2; index++) {
+    const values = tile(
+      (index % TILE_RESOLUTION) / TILE_RESOLUTION,
+      Math.floor(index / TILE_RESOLUTION) / TILE_RESOLUTION,
+    );
+    pixels[index * 3] = values[0] * 255;
+    pixels[index * 3 + 1] = values[1] * 255;
+  }
+  const raw = { width: TILE_RESOLUTION, height: TILE_RESOLUTION, channels: 3 } as const;
+  return sharp(pixels, { raw }).png({ compressionLevel: 0 }).toBuffer();
+}
+
+/** Converts colours to linear RGB, and writes each distinct tile and texture to the temporary directory. */
+export async function serializeMaterials(materials: Material[], context: RenderContext): Promise<object[]> {
+  const pathBySource = new Map<Tile | string, string>();
+
+  async function writeOnce(source: Tile | string, createImage: () => Promise<Buffer>): Promise<string> {
+    const imagePath = pathBySource.get(source) ?? path.join(context.tempDirectory, `texture${pathBySource.size}.png`);
+    if (!pathBySource.has(source)) await writeFile(imagePath, await createImage());
+    pathBySource.set(source, imagePath);
+    return imagePath;
+  }
+
+  function writeTexture({ markup, size }: Texture): Promise<string> {
+    return writeOnce(markup, () => rasterizeMarkup(markup, { size, transparent: true }, { ...context, scale: 1 }));
+  }
+
+  const serializedMaterials: object[] = [];
+  for (const { color, secondColor = color, pattern, texture, ...weights } of materials) {
+    serializedMaterials.push({
+      ...weights,
+      color: parseLinearColor(color),
+      secondColor: parseLinearColor(secondColor),
+      pattern: pattern && { ...pattern, path: await writeOnce(pattern.tile, () => bakeTile(pattern.tile)) },
+      texture: texture && {
+        repeat: texture.repeat ?? [1, 1],
+        isCutout: texture.isCutout,
+        path: await writeTexture(texture),
+      },
+    });
+  }
+  return serializedMaterials;
+}

@@ -1,0 +1,93 @@
+import { type BufferGeometry, CatmullRomCurve3, Float32BufferAttribute, MathUtils, PlaneGeometry } from 'three';
+import { ImprovedNoise } from 'three/examples/jsm/math/ImprovedNoise.js';
+
+import { mapRange } from '../mapRange';
+import { parseLinearColor } from './colors';
+import { createVector } from './transforms';
+import type { Color, Point2, Point3 } from './types';
+
+const perlinNoise = new ImprovedNoise();
+
+/** Returns Perlin noise in about [-1, 1], with features about one unit wide. It is 0 at integer coordinates. */
+export function sampleNoise(x: number, y = 0.37, z = 0.71): number {
+  return perlinNoise.noise(x, y, z);
+}
+
+/** Interpolates linearly through evenly spaced values, for a fraction in [0, 1]. */
+export function interpolateValues(values: readonly number[], fraction: number): number {
+  const position = fraction * (values.length - 1);
+  return MathUtils.lerp(values[Math.floor(position)], values[Math.ceil(position)], position % 1);
+}
+
+/** Returns points on a smooth curve through controlPoints. Close control points make a tight corner. */
+export function smoothProfile(controlPoints: readonly Point2[], segmentsPerSpan = 6): Point2[] {
+  const curve = new CatmullRomCurve3(controlPoints.map(([x, y]) => createVector([x, y, 0])));
+  return curve.getPoints((controlPoints.length - 1) * segmentsPerSpan).map(({ x, y }) => [x, y]);
+}
+
+export function getVertices(geometry: BufferGeometry): Point3[] {
+  const positions = geometry.getAttribute('position');
+  return mapRange(positions.count, (index) => [positions.getX(index), positions.getY(index), positions.getZ(index)]);
+}
+
+/** Returns a copy of geometry with each vertex moved. */
+export function deformGeometry(geometry: BufferGeometry, moveVertex: (vertex: Point3) => Point3): BufferGeometry {
+  const positions = getVertices(geometry).flatMap((vertex) => moveVertex(vertex));
+  return geometry.clone().setAttribute('position', new Float32BufferAttribute(positions, 3));
+}
+
+/** Returns a copy of geometry with vertex colours, for a material with hasVertexColors. */
+export function paintGeometry(
+  geometry: BufferGeometry,
+  getColor: (vertex: Point3, uv: Point2) => Color,
+): BufferGeometry {
+  const uvs = geometry.getAttribute('uv');
+  const colors = getVertices(geometry).flatMap((vertex, index) =>
+    parseLinearColor(getColor(vertex, [uvs.getX(index), uvs.getY(index)])),
+  );
+  return geometry.clone().setAttribute('color', new Float32BufferAttribute(colors, 3));
+}
+
+/** Samples getPoint over u and v in [0, 1], which are also the surface's UVs. Coincident edges are welded. */
+export function createSurfaceGeometry(
+  getPoint: (u: number, v: number) => Point3,
+  [uSegmentCount, vSegmentCount]: Point2 = [32, 32],
+): BufferGeometry {
+  const geometry = new PlaneGeometry(1, 1, uSegmentCount, vSegmentCount);
+  const uvs = geometry.getAttribute('uv');
+  const positions = mapRange(uvs.count, (index) => getPoint(uvs.getX(index), uvs.getY(index))).flat();
+  return geometry.setAttribute('position', new Float32BufferAttribute(positions, 3));
+}
+
+/** Revolves [radius, height] points about Z. List them from the base, up the outside and down the inside. */
+export function createLatheGeometry(profile: readonly Point2[], segmentCount = 64): BufferGeometry {
+  const spanCount = profile.length - 1;
+  return createSurfaceGeometry(
+    (u, v) => {
+      const [radius, height] = profile[Math.round(v * spanCount)];
+      // The UV seam is at the back, and u = 0.5 faces the viewer.
+      return [-radius * Math.sin(u * 2 * Math.PI), radius * Math.cos(u * 2 * Math.PI), height];
+    },
+    [segmentCount, spanCount],
+  );
+}
+
+/** Sweeps a circle along a smooth curve through points and caps both ends. radii are spread evenly along it. */
+export function createTubeGeometry(points: readonly Point3[], radii: readonly number[]): BufferGeometry {
+  const curve = new CatmullRomCurve3(points.map(createVector));
+  const spanCount = Math.max((points.length - 1) * (points.length > 24 ? 2 : 8), radii.length - 1);
+  const { normals, binormals } = curve.computeFrenetFrames(spanCount);
+  return createSurfaceGeometry(
+    (u, v) => {
+      const ringIndex = Math.round(v * (spanCount + 2)) - 1;
+      const index = MathUtils.clamp(ringIndex, 0, spanCount);
+      const radius = ringIndex === index ? interpolateValues(radii, index / spanCount) : 0;
+      return curve
+        .getPointAt(index / spanCount)
+        .addScaledVector(normals[index], radius * Math.cos(u * 2 * Math.PI))
+        .addScaledVector(binormals[index], radius * Math.sin(u * 2 * Math.PI))
+        .toArray();
+    },
+    [12, spanCount + 2],
+  );
+}
