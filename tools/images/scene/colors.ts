@@ -18,3 +18,9 @@ export function mixColors(startColor: Color, endColor: Color, fraction: number):
 export function darkenColor(color: Color, fraction: number): Color {
   return mixColors(color, '#000000', fraction);
 }
+
+/** Returns a function from a fraction in [0, 1] to a colour. A stop without a position is spaced evenly. */
+export function createGradient(...stops: (Color | [color: Color, position: number])[]): (fraction: number) => Color {
+  const interpolateColor = interpolate(stops, 'oklab');
+  return (fraction) => formatHex(interpolateColor(Math.min(1, Math.max(0, fraction))));
+}

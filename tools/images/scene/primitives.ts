@@ -70,14 +70,27 @@ export function createLathe(profile: string | readonly Point2[], material: Mater
   return createMesh(createLatheGeometry(smoothProfile(controlPoints)), material, options);
 }
 
-/** A smooth, capped tube through points. Several radii taper it from start to end. */
+/** Parses "x,y,z x,y,z …" in millimetres and returns the points in metres. */
+export function parsePath(text: string): Point3[] {
+  return text
+    .trim()
+    .split(/\s+/)
+    .map((triple) => {
+      const [x, y, z] = triple.split(',').map((value) => Number(value) / 1000);
+      if (!Number.isFinite(x + y + z)) throw new Error(`Point "${triple}" is not in the form x,y,z.`);
+      return [x, y, z];
+    });
+}
+
+/** A smooth, capped tube through points, or through text for parsePath. Several radii taper it from start to end. */
 export function createTube(
-  points: readonly Point3[],
+  points: string | readonly Point3[],
   radius: number | number[],
   material: Material,
   options?: MeshOptions,
 ): MeshNode {
-  return createMesh(createTubeGeometry(points, [radius].flat()), material, options);
+  const controlPoints = typeof points === 'string' ? parsePath(points) : points;
+  return createMesh(createTubeGeometry(controlPoints, [radius].flat()), material, options);
 }
 
 function createShape(outline: readonly Point2[]): Shape {
