@@ -28,6 +28,7 @@ export async function renderScene(scene: Scene, options: ImageOptions, context: 
     ...nodes,
     materials: await serializeMaterials(materials, context),
     sky: serializeSky(scene.sky),
+    haze: scene.haze && { ...scene.haze, color: parseLinearColor(scene.haze.color) },
     camera: scene.camera,
     sampleCount: scene.sampleCount ?? DEFAULT_SAMPLE_COUNT,
     isTransparent: options.transparent ?? false,

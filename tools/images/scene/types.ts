@@ -50,6 +50,8 @@ export interface Material {
   subsurfaceRadius?: number;
   /** Brightness of the surface's own glow. Add a light as well to illuminate its surroundings. */
   emission?: number;
+  /** Shows the colour as it is, unaffected by lights and haze. For painted skies and distant hills. */
+  isUnlit?: boolean;
   opacity?: number;
   /** Takes the colour from the geometry's `color` attribute (see paintGeometry). */
   hasVertexColors?: boolean;
@@ -138,6 +140,8 @@ export interface Scene extends Grade {
   nodes: SceneNode[];
   camera: Camera;
   sky: Sky;
+  /** Fades surfaces into color. Half of a surface's own colour is left at halfDistance from the camera. */
+  haze?: { color: Color; halfDistance: number };
   /** Samples per pixel. Defaults to 5. Glass, several lamps or strong blur may need 8 to 12. */
   sampleCount?: number;
 }

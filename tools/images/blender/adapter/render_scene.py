@@ -34,7 +34,7 @@ def add_object(name: str, data: bpy.types.ID, column_major_matrix: list) -> bpy.
 
 
 def add_instances(description: dict) -> None:
-    materials = [create_material(material) for material in description["materials"]]
+    materials = [create_material(material, description.get("haze")) for material in description["materials"]]
     meshes = create_meshes(description["meshes"], description["geometries"], materials)
     for index, instance in enumerate(description["instances"]):
         mesh_object = add_object(f"instance{index}", meshes[instance["meshIndex"]], instance["matrix"])

@@ -78,7 +78,12 @@ def add_principled_shader(tree: NodeTree, material: dict, color: object, normal:
     return add_node(tree, "BsdfPrincipled", inputs, subsurface_method="BURLEY").outputs[0]
 
 
-def create_material(description: dict) -> bpy.types.Material:
+def add_haze(tree: NodeTree, shader: NodeSocket, ray_length: NodeSocket, haze: dict) -> NodeSocket:
+    transmittance = add_output(tree, "Math", 0.5 ** (1 / haze["halfDistance"]), ray_length, operation="POWER")
+    return add_output(tree, "MixShader", transmittance, add_output(tree, "Emission", haze["color"]), shader)
+
+
+def create_material(description: dict, haze: dict | None) -> bpy.types.Material:
     material = bpy.data.materials.new("material")
     material.use_nodes = True
     # Glowing meshes would otherwise take half of the few light samples from the lamps.
@@ -102,6 +107,10 @@ def create_material(description: dict) -> bpy.types.Material:
         shader = add_output(tree, "MixShader", translucency, shader, add_output(tree, "BsdfTranslucent", color))
     if emission := description.get("emission"):
         shader = add_output(tree, "AddShader", shader, add_output(tree, "Emission", color, emission))
+    if description.get("isUnlit"):
+        shader = add_output(tree, "Emission", color, emission)
+    elif haze:
+        shader = add_haze(tree, shader, ray["Ray Length"], haze)
     if opacity is not None:
         shader = add_output(tree, "MixShader", opacity, add_output(tree, "BsdfTransparent"), shader)
     add_node(tree, "OutputMaterial", {"Surface": shader})

@@ -1,0 +1,76 @@
+import { interpolate, formatHex } from 'culori';
+import { MathUtils } from 'three';
+
+import { mixColors } from '../scene/colors';
+import { createSurfaceGeometry, deformGeometry, paintGeometry, sampleNoise } from '../scene/geometry';
+import { createStone } from '../scene/materials';
+import { createMesh, createPlane, createSphere } from '../scene/primitives';
+import { sampleTileNoise } from '../scene/tiles';
+import type { Color, Material, MeshNode, Point2, Point3, Tile } from '../scene/types';
+
+const UNLIT_PAINT: Material = { color: '#ffffff', isUnlit: true, hasVertexColors: true };
+const SKY_DISTANCE = 3000;
+
+/** Four octaves of Perlin noise, in about [-1, 1]. */
+function sampleFractalNoise(x: number, y: number, z: number): number {
+  return [1, 2.1, 4.3, 9.1].reduce((sum, octave) => sum + sampleNoise(x * octave, y * octave, z * octave) / octave, 0);
+}
+
+function sampleRipples(u: number, v: number): ReturnType<Tile> {
+  const height = 0.7 * sampleTileNoise(u, v, 7, 19) + 0.3 * sampleTileNoise(u + v, v, 13, 41);
+  return [height, height];
+}
+
+/** Water at z = 0 that reaches the horizon. A rippleHeight of 0.004 is a calm lake and 0.06 is a breezy sea. */
+export function createWater(color: Color, rippleHeight = 0.006): MeshNode {
+  const pattern = { tile: sampleRipples, size: 7, bumpDepth: rippleHeight };
+  return createPlane([6000, 6000], { color, roughness: 0.03 + rippleHeight * 4, specular: 0.6, pattern });
+}
+
+interface SkyOptions {
+  cloudColor?: Color;
+  /** Tangent of the elevation at which the last colour is reached. Lower it for a long lens. */
+  extent?: number;
+  seed?: number;
+}
+
+/** A sky beyond the horizon at +Y that, unlike Sky.backdrop, reflects in water. colors run upwards. */
+export function createPaintedSky(colors: Color[], { cloudColor, extent = 0.45, seed = 1 }: SkyOptions = {}): MeshNode {
+  const gradient = interpolate(colors, 'oklab');
+  const height = SKY_DISTANCE * extent * 1.6;
+  const sheet = createSurfaceGeometry((u, v) => [(u - 0.5) * height * 2.4, SKY_DISTANCE, v * height], [150, 130]);
+  const geometry = paintGeometry(sheet, (_, [u, v]) => {
+    const color = formatHex(gradient(Math.min(1, v * 1.6)));
+    const density = MathUtils.smoothstep(sampleFractalNoise(u * 8 + v * 3, Math.sqrt(v) * 17, seed + 0.4), 0, 0.75);
+    return cloudColor ? mixColors(color, cloudColor, density * Math.min(1, v * 12)) : color;
+  });
+  return createMesh(geometry, UNLIT_PAINT, { visibility: 'no_shadow' });
+}
+
+/** The flat outline of a distant range of hills, which fades from color at its peaks to mistColor at z = 0. */
+export function createRidge([width, height]: Point2, color: Color, mistColor: Color, seed = 1): MeshNode {
+  const outline = createSurfaceGeometry(
+    (u, v) => {
+      const peak = Math.sin(Math.PI * u) ** 1.2 * (0.7 + 0.5 * sampleFractalNoise(u * 6, seed + 0.3, 0.6));
+      return [(u - 0.5) * width, 0, v * height * peak * (1 + 0.014 * sampleNoise(u * 170))];
+    },
+    [400, 4],
+  );
+  const geometry = paintGeometry(outline, ([, , z]) => mixColors(mistColor, color, Math.min(1, (1.5 * z) / height)));
+  return createMesh(geometry, UNLIT_PAINT, { visibility: 'no_shadow' });
+}
+
+/** The visible disc of the sun or moon. It casts no light. */
+export function createSunDisc(position: Point3, radius: number, color: Color): MeshNode {
+  return createSphere(radius, { color, isUnlit: true, emission: 2.2 }, { position, visibility: 'no_shadow' });
+}
+
+/** A rough stone whose centre is the origin. */
+export function createBoulder(radii: Point3, color: Color, seed = 1): MeshNode {
+  const sphere = createSphere(1, createStone(color, radii[0] * 2), { smoothAngle: 22 });
+  const geometry = deformGeometry(sphere.geometry, ([x, y, z]) => {
+    const swell = 1 + 0.36 * sampleFractalNoise(x + seed * 3.3, y, z * 1.4);
+    return [x * swell * radii[0], y * swell * radii[1], z * swell * radii[2]];
+  });
+  return { ...sphere, geometry };
+}
