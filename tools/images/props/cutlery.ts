@@ -1,0 +1,66 @@
+import { MathUtils } from 'three';
+
+import { mapRange } from '../mapRange';
+import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
+import { createBox, createExtrusion, createGroup, createMesh, createTube, parsePoints } from '../scene/primitives';
+import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
+
+// Each piece lies on z = 0, centred, with its eating end towards +Y.
+
+/** `outline` is "halfWidth,y" from the handle to the tip. Lengths are in millimetres. */
+const SPOON_SHAPES = {
+  dessert: { outline: '0,-90 6,-86 6.5,-65 3,0 3.5,24 14,40 19,58 13,81 0,90', depth: 8, thickness: 1.6 },
+  carved: { outline: '0,-90 6,-87 7,-65 5,0 7,28 19,42 25,62 17,83 0,90', depth: 9, thickness: 4.5 },
+  soup: { outline: '0,-70 6,-67 8,-50 10,-20 15,2 22,22 24,42 16,63 0,70', depth: 14, thickness: 3 },
+};
+
+export function createSpoon(shape: keyof typeof SPOON_SHAPES, material: Material): MeshNode {
+  const { outline, depth, thickness } = SPOON_SHAPES[shape];
+  const points = smoothProfile(parsePoints(outline));
+  const maxHalfWidth = Math.max(...points.map(([halfWidth]) => halfWidth));
+  const geometry = createSurfaceGeometry(
+    (u, v) => {
+      const [halfWidth, y] = points[Math.round(v * (points.length - 1))];
+      const [across, up] = [Math.cos(u * 2 * Math.PI), -Math.sin(u * 2 * Math.PI)];
+      const hollow = depth * (halfWidth / maxHalfWidth) ** 2 * (1 - across ** 2);
+      const skin = (thickness / 2) * Math.cbrt(up) * MathUtils.smoothstep(halfWidth, 0, 3);
+      return [(across * halfWidth) / 1000, y / 1000, (depth + thickness / 2 - hollow + skin) / 1000];
+    },
+    [40, points.length - 1],
+  );
+  // The tilt rests the end of the handle on the table.
+  const tilt = { rotation: [depth * 0.38, 0, 0], position: [0, 0, -depth * 0.00033] } as const;
+  return createMesh(geometry, material, { smoothAngle: 180, ...tilt });
+}
+
+function createFlatPiece(outline: Point2[], material: Material): MeshNode {
+  return createExtrusion(outline, 0.0028, material, {
+    position: [0, 0, 0.0028],
+    rotation: [-90, 0, 0],
+    bevelRadius: 0.001,
+  });
+}
+
+export function createFork(material: Material): MeshNode {
+  const rightSide = smoothProfile(parsePoints('1,-92 6,-87 6,-60 3,0 3.5,26 11,42 12,60', 0.001));
+  const tines = mapRange(4, (index) => {
+    const x = 10.2 - index * 6.8;
+    return `${x + 0.6},92 ${x - 0.6},92 ${index < 3 ? `${x - 2.2},54 ${x - 4.6},54` : ''}`;
+  });
+  const leftSide = rightSide.map(([x, y]): Point2 => [-x, y]).reverse();
+  return createFlatPiece([...rightSide, ...parsePoints(tines.join(' '), 0.001), ...leftSide], material);
+}
+
+export function createTableKnife(material: Material): MeshNode {
+  const outline = '0,-102 6,-97 6,-60 4.5,0 5,60 4,100 -3,99 -11,70 -12,25 -9,8 -3.5,-2 -6,-60 -6,-97 -1,-102';
+  return createFlatPiece(smoothProfile(parsePoints(outline, 0.001)), material);
+}
+
+/** A pair, 22 cm long, whose tips lie on a rest. */
+export function createChopsticks(material: Material, restMaterial: Material): GroupNode {
+  return createGroup([
+    createTube('-7,-110,3.4 -4,110,13.5', [0.0034, 0.003, 0.0015], material),
+    createTube('7,-110,3.4 4,110,13.5', [0.0034, 0.003, 0.0015], material),
+    createBox([0.04, 0.014, 0.01], restMaterial, { position: [0, 0.072, 0], bevelRadius: 0.0045 }),
+  ]);
+}
