@@ -1,10 +1,10 @@
 import { BufferGeometry } from 'three';
 
 import { mapRange } from '../mapRange';
-import { createRods, mirrorNodes, parsePath } from '../scene/assemblies';
+import { createRods, mirrorNodes } from '../scene/assemblies';
 import { createSurfaceGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createWood } from '../scene/materials';
-import { createBox, createGroup, createMesh, createTube, placeNode } from '../scene/primitives';
+import { createBox, createGroup, createMesh, createTube, parsePath, placeNode } from '../scene/primitives';
 import { createVector } from '../scene/transforms';
 import type { Color, GroupNode, MeshNode, Point3 } from '../scene/types';
 
@@ -85,7 +85,7 @@ export function createPaperBoat(color: Color): GroupNode {
   const triangles = parsePath(`
     0,-14,0 44,0,0 0,-27,28  44,0,0 80,0,42 0,-27,28
     0,-13,2 42,0,4 0,0,76`);
-  const geometry = new BufferGeometry().setFromPoints(triangles.map(createVector)).scale(0.001, 0.001, 0.001);
+  const geometry = new BufferGeometry().setFromPoints(triangles.map(createVector));
   const half = mirrorNodes([createMesh(geometry, { ...createMatte(color), translucency: 0.2 }, { smoothAngle: 1 })]);
   return createGroup([half, placeNode(half, [0, 0, 0], 180)]);
 }

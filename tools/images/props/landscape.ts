@@ -1,7 +1,6 @@
-import { interpolate, formatHex } from 'culori';
 import { MathUtils } from 'three';
 
-import { mixColors } from '../scene/colors';
+import { createGradient, mixColors } from '../scene/colors';
 import { createSurfaceGeometry, deformGeometry, paintGeometry, sampleNoise } from '../scene/geometry';
 import { createStone } from '../scene/materials';
 import { createMesh, createPlane, createSphere } from '../scene/primitives';
@@ -36,11 +35,11 @@ interface SkyOptions {
 
 /** A sky beyond the horizon at +Y that, unlike Sky.backdrop, reflects in water. colors run upwards. */
 export function createPaintedSky(colors: Color[], { cloudColor, extent = 0.45, seed = 1 }: SkyOptions = {}): MeshNode {
-  const gradient = interpolate(colors, 'oklab');
+  const getColor = createGradient(...colors);
   const height = SKY_DISTANCE * extent * 1.6;
   const sheet = createSurfaceGeometry((u, v) => [(u - 0.5) * height * 2.4, SKY_DISTANCE, v * height], [150, 130]);
   const geometry = paintGeometry(sheet, (_, [u, v]) => {
-    const color = formatHex(gradient(Math.min(1, v * 1.6)));
+    const color = getColor(v * 1.6);
     const density = MathUtils.smoothstep(sampleFractalNoise(u * 8 + v * 3, Math.sqrt(v) * 17, seed + 0.4), 0, 0.75);
     return cloudColor ? mixColors(color, cloudColor, density * Math.min(1, v * 12)) : color;
   });

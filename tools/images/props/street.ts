@@ -1,6 +1,6 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createRods, mirrorNodes, parsePath, repeatNode, repeatRadially } from '../scene/assemblies';
+import { createRods, mirrorNodes, repeatNode, repeatRadially } from '../scene/assemblies';
 import { darkenColor } from '../scene/colors';
 import { createLatheGeometry } from '../scene/geometry';
 import { createMatte, createMetal, createPaint, createStone } from '../scene/materials';
@@ -10,6 +10,7 @@ import {
   createLathe,
   createMesh,
   createSphere,
+  parsePath,
   parsePoints,
   placeNode,
 } from '../scene/primitives';
@@ -104,7 +105,7 @@ export function createClimber(path: string, flowerColors: readonly [Color, Color
   const random = createRandom(8);
   const leaves = createLeafCluster(0.2, LEAF_COLORS, { leafCount: 90, leafLength: 0.07 });
   const flowers = createLeafCluster(0.16, flowerColors, { leafCount: 130, leafLength: 0.045, widthRatio: 0.8 });
-  const clusters = parsePath(path)
+  const clusters = parsePath(path, 1)
     .slice(2)
     .flatMap((point) =>
       mapRange(14, (index) => {

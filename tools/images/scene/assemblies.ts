@@ -1,23 +1,11 @@
 import { mapRange } from '../mapRange';
-import { createGroup, createTube, placeNode } from './primitives';
+import { createGroup, createTube, parsePath, placeNode } from './primitives';
 import { getPolarPoint, offsetPoint } from './transforms';
 import type { GroupNode, Material, MeshNode, MeshOptions, Point3, SceneNode } from './types';
 
-/** Parses "x,y,z x,y,z …". */
-export function parsePath(text: string): Point3[] {
-  return text
-    .trim()
-    .split(/\s+/)
-    .map((triple) => {
-      const [x, y, z] = triple.split(',').map(Number);
-      if (!Number.isFinite(x + y + z)) throw new Error(`Point "${triple}" is not in the form x,y,z.`);
-      return [x, y, z];
-    });
-}
-
-/** One smooth tube for each path in the text "x,y,z x,y,z …; x,y,z x,y,z …". */
+/** One smooth tube for each path in the text "x,y,z x,y,z …; x,y,z x,y,z …", in metres. */
 export function createRods(paths: string, radius: number | number[], material: Material): GroupNode {
-  return createGroup(paths.split(';').map((path) => createTube(parsePath(path), radius, material)));
+  return createGroup(paths.split(';').map((path) => createTube(parsePath(path, 1), radius, material)));
 }
 
 /** A circular tube about the Z axis, from 0° to sweepAngle. */

@@ -70,13 +70,13 @@ export function createLathe(profile: string | readonly Point2[], material: Mater
   return createMesh(createLatheGeometry(smoothProfile(controlPoints)), material, options);
 }
 
-/** Parses "x,y,z x,y,z …" in millimetres and returns the points in metres. */
-export function parsePath(text: string): Point3[] {
+/** Parses "x,y,z x,y,z …" and returns the points in metres. The default unit is one millimetre. */
+export function parsePath(text: string, unit = 0.001): Point3[] {
   return text
     .trim()
     .split(/\s+/)
     .map((triple) => {
-      const [x, y, z] = triple.split(',').map((value) => Number(value) / 1000);
+      const [x, y, z] = triple.split(',').map((value) => Number(value) * unit);
       if (!Number.isFinite(x + y + z)) throw new Error(`Point "${triple}" is not in the form x,y,z.`);
       return [x, y, z];
     });
