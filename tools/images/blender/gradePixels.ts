@@ -1,5 +1,4 @@
-import { MathUtils } from 'three';
-
+import { mapRange } from '../mapRange';
 import type { Grade } from '../scene/types';
 
 const MIDDLE_GREY = 0.18;
@@ -15,8 +14,13 @@ function applyToneCurve(light: number): number {
   return value < SHOULDER_START ? value : 1 - headroom ** 2 / (value - SHOULDER_START + headroom);
 }
 
+const SRGB_TABLE = mapRange(
+  2 ** 14,
+  (_, value) => 255 * (value <= 0.0031308 ? 12.92 * value : 1.055 * value ** (1 / 2.4) - 0.055),
+);
+
 function encodeSrgb(value: number): number {
-  return 255 * (value <= 0.0031308 ? 12.92 * value : 1.055 * value ** (1 / 2.4) - 0.055);
+  return SRGB_TABLE[Math.round(Math.min(value, 1) * (SRGB_TABLE.length - 1))];
 }
 
 /** Converts linear, premultiplied RGBA to 8-bit sRGB with straight alpha. */
@@ -30,14 +34,14 @@ export function gradePixels(pixels: Float32Array, grade: Grade): Uint8ClampedArr
     const gain = exposureGain / Math.max(alpha, 0.01);
     const luminance = 0.2126 * pixels[offset] + 0.7152 * pixels[offset + 1] + 0.0722 * pixels[offset + 2];
     for (let channel = 0; channel < 3; channel++) {
-      const value = Math.max(1e-6, gain * MathUtils.lerp(luminance, pixels[offset + channel], saturation));
+      const value = Math.max(1e-6, gain * (luminance + (pixels[offset + channel] - luminance) * saturation));
       color[channel] = contrast === 1 ? value : MIDDLE_GREY * (value / MIDDLE_GREY) ** contrast;
     }
     const peak = Math.max(color[0], color[1], color[2]);
     const peakGain = applyToneCurve(peak) / peak;
     for (let channel = 0; channel < 3; channel++) {
       const value = color[channel];
-      const tonedValue = MathUtils.lerp(value * peakGain, applyToneCurve(value), HIGHLIGHT_FADE);
+      const tonedValue = value * peakGain * (1 - HIGHLIGHT_FADE) + applyToneCurve(value) * HIGHLIGHT_FADE;
       output[offset + channel] = encodeSrgb(viewTransform === 'standard' ? value : tonedValue);
     }
     output[offset + 3] = alpha * 255;

@@ -11,7 +11,7 @@ import { gradePixels } from './gradePixels';
 import { serializeMaterials } from './serializeMaterials';
 import { serializeNodes } from './serializeNodes';
 
-const DEFAULT_SAMPLE_COUNT = 5;
+const DEFAULT_SAMPLE_COUNT = 3;
 const ADAPTER_PATH = path.join(__dirname, 'adapter/render_scene.py');
 const BLENDER_ARGUMENTS = ['--background', '--factory-startup', '--python-exit-code', '1', '--python', ADAPTER_PATH];
 

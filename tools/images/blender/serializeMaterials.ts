@@ -10,22 +10,20 @@ import type { Material, Texture, Tile } from '../scene/types';
 const TILE_RESOLUTION = 768;
 
 /** Returns a PNG with the tile's mix in the red channel and its height in the green channel. */
-function bakeTile(tile: Tile): Promise<Buffer> {
-  const pixels = new Uint8ClampedArray(TILE_RESOLUTION ** 2 * 3);
-  for (let index = 0; index < TILE_RESOLUTION ** 2; index++) {
-    const values = tile(
-      (index % TILE_RESOLUTION) / TILE_RESOLUTION,
-      Math.floor(index / TILE_RESOLUTION) / TILE_RESOLUTION,
-    );
+function bakeTile(tile: Tile, resolution: number): Promise<Buffer> {
+  const pixels = new Uint8ClampedArray(resolution ** 2 * 3);
+  for (let index = 0; index < resolution ** 2; index++) {
+    const values = tile((index % resolution) / resolution, Math.floor(index / resolution) / resolution);
     pixels[index * 3] = values[0] * 255;
     pixels[index * 3 + 1] = values[1] * 255;
   }
-  const raw = { width: TILE_RESOLUTION, height: TILE_RESOLUTION, channels: 3 } as const;
+  const raw = { width: resolution, height: resolution, channels: 3 } as const;
   return sharp(pixels, { raw }).png({ compressionLevel: 0 }).toBuffer();
 }
 
 /** Converts colours to linear RGB, and writes each distinct tile and texture to the temporary directory. */
 export async function serializeMaterials(materials: Material[], context: RenderContext): Promise<object[]> {
+  const tileResolution = Math.round(TILE_RESOLUTION * context.scale);
   const pathBySource = new Map<Tile | string, string>();
 
   async function writeOnce(source: Tile | string, createImage: () => Promise<Buffer>): Promise<string> {
@@ -45,7 +43,10 @@ export async function serializeMaterials(materials: Material[], context: RenderC
       ...weights,
       color: parseLinearColor(color),
       secondColor: parseLinearColor(secondColor),
-      pattern: pattern && { ...pattern, path: await writeOnce(pattern.tile, () => bakeTile(pattern.tile)) },
+      pattern: pattern && {
+        ...pattern,
+        path: await writeOnce(pattern.tile, () => bakeTile(pattern.tile, tileResolution)),
+      },
       texture: texture && {
         repeat: texture.repeat ?? [1, 1],
         isCutout: texture.isCutout,

@@ -6,7 +6,7 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 export const FINAL_DIRECTORY = path.join(ROOT_DIRECTORY, 'content/images');
 export const DRAFT_DIRECTORY = path.join(ROOT_DIRECTORY, 'image-drafts');
 
-const LOSSY_OPTIONS = { quality: 82, alphaQuality: 90, smartSubsample: true };
+const LOSSY_OPTIONS = { quality: 89, alphaQuality: 90, smartSubsample: true };
 
 /** Encodes image as WebP, moves it to outputPath atomically and returns its size in bytes. */
 export async function writeImage(image: Buffer, outputPath: string, lossless = false): Promise<number> {

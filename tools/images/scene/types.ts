@@ -142,6 +142,6 @@ export interface Scene extends Grade {
   sky: Sky;
   /** Fades surfaces into color. Half of a surface's own colour is left at halfDistance from the camera. */
   haze?: { color: Color; halfDistance: number };
-  /** Samples per pixel. Defaults to 5. Glass, several lamps or strong blur may need 8 to 12. */
+  /** Samples per pixel. Defaults to 3. Glass, several lamps or strong blur may need 5 to 8. */
   sampleCount?: number;
 }

@@ -82,6 +82,7 @@ def configure_cycles(scene: bpy.types.Scene, description: dict) -> None:
     cycles.transparent_max_bounces = 24
     cycles.sample_clamp_indirect = 4
     cycles.filter_width = 1.3
+    cycles.sampling_pattern = "PROGRESSIVE_MULTI_JITTER"
 
 
 def render_passes(scene: bpy.types.Scene, directory: Path) -> None:

@@ -4,6 +4,7 @@ from bpy.types import Node, NodeSocket, NodeTree
 from mathutils import Vector
 
 SKY_DIRECTIONALITY = 0.75
+NON_DIFFUSE_WEIGHTS = ("metallic", "clearcoat", "sheen", "transmission", "subsurfaceRadius")
 
 
 def add_node(tree: NodeTree, node_type: str, inputs: dict = None, **properties: object) -> Node:
@@ -61,7 +62,9 @@ def add_surface_inputs(tree: NodeTree, material: dict) -> tuple:
     return color, normal, opacity
 
 
-def add_principled_shader(tree: NodeTree, material: dict, color: object, normal: object) -> NodeSocket:
+def add_surface_shader(tree: NodeTree, material: dict, color: object, normal: object) -> NodeSocket:
+    if material.get("specular") == 0 and not any(material.get(name) for name in NON_DIFFUSE_WEIGHTS):
+        return add_output(tree, "BsdfDiffuse", color, 0, normal)
     inputs = {
         "Base Color": color,
         "Normal": normal,
@@ -92,7 +95,7 @@ def create_material(description: dict, haze: dict | None) -> bpy.types.Material:
     tree.nodes.clear()
     ray = add_node(tree, "LightPath").outputs
     color, normal, opacity = add_surface_inputs(tree, description)
-    shader = add_principled_shader(tree, description, color, normal)
+    shader = add_surface_shader(tree, description, color, normal)
     if description.get("transmission"):
         # Caustics are off, so glass casts a tinted shadow that darkens towards its outline.
         facing = add_node(tree, "LayerWeight", {"Blend": 0.25}).outputs["Facing"]
