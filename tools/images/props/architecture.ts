@@ -1,0 +1,46 @@
+import { mapRange } from '../mapRange';
+import { repeatNode } from '../scene/assemblies';
+import { createExtrusion, createGroup, createTube, parsePoints } from '../scene/primitives';
+import { getPolarPoint, offsetPoint } from '../scene/transforms';
+import type { GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
+
+const STEP_RUN = 0.27;
+const STEP_RISE = 0.18;
+const HANDRAIL_HEIGHT = 0.9;
+
+/** A solid flight that climbs from the origin towards +X and extends from y = 0 to y = width. */
+export function createStaircase(stepCount: number, width: number, material: Material): MeshNode {
+  const steps = mapRange(stepCount, (index): Point2[] => [
+    [index * STEP_RUN, (index + 1) * STEP_RISE],
+    [(index + 1) * STEP_RUN, (index + 1) * STEP_RISE],
+  ]);
+  return createExtrusion([[0, 0], ...steps.flat(), [stepCount * STEP_RUN, 0]], width, material, { bevelRadius: 0.012 });
+}
+
+/** A rail with one baluster on each step of a staircase of stepCount steps. */
+export function createHandrail(stepCount: number, material: Material): GroupNode {
+  const step: Point3 = [STEP_RUN, 0, STEP_RISE];
+  const foot: Point3 = [STEP_RUN / 2, 0.06, STEP_RISE];
+  const top = offsetPoint(foot, [0, 0, HANDRAIL_HEIGHT]);
+  return createGroup([
+    repeatNode(createTube([foot, top], 0.008, material), stepCount, step),
+    createTube([offsetPoint(top, step, -0.3), offsetPoint(top, step, stepCount - 0.7)], 0.016, material),
+  ]);
+}
+
+/** The outline of a round-headed opening that stands on z = 0, for createExtrusion. */
+export function createArchOutline(width: number, height: number, centerX = 0): Point2[] {
+  const radius = width / 2;
+  const arc = mapRange(33, (_, fraction): Point2 => {
+    const [x, z] = getPolarPoint(radius, fraction * 180);
+    return [centerX + x, height - radius + z];
+  });
+  return [[centerX + radius, 0], ...arc, [centerX - radius, 0]];
+}
+
+/** A centred wall from y = 0 to y = depth, with [x, z] openings. It starts 1 m below z = 0. */
+export function createPiercedWall([width, depth, height]: Point3, openings: Point2[][], material: Material): MeshNode {
+  const outline = parsePoints(`${-width / 2},-1 ${width / 2},-1 ${width / 2},${height} ${-width / 2},${height}`);
+  // The offset keeps the sill of an opening at z = 0 below the ground plane.
+  return createExtrusion(outline, depth, material, { holes: openings, position: [0, 0, -0.005] });
+}
