@@ -1,6 +1,6 @@
 import { mapRange } from '../mapRange';
 import { repeatNode } from '../scene/assemblies';
-import { createExtrusion, createGroup, createTube, parsePoints } from '../scene/primitives';
+import { createBox, createExtrusion, createGroup, createTube, parsePoints } from '../scene/primitives';
 import { getPolarPoint, offsetPoint } from '../scene/transforms';
 import type { GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
 
@@ -9,12 +9,15 @@ const STEP_RISE = 0.18;
 const HANDRAIL_HEIGHT = 0.9;
 
 /** A solid flight that climbs from the origin towards +X and extends from y = 0 to y = width. */
-export function createStaircase(stepCount: number, width: number, material: Material): MeshNode {
-  const steps = mapRange(stepCount, (index): Point2[] => [
-    [index * STEP_RUN, (index + 1) * STEP_RISE],
-    [(index + 1) * STEP_RUN, (index + 1) * STEP_RISE],
-  ]);
-  return createExtrusion([[0, 0], ...steps.flat(), [stepCount * STEP_RUN, 0]], width, material, { bevelRadius: 0.012 });
+export function createStaircase(stepCount: number, width: number, material: Material): GroupNode {
+  return createGroup(
+    mapRange(stepCount, (index) =>
+      createBox([STEP_RUN, width, (index + 1) * STEP_RISE], material, {
+        position: [(index + 0.5) * STEP_RUN, width / 2, 0],
+        bevelRadius: 0,
+      }),
+    ),
+  );
 }
 
 /** A rail with one baluster on each step of a staircase of stepCount steps. */
