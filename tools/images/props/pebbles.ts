@@ -1,0 +1,14 @@
+import { deformGeometry, sampleNoise } from '../scene/geometry';
+import { createStone } from '../scene/materials';
+import { createSphere } from '../scene/primitives';
+import type { Color, MeshNode } from '../scene/types';
+
+/** A smooth, flat stone, about 8 cm long, that rests on z = 0. */
+export function createPebble(color: Color, seed: number): MeshNode {
+  const sphere = createSphere(1, createStone(color, 0.09));
+  const geometry = deformGeometry(sphere.geometry, ([x, y, z]) => {
+    const swell = 1 + 0.3 * sampleNoise(x * 0.7 + seed * 3.3, y * 0.7 + 0.4, z * 0.7 + 0.2);
+    return [x * swell * 0.04, y * swell * 0.031, (z + 1) * 0.013];
+  });
+  return { ...sphere, geometry };
+}
