@@ -9,9 +9,9 @@ import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
 /** `outline` is "halfWidth,y" from the handle to the tip. Lengths are in millimetres. */
 const SPOON_SHAPES = {
-  dessert: { outline: '0,-90 6,-86 6.5,-65 3,0 3.5,24 14,40 19,58 13,81 0,90', depth: 8, thickness: 1.6 },
-  carved: { outline: '0,-90 6,-87 7,-65 5,0 7,28 19,42 25,62 17,83 0,90', depth: 9, thickness: 4.5 },
-  soup: { outline: '0,-70 6,-67 8,-50 10,-20 15,2 22,22 24,42 16,63 0,70', depth: 14, thickness: 3 },
+  dessert: { outline: '0,-90 6,-86 6.5,-65 3,0 3.5,24 14,40 19,58 14,79 7,88 0,90', depth: 8, thickness: 1.6 },
+  carved: { outline: '0,-90 6,-87 7,-65 5,0 7,28 19,42 25,62 19,80 9,88 0,90', depth: 9, thickness: 4.5 },
+  soup: { outline: '0,-70 6,-67 8,-50 10,-20 15,2 22,22 24,42 18,60 9,68 0,70', depth: 14, thickness: 3 },
 };
 
 export function createSpoon(shape: keyof typeof SPOON_SHAPES, material: Material): MeshNode {

@@ -18,7 +18,7 @@ function createPullChain(): GroupNode {
 export function createDomeLamp(material: Material): GroupNode {
   return createGroup([
     createLathe('0,0 36,0 44,3 58,38 52,80 28,130 17,180 15,250 0,250', material),
-    createLathe('0,304 55,290 96,252 108,204 111,200 113,205 100,255 58,295 0,310', material),
+    createLathe('0,304 55,290 96,252 108,204 111,200 113,205 100,255 64,293 28,307 0,310', material),
     createPullChain(),
   ]);
 }

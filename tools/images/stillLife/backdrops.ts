@@ -2,15 +2,24 @@ import { mapRange } from '../mapRange';
 import { createFloorboards, createTabletop, createTiling, createWall } from '../props/surfaces';
 import { createCurtain } from '../scene/cloth';
 import { darkenColor } from '../scene/colors';
-import { createFabric, createGlaze, createGlow, createMatte, createPlaster, createWood } from '../scene/materials';
+import {
+  createFabric,
+  createGlow,
+  createMatte,
+  createPaint,
+  createPlaster,
+  createStone,
+  createWood,
+} from '../scene/materials';
 import { createBox, createGroup } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
 
 // Each backdrop has its horizontal surface at z = 0 and its vertical surface at y = wallY.
 
-export const OAK = createWood('#c79c68');
+export const OAK = createWood('#c6a176', 0.4);
 export const ASH = createWood('#e6c99c');
-export const WALNUT = createWood('#86583a');
+export const WALNUT = createWood('#86603f');
+export const LIMESTONE: Material = { ...createStone('#e2d9c8', 0.25), secondColor: '#d3c8b4' };
 
 function createWorktop(material: Material): GroupNode {
   return createGroup([createTabletop(material, [3, 1.6])]);
@@ -21,7 +30,7 @@ export function createPlasterBackdrop(wallColor: Color, surface: Material, wallY
 }
 
 export function createTiledBackdrop(tileColor: Color, surface: Material, wallY = 0.2): GroupNode {
-  const glazes = mapRange(3, (index) => ({ ...createGlaze(darkenColor(tileColor, index * 0.025)), roughness: 0.25 }));
+  const glazes = mapRange(3, (index) => createPaint(darkenColor(tileColor, index * 0.025), 0.25));
   const tiling = createTiling(glazes, [0.1, 0.1], [17, 9], { gap: 0.003 });
   return createGroup([
     createGroup([tiling], { position: [0, wallY, 0.45], rotation: [90, 0, 0] }),
@@ -31,7 +40,7 @@ export function createTiledBackdrop(tileColor: Color, surface: Material, wallY =
 
 export function createPanelledBackdrop(panelColor: Color, surface: Material, wallY = 0.2): GroupNode {
   const boards = mapRange(21, (index) =>
-    createBox([0.109, 0.02, 1.4], createMatte(panelColor), { position: [(index - 10) * 0.11, wallY + 0.01, -0.1] }),
+    createBox([0.112, 0.02, 1.4], createMatte(panelColor), { position: [(index - 10) * 0.11, wallY + 0.01, -0.1] }),
   );
   return createGroup([...boards, createWall(createMatte(panelColor), wallY + 0.01), createWorktop(surface)]);
 }

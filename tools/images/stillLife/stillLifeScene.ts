@@ -17,7 +17,7 @@ export interface Framing {
 }
 
 export interface StillLifeOptions extends Framing {
-  /** `soft` is a large nearby window, `sun` is direct sun, and `window` is a patch of sun with glazing bars. */
+  /** `soft` is a large nearby window, `sun` is direct sun, and `window` is a patch of sun. */
   light?: 'soft' | 'sun' | 'window';
   /** Points from the subject towards the light. */
   lightDirection?: Point3;
@@ -36,28 +36,28 @@ export function createFramedCamera({ target, frameSize, elevation = 12, azimuth 
 function createKeyLight({ light = 'soft', target, frameSize }: StillLifeOptions, direction: Point3): SceneNode {
   if (light === 'soft') {
     const position = offsetPoint(target, direction, (4 * frameSize) / createVector(direction).length());
-    return createAreaLight({ position, target, size: 2 * frameSize, strength: 1.2, color: '#fff8ee' });
+    return createAreaLight({ position, target, size: 1.6 * frameSize, strength: 1.45, color: '#fff8ee' });
   }
   const sunOptions = { direction, strength: 1.45, color: '#fff2de', angularSize: 1.2 };
   if (light === 'sun') return createSun(sunOptions);
   return createWindowLight({
     ...sunOptions,
-    angularSize: 0.7,
+    angularSize: 1.5,
     target,
     size: [frameSize * 1.1, frameSize * 1.15],
     distance: frameSize * 2.4,
-    barWidth: frameSize * 0.02,
-    paneCounts: [3, 1],
+    paneCounts: [1, 1],
   });
 }
 
 /** Frames nodes and lights them with one key light and an indoor sky. */
 export function createStillLifeScene(nodes: SceneNode[], options: StillLifeOptions): Scene {
-  const { lightDirection = [-1, -0.7, 0.65], skyStrength = 0.42, exposure, sampleCount } = options;
+  const { lightDirection = [-1, -0.42, 0.55], skyStrength = 0.36, exposure, sampleCount } = options;
   return {
     nodes: [...nodes, createKeyLight(options, lightDirection)],
     sky: createIndoorSky(skyStrength, lightDirection),
     camera: createFramedCamera(options),
+    saturation: 0.9,
     exposure,
     sampleCount,
   };

@@ -1,0 +1,97 @@
+import { CatmullRomCurve3, MathUtils } from 'three';
+
+import { mapRange } from '../../mapRange';
+import { createRandom } from '../../random';
+import { createMatte, createPaint, createStone } from '../../scene/materials';
+import { createGroup, createSphere, createTube, parsePath, placeNode } from '../../scene/primitives';
+import { createVector, getPolarPoint, getRotationTowards } from '../../scene/transforms';
+import type { Color, GroupNode, Point3, SceneNode } from '../../scene/types';
+
+export const GOLDEN_ANGLE = 137.508;
+export const TWIG_BARK = createStone('#5c4838', 0.06);
+
+/** Points from the cut end to the tip, or text for parsePath. */
+export type StemPath = string | Point3[];
+
+export interface StemPose {
+  path: StemPath;
+  /** The direction in which the flower opens. Defaults to that of the end of path. */
+  facing?: Point3;
+}
+
+function createStemCurve(path: StemPath): CatmullRomCurve3 {
+  return new CatmullRomCurve3((typeof path === 'string' ? parsePath(path) : path).map(createVector));
+}
+
+/** Places node at a fraction of the length of path, with its +Z along the path and turned about it by `turn`. */
+export function attachToStem(node: SceneNode, path: StemPath, fraction: number, turn = 0, scale = 1): GroupNode {
+  const curve = createStemCurve(path);
+  return createGroup([placeNode(node, [0, 0, 0], turn, scale)], {
+    position: curve.getPointAt(fraction).toArray(),
+    rotation: getRotationTowards(curve.getTangentAt(fraction).toArray()),
+  });
+}
+
+/** A green stem whose neck bends towards `facing` and carries head. */
+export function createFloweringStem(
+  head: SceneNode,
+  { path, facing }: StemPose,
+  radius: number,
+  color: Color = '#7d9a48',
+): GroupNode {
+  const curve = createStemCurve(path);
+  const tangent = curve.getTangentAt(1);
+  const direction = facing ? createVector(facing).normalize() : tangent;
+  const bend = curve.getPointAt(1).addScaledVector(tangent, 0.007).addScaledVector(direction, 0.005);
+  const tip = bend.clone().addScaledVector(direction, 0.012);
+  const points = [...curve.points, bend, tip].map((point) => point.toArray());
+  return createGroup([
+    createTube(points, [radius, radius * 0.8], createPaint(color, 0.55)),
+    createGroup([head], { position: tip.toArray(), rotation: getRotationTowards(direction.toArray()) }),
+  ]);
+}
+
+/** Sets leaf on alternate sides of path at each of fractions. The leaves mostly face the viewer. */
+export function arrangeLeaves(leaf: SceneNode, path: StemPath, fractions: number[], seed = 1): GroupNode {
+  const curve = createStemCurve(path);
+  const random = createRandom(seed);
+  return createGroup(
+    fractions.map((fraction, index) => {
+      const { x, z } = curve.getTangentAt(fraction);
+      const heading = MathUtils.radToDeg(Math.atan2(x, z)) + (-1) ** (index + seed) * random(40, 72);
+      return createGroup([placeNode(leaf, [0, 0, 0], random(-42, 42), random(0.85, 1.1) * (1.2 - 0.35 * fraction))], {
+        position: curve.getPointAt(fraction).toArray(),
+        rotation: [random(-18, 28), heading, 0],
+      });
+    }),
+  );
+}
+
+export function spreadFractions(count: number, start: number, end = 1): number[] {
+  return mapRange(count, (_, fraction) => MathUtils.lerp(start, end, fraction));
+}
+
+/** A low dome of florets in Fibonacci spirals. `colors` are rings from the centre outwards. */
+export function createFloretDisc(radius: number, floretCount: number, colors: Color[]): GroupNode {
+  const florets = colors.map((color) => createSphere((1.1 * radius) / Math.sqrt(floretCount), createMatte(color)));
+  return createGroup([
+    createSphere(radius, createMatte(colors[0]), { position: [0, 0, radius * 0.2], scale: [1, 1, 0.2] }),
+    ...mapRange(floretCount, (index, fraction) =>
+      placeNode(florets[Math.floor((index / floretCount) * colors.length)], [
+        ...getPolarPoint(radius * Math.sqrt(fraction), index * GOLDEN_ANGLE),
+        radius * (0.44 - 0.18 * fraction ** 2),
+      ]),
+    ),
+  ]);
+}
+
+/** A ring of stamens from a circle of baseRadius to one of tipRadius at `height`. */
+export function createStamens(baseRadius: number, tipRadius: number, height: number): GroupNode {
+  const random = createRandom(2);
+  const tip: Point3 = [tipRadius, 0, height];
+  const stamen = createGroup([
+    createTube([[baseRadius, 0, 0], tip], 0.0004, createMatte('#f7e9a8')),
+    createSphere(0.001, createMatte('#f7c12c'), { position: tip, scale: [1, 1, 1.5] }),
+  ]);
+  return createGroup(mapRange(64, (index) => placeNode(stamen, [0, 0, 0], index * GOLDEN_ANGLE, random(0.7, 1.08))));
+}

@@ -1,0 +1,13 @@
+import { mapRange } from '../../mapRange';
+import { createGradient } from '../../scene/colors';
+import { createLatheGeometry, paintGeometry } from '../../scene/geometry';
+import { createMesh } from '../../scene/primitives';
+import type { Color, MeshNode, Point2 } from '../../scene/types';
+
+/** The surface of tea or broth. It fades to edgeColor where the liquid is shallow, which imitates transparency. */
+export function createClearLiquid(radius: number, height: number, color: Color, edgeColor: Color): MeshNode {
+  const getColor = createGradient(color, edgeColor);
+  const disc = createLatheGeometry(mapRange(16, (_, fraction): Point2 => [radius * (1 - fraction ** 2), height]));
+  const geometry = paintGeometry(disc, ([x, y]) => getColor((Math.hypot(x, y) / radius) ** 5));
+  return createMesh(geometry, { color, hasVertexColors: true, roughness: 0.05, emission: 0.12 });
+}
