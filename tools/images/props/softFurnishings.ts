@@ -1,0 +1,60 @@
+import { createSurfaceGeometry, sampleNoise, smoothProfile } from '../scene/geometry';
+import { createFabric } from '../scene/materials';
+import { createBox, createGroup, createMesh, parsePoints, placeNode } from '../scene/primitives';
+import type { Color, GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
+
+const FOLD_RADIUS = 0.05;
+
+/** A centred woven rug that lies on z = 0. */
+export function createRug([width, depth]: Point2, color: Color): MeshNode {
+  return createBox([width, depth, 0.01], createFabric(color, 1.2));
+}
+
+/** Maps a distance along a cloth to [horizontal position, drop], for a cloth that falls over edges at ±halfLength. */
+function foldOverEdge(distance: number, halfLength: number): Point2 {
+  const overhang = Math.max(0, Math.abs(distance) - halfLength);
+  const angle = Math.min(Math.PI / 2, overhang / FOLD_RADIUS);
+  const reach = Math.abs(distance) - overhang + FOLD_RADIUS * Math.sin(angle);
+  return [Math.sign(distance) * reach, overhang + FOLD_RADIUS * (1 - Math.cos(angle) - angle)];
+}
+
+/** A thick cloth over a centred block whose top is z = 0. It hangs by sideDrop along X and by endDrop along Y. */
+export function createCoverlet([width, depth]: Point2, [sideDrop, endDrop]: Point2, material: Material): MeshNode {
+  const geometry = createSurfaceGeometry(
+    (u, v) => {
+      const [clothX, clothY] = [(u - 0.5) * (width + 2 * sideDrop), (v - 0.5) * (depth + 2 * endDrop)];
+      const [x, xDrop] = foldOverEdge(clothX, width / 2);
+      const [y, yDrop] = foldOverEdge(clothY, depth / 2);
+      const crease = Math.exp(-30 * sampleNoise(clothX * 2 + clothY * 1.5, clothY * 3.5) ** 2);
+      const lift = 0.016 * sampleNoise(clothX * 3.5, clothY * 3.5) + 0.008 * crease;
+      return [
+        x + Math.sign(x) * xDrop * 0.14 * (0.6 + sampleNoise(clothY * 8)) + 0.01 * sampleNoise(clothY * 4),
+        y + Math.sign(y) * yDrop * 0.14 * (0.6 + sampleNoise(clothX * 8)) + 0.015 * sampleNoise(clothX * 3),
+        lift - Math.hypot(xDrop, yDrop),
+      ];
+    },
+    [90, 90],
+  );
+  return createMesh(geometry, material, { thickness: 0.012, smoothAngle: 70 });
+}
+
+/** A blanket of the given width along X, which follows a side profile of "y,z …" points in metres. */
+export function createThrow(width: number, profile: string, material: Material): MeshNode {
+  const points = smoothProfile(parsePoints(profile), 8);
+  const geometry = createSurfaceGeometry(
+    (u, v) => {
+      const [y, z] = points[Math.round(v * (points.length - 1))];
+      const x = (u - 0.5) * width;
+      const lift = 0.012 + 0.02 * sampleNoise(x * 13 + v * 2, v * 2.5);
+      return [x + 0.025 * sampleNoise(v * 4, u), y - lift, z + lift];
+    },
+    [Math.ceil(width * 90), points.length - 1],
+  );
+  return createMesh(geometry, material, { thickness: 0.01, smoothAngle: 70 });
+}
+
+/** A centred blanket or towel, folded into two layers. */
+export function createFoldedCloth([width, depth, height]: Point3, material: Material): GroupNode {
+  const layer = createBox([width, depth, height * 0.54], material, { bevelRadius: height * 0.26, subdivisionLevel: 1 });
+  return createGroup([layer, placeNode(layer, [0.004, 0.003, height * 0.46], 1.5)]);
+}
