@@ -1,0 +1,38 @@
+import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
+import type { TextStyle } from 'react-native';
+
+import type { Language } from '@/lib/catalogue/schemas/primitives';
+
+export const fontAssets = { SourceSerif4_400Regular };
+
+const SERIF_FONT_FAMILY = 'SourceSerif4_400Regular';
+
+const englishTextStyles = {
+  title: { fontFamily: SERIF_FONT_FAMILY, fontSize: 32, lineHeight: 38 },
+  heading: { fontFamily: SERIF_FONT_FAMILY, fontSize: 24, lineHeight: 30 },
+  body: { fontFamily: SERIF_FONT_FAMILY, fontSize: 18, lineHeight: 27 },
+  note: { fontFamily: SERIF_FONT_FAMILY, fontSize: 16, lineHeight: 23 },
+  price: { fontSize: 22, lineHeight: 28, fontWeight: '600' },
+  label: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  option: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  bodySmall: { fontSize: 15, lineHeight: 22 },
+  chip: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  overline: { fontSize: 11, lineHeight: 16, fontWeight: '600', letterSpacing: 0.8, textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof englishTextStyles;
+
+export const textStylesByLanguage: Record<Language, Record<TextVariant, TextStyle>> = {
+  en: englishTextStyles,
+  zh: {
+    ...englishTextStyles,
+    title: { fontSize: 30, lineHeight: 40, fontWeight: '500' },
+    heading: { fontSize: 22, lineHeight: 32, fontWeight: '500' },
+    body: { fontSize: 17, lineHeight: 29 },
+    note: { fontSize: 15, lineHeight: 25 },
+    bodySmall: { fontSize: 15, lineHeight: 24 },
+    overline: { fontSize: 12, lineHeight: 18, fontWeight: '600', letterSpacing: 0.6 },
+  },
+};
