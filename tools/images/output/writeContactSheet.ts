@@ -4,36 +4,49 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 import { DRAFT_DIRECTORY } from './writeImage';
 
-const THUMBNAIL_WIDTH = 360;
-const THUMBNAIL_HEIGHT = 450;
+interface SheetLayout {
+  thumbnailWidth: number;
+  thumbnailHeight: number;
+  columnCount: number;
+  outputDirectory: string;
+}
+
+const IMAGE_SHEET_LAYOUT: SheetLayout = {
+  thumbnailWidth: 360,
+  thumbnailHeight: 450,
+  columnCount: 5,
+  outputDirectory: DRAFT_DIRECTORY,
+};
 const GAP = 8;
-const CELL_WIDTH = THUMBNAIL_WIDTH + GAP;
-const CELL_HEIGHT = THUMBNAIL_HEIGHT + 30;
-const MAX_COLUMN_COUNT = 5;
+const LABEL_HEIGHT = 30;
 const BACKGROUND = '#d4d4d4';
 
-async function createCell(imagePath: string, index: number): Promise<OverlayOptions[]> {
-  const left = GAP + (index % MAX_COLUMN_COUNT) * CELL_WIDTH;
-  const top = GAP + Math.floor(index / MAX_COLUMN_COUNT) * CELL_HEIGHT;
+async function createCell(imagePath: string, index: number, layout: SheetLayout): Promise<OverlayOptions[]> {
+  const left = GAP + (index % layout.columnCount) * (layout.thumbnailWidth + GAP);
+  const top = GAP + Math.floor(index / layout.columnCount) * (layout.thumbnailHeight + LABEL_HEIGHT);
   const thumbnail = await sharp(imagePath)
-    .resize(THUMBNAIL_WIDTH, THUMBNAIL_HEIGHT, { fit: 'contain', background: BACKGROUND })
+    .resize(layout.thumbnailWidth, layout.thumbnailHeight, { fit: 'contain', background: BACKGROUND })
     .png({ compressionLevel: 0 })
     .toBuffer();
   const label = { text: { text: path.parse(imagePath).name, font: 'sans 15', rgba: true } };
   return [
     { input: thumbnail, left, top },
-    { input: label, left, top: top + THUMBNAIL_HEIGHT + 4 },
+    { input: label, left, top: top + layout.thumbnailHeight + 4 },
   ];
 }
 
-/** Writes a labelled grid of imagePaths to the draft directory and returns its path. */
-export async function writeContactSheet(imagePaths: string[], name: string): Promise<string> {
+/** Writes a labelled grid of imagePaths and returns its path. */
+export async function writeContactSheet(
+  imagePaths: string[],
+  name: string,
+  layout = IMAGE_SHEET_LAYOUT,
+): Promise<string> {
   if (imagePaths.length === 0) throw new Error(`Contact sheet "${name}" matches no image.`);
-  const width = GAP + Math.min(imagePaths.length, MAX_COLUMN_COUNT) * CELL_WIDTH;
-  const height = GAP + Math.ceil(imagePaths.length / MAX_COLUMN_COUNT) * CELL_HEIGHT;
-  const cells = await Promise.all(imagePaths.map(createCell));
-  const outputPath = path.join(DRAFT_DIRECTORY, `sheet_${name}.png`);
-  await mkdir(DRAFT_DIRECTORY, { recursive: true });
+  const width = GAP + Math.min(imagePaths.length, layout.columnCount) * (layout.thumbnailWidth + GAP);
+  const height = GAP + Math.ceil(imagePaths.length / layout.columnCount) * (layout.thumbnailHeight + LABEL_HEIGHT);
+  const cells = await Promise.all(imagePaths.map((imagePath, index) => createCell(imagePath, index, layout)));
+  const outputPath = path.join(layout.outputDirectory, `sheet_${name}.png`);
+  await mkdir(layout.outputDirectory, { recursive: true });
   await sharp({ create: { width, height, channels: 3, background: BACKGROUND } })
     .composite(cells.flat())
     .png({ compressionLevel: 3 })

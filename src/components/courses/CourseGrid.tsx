@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/design/tokens';
+import { getCourseHref } from '@/hooks/navigation';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { Course } from '@/lib/catalogue/schemas/course';
+import { getCourseStatus, listAvailableVersions, type LearnerState } from '@/lib/progress/courseStatus';
+import { useServices } from '@/services/ServicesContext';
+
+import { CoverTile } from '../ui/CoverTile';
+import { formatCourseStatus } from './formatCourseStatus';
+
+/** Each tile shows and opens the version of its course that the learner last used. */
+export function CourseGrid({ courses, learnerState }: { courses: Course[]; learnerState: LearnerState }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { catalogue } = useServices();
+  return (
+    <View style={styles.grid}>
+      {courses.map(({ id }) => {
+        const [course] = listAvailableVersions(catalogue, id, learnerState.progressList);
+        return (
+          <CoverTile
+            key={id}
+            imageId={course.coverImageId}
+            title={course.title[language]}
+            caption={formatCourseStatus(course, getCourseStatus(course, learnerState), t)}
+            onPress={() => router.navigate(getCourseHref(course))}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: spacing.md },
+});

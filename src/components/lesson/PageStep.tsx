@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import type { LessonEditor } from '@/hooks/useProgress';
+import type { Lesson } from '@/lib/catalogue/schemas/lesson';
+import type { Page } from '@/lib/catalogue/schemas/pages';
+
+import { Section } from '../ui/Section';
+import { ZoomableContentImage } from '../ui/ZoomableContentImage';
+import { ImagePair } from './ImagePair';
+import { PageBody } from './PageBody';
+import { StepLayout } from './StepLayout';
+import { TermChips } from './TermChips';
+
+interface PageStepProps {
+  lesson: Lesson;
+  page: Page;
+  editor: LessonEditor;
+}
+
+export function PageStep({ lesson, page }: PageStepProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const title = page.title[language];
+  const body = <PageBody body={page.body} terms={lesson.terms} />;
+  switch (page.kind) {
+    case 'image':
+      return (
+        <StepLayout
+          isMediaFirst
+          overline={t('lesson.look')}
+          title={title}
+          renderMedia={(maxSize) => <ZoomableContentImage imageId={page.imageId} maxSize={maxSize} />}
+        >
+          {body}
+        </StepLayout>
+      );
+    case 'comparison':
+      return (
+        <StepLayout
+          overline={t('lesson.compare')}
+          title={title}
+          renderMedia={(maxSize) => <ImagePair images={page.images} maxSize={maxSize} />}
+        >
+          {body}
+        </StepLayout>
+      );
+    default:
+      return (
+        <StepLayout overline={t('lesson.principle')} title={title}>
+          {body}
+          <Section title={t('lesson.todaysWords')}>
+            <TermChips terms={lesson.terms} />
+          </Section>
+        </StepLayout>
+      );
+  }
+}

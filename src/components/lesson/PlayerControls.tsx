@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/design/tokens';
+import { useLayout } from '@/hooks/useLayout';
+
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
+import { SIDE_PANE_WIDTH } from './StepLayout';
+
+interface PlayerControlsProps extends PropsWithChildren {
+  stepIndex: number;
+  stepCount: number;
+  canContinue: boolean;
+  canFinish: boolean;
+  onChangeStep(stepIndex: number): void;
+  onFinish(): void;
+}
+
+/** The player's pinned buttons, with `children` above them. */
+export function PlayerControls({
+  stepIndex,
+  stepCount,
+  canContinue,
+  canFinish,
+  onChangeStep,
+  onFinish,
+  children,
+}: PlayerControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const isLastStep = stepIndex === stepCount - 1;
+  return (
+    <Footer style={isWide && styles.sidePane}>
+      {children}
+      <View style={styles.row}>
+        {stepIndex > 0 && (
+          <IconButton
+            variant="tonal"
+            icon="chevron-left"
+            label={t('lesson.previousStep')}
+            onPress={() => onChangeStep(stepIndex - 1)}
+          />
+        )}
+        {canFinish && !isLastStep && <Button variant="tonal" label={t('lesson.finish')} onPress={onFinish} />}
+        <Button
+          label={t(isLastStep ? 'lesson.finish' : 'lesson.continue')}
+          disabled={isLastStep ? !canFinish : !canContinue}
+          onPress={isLastStep ? onFinish : () => onChangeStep(stepIndex + 1)}
+          style={styles.primary}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidePane: { alignSelf: 'flex-end', width: SIDE_PANE_WIDTH },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primary: { flexGrow: 1 },
+});

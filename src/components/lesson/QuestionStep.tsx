@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
+import type { LessonEditor } from '@/hooks/useProgress';
+import type { Question } from '@/lib/catalogue/schemas/question';
+
+import { OptionList } from './OptionList';
+import { QuestionImages } from './QuestionImages';
+import { StepLayout } from './StepLayout';
+
+/** In one column the image is shorter than on other steps, so that the first options are visible below it. */
+const COLUMN_IMAGE_SCALE = 0.72;
+
+export function QuestionStep({ question, editor }: { question: Question; editor: LessonEditor }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const imageScale = useLayout().isWide ? 1 : COLUMN_IMAGE_SCALE;
+  return (
+    <StepLayout
+      overline={question.multi ? t('lesson.chooseAny') : undefined}
+      title={question.prompt[language]}
+      renderMedia={({ width, height }) => (
+        <QuestionImages question={question} maxSize={{ width, height: height * imageScale }} />
+      )}
+    >
+      <OptionList question={question} editor={editor} />
+    </StepLayout>
+  );
+}

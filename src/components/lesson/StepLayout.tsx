@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/design/tokens';
+import { useLayout } from '@/hooks/useLayout';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
+
+import { ScrollContent } from '../ui/ScrollContent';
+import { Text } from '../ui/Text';
+
+interface StepLayoutProps extends PropsWithChildren {
+  overline?: string;
+  title: string;
+  /** Renders the step's images or canvas, no larger than maxSize. */
+  renderMedia?(maxSize: Size): ReactNode;
+  /** In one column, puts the media above the title instead of below it. */
+  isMediaFirst?: boolean;
+}
+
+export const SIDE_PANE_WIDTH = 420;
+const HEADER_AND_FOOTER_HEIGHT = sizes.headerHeight + sizes.buttonHeight + spacing.lg;
+/** In one column, the media leaves the rest of the visible height for the text. */
+const MEDIA_HEIGHT_FRACTION = 0.72;
+
+/** One step of the player: one column, or the media beside the text on a tablet in landscape. */
+export function StepLayout({
+  overline,
+  title,
+  renderMedia,
+  isMediaFirst = false,
+  children,
+}: StepLayoutProps): ReactNode {
+  const { width, height, isTablet, isWide } = useLayout();
+  const visibleHeight = height - HEADER_AND_FOOTER_HEIGHT;
+  const heading = (
+    <View style={styles.heading}>
+      {overline !== undefined && <Text variant="overline">{overline}</Text>}
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+    </View>
+  );
+
+  if (isWide && renderMedia) {
+    return (
+      <View style={styles.row}>
+        <View style={styles.mediaPane}>
+          {renderMedia({ width: width - SIDE_PANE_WIDTH - spacing.xl, height: visibleHeight - spacing.md })}
+        </View>
+        <View style={styles.sidePane}>
+          <ScrollContent columnStyle={styles.centeredColumn}>
+            {heading}
+            {children}
+          </ScrollContent>
+        </View>
+      </View>
+    );
+  }
+
+  const mediaWidth = width - 2 * (isTablet ? spacing.lg : spacing.sm);
+  const media = renderMedia && (
+    <View style={[styles.media, { width: mediaWidth }]}>
+      {renderMedia({ width: mediaWidth, height: visibleHeight * MEDIA_HEIGHT_FRACTION })}
+    </View>
+  );
+  return (
+    <ScrollContent columnStyle={[styles.column, isTablet && styles.centeredColumn]}>
+      {isMediaFirst && media}
+      {heading}
+      {!isMediaFirst && media}
+      {children}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  row: { flex: 1, flexDirection: 'row' },
+  mediaPane: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.lg },
+  sidePane: { width: SIDE_PANE_WIDTH },
+  column: { paddingTop: spacing.sm },
+  centeredColumn: { justifyContent: 'center' },
+  media: { alignSelf: 'center', alignItems: 'center' },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/design/tokens';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
+import { hasEntitlement, MEMBERSHIP_ID } from '@/lib/billing/entitlement';
+import { joinDetails } from '@/lib/text/joinDetails';
+import { useServices } from '@/services/ServicesContext';
+
+import { ContentStamp } from '../ui/ContentStamp';
+import { Text } from '../ui/Text';
+import type { PaywallProps } from './Paywall';
+
+const STAMP_ROTATIONS = [-7, 0, 7];
+const MAX_STAMP_WIDTH = 112;
+const STAMP_WIDTH_PER_SCREEN_HEIGHT = 0.125;
+
+const TEXT_KEYS = {
+  owner: { titleKey: 'paywall.ownedTitle', messageKey: 'paywall.ownedMessage' },
+  member: { titleKey: 'paywall.memberTitle', messageKey: 'paywall.memberMessage' },
+  visitor: { titleKey: 'paywall.title', messageKey: 'paywall.message' },
+} as const;
+
+function getAudience({ course, entitlements }: PaywallProps): keyof typeof TEXT_KEYS {
+  if (course && hasEntitlement(entitlements, course.productId)) return 'owner';
+  return hasEntitlement(entitlements, MEMBERSHIP_ID) ? 'member' : 'visitor';
+}
+
+/** The title, with three days of the course as a preview, or three courses if there is no current course. */
+export function PaywallIntroduction(props: PaywallProps): ReactNode {
+  const { course, firstPreviewDay } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { catalogue } = useServices();
+  const stampWidth = Math.min(MAX_STAMP_WIDTH, useLayout().height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
+  const items = course ? catalogue.listLessons(course) : catalogue.listCourses();
+  const firstIndex = Math.min(firstPreviewDay - 1, items.length - STAMP_ROTATIONS.length);
+  const previewItems = items.slice(firstIndex, firstIndex + STAMP_ROTATIONS.length);
+  const { titleKey, messageKey } = TEXT_KEYS[getAudience(props)];
+  return (
+    <>
+      <View style={styles.stamps}>
+        {previewItems.map(({ id, coverImageId }, index) => (
+          <View key={id} style={index === 1 && styles.middleStamp}>
+            <ContentStamp imageId={coverImageId} width={stampWidth} rotationDegrees={STAMP_ROTATIONS[index]} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.group}>
+        <Text role="heading" variant="title" align="center">
+          {t(titleKey)}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t(messageKey)}
+        </Text>
+      </View>
+      <View style={styles.group}>
+        <Text variant="overline" align="center">
+          {course
+            ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))
+            : t('courses.resultCount', { count: items.length })}
+        </Text>
+        <Text variant="note" align="center">
+          {joinDetails(...previewItems.map(({ title }) => title[language]))}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamps: { flexDirection: 'row', justifyContent: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.xs },
+  middleStamp: { zIndex: 1, marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
+  group: { gap: spacing.xs },
+});

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useTheme } from '@/hooks/useTheme';
+
+export function RootStack(): ReactNode {
+  useEntitlementSync();
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { background, text, border } = colors;
+  return (
+    <ThemeProvider
+      value={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background, card: background, text, primary: text, border },
+      }}
+    >
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="lesson/[lessonId]/index" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="lesson/[lessonId]/complete" options={{ animation: 'fade' }} />
+        <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="terms" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="privacy" options={{ presentation: 'modal' }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

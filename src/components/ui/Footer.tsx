@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/design/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+/** Pins the screen's actions above the bottom inset, or above the keyboard while it is open. */
+export function Footer({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.sm }} style={style}>
+      <View style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>
+        <View style={styles.column}>{children}</View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  column: { width: '100%', maxWidth: sizes.maxTextWidth, gap: spacing.sm },
+});

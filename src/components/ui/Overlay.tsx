@@ -1,0 +1,24 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+/**
+ * Covers the window while mounted. On iOS it presents no view controller, so it also works above a modal screen, and a
+ * picker or share sheet can open in the same event that closes it.
+ */
+export function Overlay({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const content = (
+    <GestureHandlerRootView onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </GestureHandlerRootView>
+  );
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {content}
+    </Modal>
+  );
+}

@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/design/tokens';
+
+interface Layout {
+  /** The window size less the safe area insets. */
+  width: number;
+  height: number;
+  isTablet: boolean;
+  /** A tablet in landscape, where an image and its text sit side by side. */
+  isWide: boolean;
+  /** The width of a text column, inside the screen margins. */
+  textWidth: number;
+  /** The width of a grid, inside the screen margins. */
+  gridWidth: number;
+  columnCount: number;
+  /** The width of one grid column, with `spacing.gutter` between columns. */
+  columnWidth: number;
+}
+
+const TARGET_COLUMN_WIDTH = 250;
+
+export function useLayout(): Layout {
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = windowSize.width - insets.left - insets.right;
+  const height = windowSize.height - insets.top - insets.bottom;
+  const isTablet = width >= sizes.minTabletWidth;
+  const gridWidth = Math.min(width - 2 * spacing.lg, sizes.maxGridWidth);
+  const columnCount = Math.max(2, Math.round(gridWidth / TARGET_COLUMN_WIDTH));
+  return {
+    width,
+    height,
+    isTablet,
+    isWide: isTablet && width > height,
+    textWidth: Math.min(gridWidth, sizes.maxTextWidth),
+    gridWidth,
+    columnCount,
+    columnWidth: Math.floor((gridWidth - spacing.gutter * (columnCount - 1)) / columnCount),
+  };
+}
