@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { ContentLoader } from '@/lib/catalogue/catalogue';
+import { createCatalogue, type ContentLoader } from '@/lib/catalogue/catalogue';
 
 export const CONTENT_DIRECTORY = path.join(__dirname, '../../content');
 
@@ -18,3 +18,5 @@ export function createContentLoader(): ContentLoader {
 
   return Object.assign(loadContent, { keys: () => contentPaths });
 }
+
+export const catalogue = createCatalogue(createContentLoader());

@@ -1,0 +1,61 @@
+import { loadBundledContent } from '@/services/device/bundledContent';
+
+import type { DevEnvironment } from './environment';
+import { createFixtureCatalogue } from './fixtureCatalogue';
+import { seedAnsweredLesson, seedCompletedDays } from './seed/lessons';
+
+interface DevAction {
+  label: string;
+  run(environment: DevEnvironment): Promise<unknown>;
+}
+
+/** Seeds and events that the dev menu offers and that screenshots and e2e flows request by name. */
+export const DEV_ACTIONS = {
+  reachReflection: {
+    label: 'General plan: day 1 at its reflection',
+    run: ({ services }) => seedAnsweredLesson(services, 'general', 1, { stepId: 'reflection' }),
+  },
+  completeTwoDays: {
+    label: 'General plan: two days done',
+    run: ({ services }) => seedCompletedDays(services, 'general', 2),
+  },
+  completeFreeDays: {
+    label: 'General plan: free days done',
+    run: ({ services }) => seedCompletedDays(services, 'general', 3),
+  },
+  completeGeneralPlan: {
+    label: 'General plan: finished',
+    run: ({ services }) => seedCompletedDays(services, 'general', services.catalogue.listCourses()[0].dayCount),
+  },
+  startThreeCourses: {
+    label: 'Three courses in progress',
+    async run({ services }) {
+      for (const course of services.catalogue.listCourses().slice(0, 3).reverse())
+        await seedCompletedDays(services, course.id, 2);
+    },
+  },
+  publishVersionTwo: {
+    label: 'Publish version 2 of the general plan',
+    async run({ services }) {
+      services.catalogue = createFixtureCatalogue(loadBundledContent);
+    },
+  },
+  becomeMember: {
+    label: 'Store: become a member',
+    run: ({ services }) => services.billing.purchase('membership_yearly'),
+  },
+  approvePurchases: {
+    label: 'Store: approve pending purchases',
+    run: async ({ store }) => store.approvePendingPurchases(),
+  },
+  expireMembership: {
+    label: 'Store: expire the membership',
+    run: async ({ store }) => store.expireSubscriptions(),
+  },
+  refundPurchases: {
+    label: 'Store: refund every purchase',
+    run: async ({ store }) => store.refundPurchases(),
+  },
+} satisfies Record<string, DevAction>;
+
+export type DevActionName = keyof typeof DEV_ACTIONS;

@@ -1,0 +1,2 @@
+// One process runs every flow, so that they share one dev server and one browser.
+import './lesson.flow';

@@ -1,0 +1,39 @@
+import type { Scenario } from '../scenario';
+
+export default [
+  {
+    name: 'courses',
+    hasVariants: true,
+    async run(app, captureScreen) {
+      await captureScreen('first-run');
+      await app.page.getByRole('searchbox').fill('light');
+      await captureScreen('search');
+      await app.page.getByRole('searchbox').fill('zebra');
+      await captureScreen('no-results');
+      await app.openPath('/course/general');
+      await captureScreen('detail-new');
+    },
+  },
+  {
+    name: 'courses-in-progress',
+    hasVariants: true,
+    actions: ['startThreeCourses'],
+    async run(app, captureScreen) {
+      await captureScreen('home');
+      await app.page.getByRole('heading').last().scrollIntoViewIfNeeded();
+      await captureScreen('catalogue');
+      await app.openPath('/course/general');
+      await captureScreen('detail');
+      await app.pressButton(app.t('courses.pause'));
+      await captureScreen('paused');
+    },
+  },
+  {
+    name: 'courses-finished-legacy',
+    path: '/course/general?version=1',
+    actions: ['completeGeneralPlan', 'publishVersionTwo'],
+    run: (_app, captureScreen) => captureScreen('detail'),
+  },
+  { name: 'not-found', path: '/nowhere', run: (_app, captureScreen) => captureScreen('screen') },
+  { name: 'database-error', faults: ['databaseOpen'], run: (_app, captureScreen) => captureScreen('screen') },
+] satisfies Scenario[];
