@@ -48,6 +48,7 @@ export const sizes = {
   headerHeight: 56,
   thumbnail: 52,
   maxActionWidth: 420,
+  sidePaneWidth: 420,
   maxTextWidth: 640,
   maxGridWidth: 1132,
   minTabletWidth: 700,

@@ -2,13 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/design/tokens';
+import { sizes, spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
 
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
-import { SIDE_PANE_WIDTH } from './StepLayout';
 
 interface PlayerControlsProps extends PropsWithChildren {
   stepIndex: number;
@@ -57,7 +56,7 @@ export function PlayerControls({
 }
 
 const styles = StyleSheet.create({
-  sidePane: { alignSelf: 'flex-end', width: SIDE_PANE_WIDTH },
+  sidePane: { alignSelf: 'flex-end', width: sizes.sidePaneWidth },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   primary: { flexGrow: 1 },
 });

@@ -17,7 +17,6 @@ interface StepLayoutProps extends PropsWithChildren {
   isMediaFirst?: boolean;
 }
 
-export const SIDE_PANE_WIDTH = 420;
 const HEADER_AND_FOOTER_HEIGHT = sizes.headerHeight + sizes.buttonHeight + spacing.lg;
 /** In one column, the media leaves the rest of the visible height for the text. */
 const MEDIA_HEIGHT_FRACTION = 0.72;
@@ -45,7 +44,7 @@ export function StepLayout({
     return (
       <View style={styles.row}>
         <View style={styles.mediaPane}>
-          {renderMedia({ width: width - SIDE_PANE_WIDTH - spacing.xl, height: visibleHeight - spacing.md })}
+          {renderMedia({ width: width - sizes.sidePaneWidth - spacing.xl, height: visibleHeight - spacing.md })}
         </View>
         <View style={styles.sidePane}>
           <ScrollContent columnStyle={styles.centeredColumn}>
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   row: { flex: 1, flexDirection: 'row' },
   mediaPane: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.lg },
-  sidePane: { width: SIDE_PANE_WIDTH },
+  sidePane: { width: sizes.sidePaneWidth },
   column: { paddingTop: spacing.sm },
   centeredColumn: { justifyContent: 'center' },
   media: { alignSelf: 'center', alignItems: 'center' },

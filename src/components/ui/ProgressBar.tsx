@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { durations, radius } from '@/design/tokens';
+import { transitionTiming } from '@/design/motion';
+import { radius } from '@/design/tokens';
 import { useTheme } from '@/hooks/useTheme';
 
 interface ProgressBarProps {
@@ -13,9 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, value, max }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
-  const fraction = useDerivedValue(() =>
-    withTiming(value / Math.max(max, 1), { duration: durations.transition, easing: Easing.out(Easing.cubic) }),
-  );
+  const fraction = useDerivedValue(() => withTiming(value / Math.max(max, 1), transitionTiming));
   const widthStyle = useAnimatedStyle(() => ({ width: `${fraction.get() * 100}%` }));
   return (
     <View

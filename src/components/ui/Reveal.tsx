@@ -1,14 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { durations } from '@/design/tokens';
+import { transitionTiming } from '@/design/motion';
 
 /** Fades in on mount, rising by offsetY points. Reanimated skips the animation if reduced motion is on. */
 export function Reveal({ offsetY = 0, style, ...props }: ViewProps & { offsetY?: number }): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withTiming(1, { duration: durations.transition, easing: Easing.out(Easing.cubic) }));
+    progress.set(withTiming(1, transitionTiming));
   }, [progress]);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
