@@ -1,13 +1,20 @@
+import { cases } from './cases';
 import { common } from './common';
 import { courses } from './courses';
+import { axisNames, evenSplitSentences, learning, poleSentences } from './learning';
 import { legal } from './legal';
 import { lesson } from './lesson';
 import { paywall } from './paywall';
 
 export const messages = {
+  axisNames,
+  cases,
   common,
   courses,
+  evenSplitSentences,
+  learning,
   legal,
   lesson,
   paywall,
+  poleSentences,
 };
