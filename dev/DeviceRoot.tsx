@@ -11,6 +11,7 @@ import { createFaultyDatabase } from './database.fake';
 import type { DevEnvironment } from './environment';
 import type { Faults } from './faults';
 import { DevApp } from './menu/DevApp';
+import { getBundledSampleUri } from './sampleImages';
 
 function createDeviceEnvironment(): DevEnvironment {
   const faults: Faults = new Set();
@@ -21,7 +22,12 @@ function createDeviceEnvironment(): DevEnvironment {
     setItem: (key, value) => Storage.setItemSync(key, value),
   });
   const billing = createBillingService(store, database, deviceServices.clock);
-  return { faults, store, services: { ...deviceServices, database, billing } };
+  return {
+    faults,
+    store,
+    getSampleImageUri: (index) => getBundledSampleUri(deviceServices.catalogue, index),
+    services: { ...deviceServices, database, billing },
+  };
 }
 
 const environment = createDeviceEnvironment();

@@ -8,4 +8,6 @@ export interface DevEnvironment {
   services: Services;
   faults: Faults;
   store: FakeStore;
+  /** Returns the URI of an image that seeds can import as a learner's photo. Any index is valid. */
+  getSampleImageUri(index: number): Promise<string>;
 }

@@ -38,4 +38,83 @@ CREATE TABLE lesson_records (
   updated_at TEXT NOT NULL,
   FOREIGN KEY (course_id, course_version) REFERENCES course_progress (course_id, course_version)
 ) STRICT;
+
+CREATE TABLE journal_entries (
+  id TEXT PRIMARY KEY,
+  search_text TEXT NOT NULL, -- derived from note and tags
+  tag_keys TEXT NOT NULL, -- derived from tags
+  original_path TEXT NOT NULL,
+  original_thumbnail_path TEXT NOT NULL,
+  original_width INTEGER NOT NULL,
+  original_height INTEGER NOT NULL,
+  format TEXT NOT NULL,
+  crop TEXT NOT NULL, -- JSON
+  effect TEXT NOT NULL,
+  note TEXT NOT NULL,
+  tags TEXT NOT NULL, -- JSON
+  favourite INTEGER NOT NULL,
+  source_case_id TEXT,
+  local_date TEXT NOT NULL, -- YYYY-MM-DD in the time zone of created_at
+  created_at TEXT NOT NULL,
+  updated_at TEXT NOT NULL,
+  rendered_path TEXT NOT NULL,
+  rendered_thumbnail_path TEXT NOT NULL,
+  rendered_width INTEGER NOT NULL,
+  rendered_height INTEGER NOT NULL
+) STRICT;
+CREATE INDEX journal_entries_created_at ON journal_entries (created_at, id);
+CREATE INDEX journal_entries_favourite ON journal_entries (favourite, created_at, id);
+CREATE INDEX journal_entries_source_case_id ON journal_entries (source_case_id, created_at, id);
+
+-- A draft has the id of the entry that it will create or that it edits.
+CREATE TABLE journal_drafts (
+  id TEXT PRIMARY KEY,
+  original_path TEXT NOT NULL,
+  original_thumbnail_path TEXT NOT NULL,
+  original_width INTEGER NOT NULL,
+  original_height INTEGER NOT NULL,
+  format TEXT NOT NULL,
+  crop TEXT NOT NULL, -- JSON
+  effect TEXT NOT NULL,
+  note TEXT NOT NULL,
+  tags TEXT NOT NULL, -- JSON
+  favourite INTEGER NOT NULL,
+  source_case_id TEXT,
+  local_date TEXT NOT NULL, -- YYYY-MM-DD in the time zone of created_at
+  created_at TEXT NOT NULL,
+  tag_input TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE lesson_photos (
+  id TEXT PRIMARY KEY,
+  lesson_record_id TEXT NOT NULL REFERENCES lesson_records (id) ON DELETE CASCADE,
+  position INTEGER NOT NULL,
+  path TEXT NOT NULL,
+  thumbnail_path TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL,
+  journal_entry_id TEXT, -- the entry may have been deleted
+  created_at TEXT NOT NULL,
+  UNIQUE (lesson_record_id, position)
+) STRICT;
+
+-- Every column in media_references has an index, so that looking up a path scans no table.
+CREATE INDEX journal_entries_original_path ON journal_entries (original_path);
+CREATE INDEX journal_entries_original_thumbnail_path ON journal_entries (original_thumbnail_path);
+CREATE INDEX journal_entries_rendered_path ON journal_entries (rendered_path);
+CREATE INDEX journal_entries_rendered_thumbnail_path ON journal_entries (rendered_thumbnail_path);
+CREATE INDEX journal_drafts_original_path ON journal_drafts (original_path);
+CREATE INDEX journal_drafts_original_thumbnail_path ON journal_drafts (original_thumbnail_path);
+CREATE INDEX lesson_photos_path ON lesson_photos (path);
+CREATE INDEX lesson_photos_thumbnail_path ON lesson_photos (thumbnail_path);
+
+CREATE VIEW media_references (path) AS
+  SELECT original_path FROM journal_entries
+  UNION ALL SELECT original_thumbnail_path FROM journal_entries
+  UNION ALL SELECT rendered_path FROM journal_entries
+  UNION ALL SELECT rendered_thumbnail_path FROM journal_entries
+  UNION ALL SELECT original_path FROM journal_drafts
+  UNION ALL SELECT original_thumbnail_path FROM journal_drafts
+  UNION ALL SELECT path FROM lesson_photos
+  UNION ALL SELECT thumbnail_path FROM lesson_photos;
 `;

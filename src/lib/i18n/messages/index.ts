@@ -4,6 +4,7 @@ import { courses } from './courses';
 import { axisNames, evenSplitSentences, learning, poleSentences } from './learning';
 import { legal } from './legal';
 import { lesson } from './lesson';
+import { media } from './media';
 import { paywall } from './paywall';
 
 export const messages = {
@@ -15,6 +16,7 @@ export const messages = {
   learning,
   legal,
   lesson,
+  media,
   paywall,
   poleSentences,
 };

@@ -1,0 +1,40 @@
+import { Camera as ExpoCamera, CameraView } from 'expo-camera';
+import { launchCameraAsync } from 'expo-image-picker';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import type { Camera, CameraPreviewProps } from '../camera';
+
+function CameraPreview({ ref, facing, zoom, onReady, onUnavailable }: CameraPreviewProps): ReactNode {
+  const viewRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const picture = await viewRef.current?.takePictureAsync();
+      // On iOS, a failed write resolves without a uri.
+      if (!picture?.uri) throw new Error('takePictureAsync returned no uri');
+      return picture.uri;
+    },
+  }));
+  return (
+    <CameraView
+      ref={viewRef}
+      mirror={facing === 'front'}
+      facing={facing}
+      zoom={zoom}
+      onCameraReady={onReady}
+      onMountError={onUnavailable}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const camera: Camera = {
+  Preview: CameraPreview,
+  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  openSettings: () => Linking.openSettings(),
+  async takeSystemPhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets?.[0].uri ?? null;
+  },
+};
