@@ -6,6 +6,10 @@ export const fixedColors = {
   stampEdge: 'rgba(96, 72, 24, 0.16)',
   badgeBackground: '#FFFFFF',
   badgeText: '#000000',
+  handle: '#FFFFFF',
+  handleOutline: 'rgba(0, 0, 0, 0.35)',
+  neutralGround: '#B9B9B9',
+  spriteTile: '#E4E4E4',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
@@ -44,6 +48,8 @@ export const radius = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;
 export const sizes = {
   borderWidth: 1,
   touchTarget: 44,
+  /** Less than the distance at which a scroll view starts to scroll, so a drag that uses it takes precedence. */
+  dragThreshold: 2,
   buttonHeight: 52,
   headerHeight: 56,
   thumbnail: 52,
@@ -58,7 +64,7 @@ export const durations = { pressIn: 80, pressOut: 150, transition: 250 } as cons
 
 export const springs = { drag: { damping: 18, stiffness: 250, mass: 1 } } as const;
 
-export const shadows = { raised: '0 6px 18px rgba(0, 0, 0, 0.16)' } as const;
+export const shadows = { handle: '0 1px 4px rgba(0, 0, 0, 0.35)', raised: '0 6px 18px rgba(0, 0, 0, 0.16)' } as const;
 
 export const opacities = { disabled: 0.35 } as const;
 

@@ -1,11 +1,18 @@
 import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
+import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
 import type { TextStyle } from 'react-native';
 
 import type { Language } from '@/lib/catalogue/schemas/primitives';
 
-export const fontAssets = { SourceSerif4_400Regular };
+export const fontAssets = { SourceSerif4_400Regular, SourceSerif4_700Bold };
 
 const SERIF_FONT_FAMILY = 'SourceSerif4_400Regular';
+
+/** The fonts of text that is part of a picture, by family and weight. */
+export const pictureFontStyles = {
+  serif: { regular: { fontFamily: SERIF_FONT_FAMILY }, bold: { fontFamily: 'SourceSerif4_700Bold' } },
+  sans: { regular: { fontWeight: '400' }, bold: { fontWeight: '700' } },
+} as const;
 
 const englishTextStyles = {
   title: { fontFamily: SERIF_FONT_FAMILY, fontSize: 32, lineHeight: 38 },

@@ -21,7 +21,7 @@ function isOutOfRange(value, { min, max }) {
 
 test('color_editor shapes and controls refer to existing parts', () => {
   const errors = collectPageErrors('color_editor', (page) => {
-    const partIds = collectValues(page, /^(fill|partIds)$/).filter((value) => !value.startsWith('#'));
+    const partIds = collectValues(page, /^(fill|partIds|isolatedPartIds)$/).filter((value) => !value.startsWith('#'));
     return findMissing(partIds, collectValues(page.parts, /^id$/));
   });
   expect(errors).toEqual([]);

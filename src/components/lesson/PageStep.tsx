@@ -6,6 +6,11 @@ import type { LessonEditor } from '@/hooks/useProgress';
 import type { Lesson } from '@/lib/catalogue/schemas/lesson';
 import type { Page } from '@/lib/catalogue/schemas/pages';
 
+import { ColorEditor } from '../interactive/ColorEditor';
+import { CompositionEditor } from '../interactive/CompositionEditor';
+import { CropEditor } from '../interactive/CropEditor';
+import { ImageSequence } from '../interactive/ImageSequence';
+import { TypographyEditor } from '../interactive/TypographyEditor';
 import { Section } from '../ui/Section';
 import { ZoomableContentImage } from '../ui/ZoomableContentImage';
 import { ImagePair } from './ImagePair';
@@ -19,7 +24,7 @@ interface PageStepProps {
   editor: LessonEditor;
 }
 
-export function PageStep({ lesson, page }: PageStepProps): ReactNode {
+export function PageStep({ lesson, page, editor }: PageStepProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const title = page.title[language];
@@ -46,7 +51,7 @@ export function PageStep({ lesson, page }: PageStepProps): ReactNode {
           {body}
         </StepLayout>
       );
-    default:
+    case 'text':
       return (
         <StepLayout overline={t('lesson.principle')} title={title}>
           {body}
@@ -55,5 +60,15 @@ export function PageStep({ lesson, page }: PageStepProps): ReactNode {
           </Section>
         </StepLayout>
       );
+    case 'image_sequence':
+      return <ImageSequence lesson={lesson} page={page} editor={editor} />;
+    case 'crop_editor':
+      return <CropEditor lesson={lesson} page={page} editor={editor} />;
+    case 'color_editor':
+      return <ColorEditor lesson={lesson} page={page} editor={editor} />;
+    case 'typography_editor':
+      return <TypographyEditor lesson={lesson} page={page} editor={editor} />;
+    case 'composition_editor':
+      return <CompositionEditor lesson={lesson} page={page} editor={editor} />;
   }
 }

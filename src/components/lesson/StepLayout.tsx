@@ -21,6 +21,17 @@ const HEADER_AND_FOOTER_HEIGHT = sizes.headerHeight + sizes.buttonHeight + spaci
 /** In one column, the media leaves the rest of the visible height for the text. */
 const MEDIA_HEIGHT_FRACTION = 0.72;
 
+export function StepHeading({ overline, title }: Pick<StepLayoutProps, 'overline' | 'title'>): ReactNode {
+  return (
+    <View style={styles.heading}>
+      {overline !== undefined && <Text variant="overline">{overline}</Text>}
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 /** One step of the player: one column, or the media beside the text on a tablet in landscape. */
 export function StepLayout({
   overline,
@@ -31,14 +42,7 @@ export function StepLayout({
 }: StepLayoutProps): ReactNode {
   const { width, height, isTablet, isWide } = useLayout();
   const visibleHeight = height - HEADER_AND_FOOTER_HEIGHT;
-  const heading = (
-    <View style={styles.heading}>
-      {overline !== undefined && <Text variant="overline">{overline}</Text>}
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-    </View>
-  );
+  const heading = <StepHeading overline={overline} title={title} />;
 
   if (isWide && renderMedia) {
     return (

@@ -43,6 +43,8 @@ export const colorEditorPageSchema = z.strictObject({
   /** In paint order. */
   shapes: z.array(shapeSchema).min(1),
   controls: z.array(controlSchema).min(1).max(9),
+  /** If set, isolation shows these parts where they are, on grey. By default it shows a swatch of every part. */
+  isolatedPartIds: z.array(contentIdSchema).min(1).optional(),
   /** Fills the canvas below the shapes. */
   backgroundImageId: imageIdSchema.optional(),
   /** A transparent image that fills the canvas above the shapes, for shading and texture. */

@@ -9,15 +9,21 @@ import {
   sizeSchema,
 } from './primitives';
 
+export const TYPOGRAPHY_CHOICES = {
+  fontFamily: ['serif', 'sans'],
+  fontWeight: ['regular', 'bold'],
+  textAlign: ['left', 'center', 'right'],
+} as const;
+
 /** Lengths are in canvas units; `lineHeight` and `letterSpacing` are multiples of `fontSize`. */
 const textBlockSchema = z.strictObject({
   id: contentIdSchema,
   text: localizedTextSchema,
   color: hexColorSchema,
   fontSize: z.number().positive(),
-  fontFamily: z.enum(['serif', 'sans']).default('sans'),
-  fontWeight: z.enum(['regular', 'bold']).default('regular'),
-  textAlign: z.enum(['left', 'center', 'right']).default('left'),
+  fontFamily: z.enum(TYPOGRAPHY_CHOICES.fontFamily).default('sans'),
+  fontWeight: z.enum(TYPOGRAPHY_CHOICES.fontWeight).default('regular'),
+  textAlign: z.enum(TYPOGRAPHY_CHOICES.textAlign).default('left'),
   lineHeight: z.number().positive().default(1.35),
   letterSpacing: z.number().default(0),
   marginTop: z.number().nonnegative().default(0),

@@ -2,6 +2,7 @@ import { cases } from './cases';
 import { common } from './common';
 import { courses } from './courses';
 import { axisNames, evenSplitSentences, learning, poleSentences } from './learning';
+import { interactive } from './interactive';
 import { legal } from './legal';
 import { lesson } from './lesson';
 import { media } from './media';
@@ -14,6 +15,7 @@ export const messages = {
   courses,
   evenSplitSentences,
   learning,
+  interactive,
   legal,
   lesson,
   media,

@@ -1,0 +1,56 @@
+import isEqual from 'lodash.isequal';
+import { useState } from 'react';
+
+import type { LessonEditor } from './useProgress';
+
+interface PageState<State> {
+  state: State;
+  /** Whether the saved state differs from the initial state. */
+  isChanged: boolean;
+  /** Shows `state` during a gesture, without saving it. */
+  previewState(state: State): void;
+  saveState(state: State): void;
+  resetState(): void;
+  canUndo: boolean;
+  /** Reverts the last save or reset since the page was opened. */
+  undoChange(): void;
+}
+
+/** Holds a page's state in the lesson record. parseState returns the initial state for a missing or invalid value. */
+export function usePageState<State>(
+  editor: LessonEditor,
+  pageId: string,
+  parseState: (storedState: unknown) => State,
+): PageState<State> {
+  const [preview, setPreview] = useState<State | null>(null);
+  const [history, setHistory] = useState<State[]>([]);
+  const { pageStates } = editor.value;
+  const initialState = parseState(undefined);
+  const savedState = parseState(pageStates[pageId]);
+
+  function writeState(state: State): void {
+    editor.updateValue({ pageStates: { ...pageStates, [pageId]: state } });
+  }
+
+  function saveState(state: State): void {
+    setPreview(null);
+    if (isEqual(state, savedState)) return;
+    setHistory([...history, savedState]);
+    writeState(state);
+  }
+
+  function undoChange(): void {
+    setHistory(history.slice(0, -1));
+    writeState(history[history.length - 1]);
+  }
+
+  return {
+    state: preview ?? savedState,
+    isChanged: !isEqual(savedState, initialState),
+    previewState: setPreview,
+    saveState,
+    resetState: () => saveState(initialState),
+    canUndo: history.length > 0,
+    undoChange,
+  };
+}
