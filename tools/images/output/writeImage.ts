@@ -1,4 +1,4 @@
-import { mkdir, rename } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -7,15 +7,25 @@ export const FINAL_DIRECTORY = path.join(ROOT_DIRECTORY, 'content/images');
 export const DRAFT_DIRECTORY = path.join(ROOT_DIRECTORY, 'image-drafts');
 
 const LOSSY_OPTIONS = { quality: 89, alphaQuality: 90, smartSubsample: true };
+const DETAILED_IMAGE_BYTE_COUNT = 110 * 1024;
+const DETAILED_IMAGE_QUALITY = 78;
+
+/** Smooth gradients need a high quality to avoid banding. Fine detail hides compression, so it gets a lower one. */
+async function encodeLossyImage(image: Buffer): Promise<Buffer> {
+  const encodedImage = await sharp(image).webp(LOSSY_OPTIONS).toBuffer();
+  if (encodedImage.length < DETAILED_IMAGE_BYTE_COUNT) return encodedImage;
+  return sharp(image)
+    .webp({ ...LOSSY_OPTIONS, quality: DETAILED_IMAGE_QUALITY })
+    .toBuffer();
+}
 
 /** Encodes image as WebP, moves it to outputPath atomically and returns its size in bytes. */
 export async function writeImage(image: Buffer, outputPath: string, lossless = false): Promise<number> {
   await mkdir(DRAFT_DIRECTORY, { recursive: true });
   await mkdir(path.dirname(outputPath), { recursive: true });
   const partialPath = path.join(DRAFT_DIRECTORY, `${process.pid}.partial`);
-  const { size } = await sharp(image)
-    .webp(lossless ? { lossless } : LOSSY_OPTIONS)
-    .toFile(partialPath);
+  const encodedImage = await (lossless ? sharp(image).webp({ lossless }).toBuffer() : encodeLossyImage(image));
+  await writeFile(partialPath, encodedImage);
   await rename(partialPath, outputPath);
-  return size;
+  return encodedImage.length;
 }

@@ -1,98 +1,84 @@
+import { createSpindleChair } from '../../props/chairs';
 import { createPersimmon } from '../../props/fruit';
 import { createPlumBranch, type Twig } from '../../props/plumBranch';
+import { createPaving } from '../../props/street';
 import { createTabletop, createWall } from '../../props/surfaces';
+import { createBamboo } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { createIndoorSky, createSoftLight, createWindowLight } from '../../scene/lightRigs';
-import { createGlaze, createPlaster, createStoneware, createWood } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
-import type { Color, Scene, SceneNode, Sky } from '../../scene/types';
+import { createClearSky, createIndoorSky, createSoftLight, createWindowLight } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createGlaze, createPaint, createPlaster, createStoneware, createWood } from '../../scene/materials';
+import { createGroup, parsePath, placeNode } from '../../scene/primitives';
+import type { Color, Point3, Scene, SceneNode, Sky } from '../../scene/types';
+
+const SUN_DIRECTION: Point3 = [-1, -0.8, 0.5];
 
 const TWIGS: Twig[] = [
   {
-    points: [
-      [0.004, 0, 0.17],
-      [-0.012, 0, 0.27],
-      [-0.045, 0, 0.32],
-      [-0.06, 0, 0.4],
-      [-0.13, 0, 0.47],
-      [-0.19, 0, 0.55],
-    ],
+    points: parsePath('4,0,170 -12,0,270 -45,0,320 -60,0,400 -130,0,470 -190,0,550'),
     radius: 0.0052,
     bareFraction: 0.55,
   },
-  {
-    points: [
-      [-0.05, 0, 0.35],
-      [-0.012, 0.01, 0.42],
-      [-0.004, 0.01, 0.51],
-    ],
-    radius: 0.0024,
-  },
-  {
-    points: [
-      [-0.043, 0, 0.318],
-      [-0.1, -0.02, 0.335],
-      [-0.15, -0.03, 0.38],
-    ],
-    radius: 0.0022,
-  },
-  {
-    points: [
-      [-0.115, 0, 0.455],
-      [-0.1, 0, 0.52],
-      [-0.108, 0, 0.585],
-    ],
-    radius: 0.0018,
-  },
-  {
-    points: [
-      [-0.004, 0, 0.19],
-      [0.018, -0.004, 0.25],
-      [0.06, -0.01, 0.28],
-      [0.105, -0.02, 0.34],
-    ],
-    radius: 0.0028,
-    bareFraction: 0.45,
-  },
+  { points: parsePath('-50,0,350 -12,10,420 -4,10,510'), radius: 0.0024 },
+  { points: parsePath('-43,0,318 -100,-20,335 -150,-30,380'), radius: 0.0022 },
+  { points: parsePath('-115,0,455 -100,0,520 -108,0,585'), radius: 0.0018 },
+  { points: parsePath('-4,0,190 18,-4,250 50,-10,280 75,-10,335'), radius: 0.0028, bareFraction: 0.45 },
 ];
 
-function createStillLife(light: SceneNode, sky: Sky): Scene {
+function createVaseScene(light: SceneNode, sky: Sky): Scene {
   const persimmon = createPersimmon();
-  const vase = createGroup([createVessel('pearVase', createGlaze('#9dbfae', '#7fa896')), createPlumBranch(TWIGS)]);
+  const vase = createGroup([createVessel('pearVase', createGlaze('#94b3a4', '#83a596')), createPlumBranch(TWIGS)]);
   return {
     nodes: [
-      createWall(createPlaster('#e2dbcd'), 0.2),
-      createTabletop(createWood('#96683f'), [2, 0.8]),
-      placeNode(vase, [0.06, 0.07, 0]),
-      placeNode(createVessel('plate', createStoneware('#e9e2d3')), [-0.115, -0.09, 0], 0, 0.92),
-      placeNode(persimmon, [-0.155, -0.08, 0.007], 20),
-      placeNode(persimmon, [-0.075, -0.1, 0.007], 65, 0.95),
-      placeNode(persimmon, [0.055, -0.17, 0], 40),
+      createWall(createPlaster('#e6e0d4'), 0.2),
+      createTabletop(createWood('#a07650', 0.45), [2, 0.9]),
+      placeNode(vase, [0.035, 0.06, 0]),
+      placeNode(createVessel('plate', createStoneware('#e9e2d3')), [-0.135, -0.08, 0], 0, 0.92),
+      placeNode(persimmon, [-0.175, -0.07, 0.007], 20),
+      placeNode(persimmon, [-0.095, -0.09, 0.007], 65, 0.95),
+      placeNode(persimmon, [0.125, -0.13, 0], 40),
       light,
     ],
     sky,
-    camera: { position: [0, -1.65, 0.5], target: [0, 0, 0.262], focalLength: 80, fStop: 9 },
+    camera: { position: [0.01, -1.65, 0.5], target: [0.01, 0, 0.262], focalLength: 80, fStop: 11 },
+    sampleCount: 4,
   };
 }
 
-function createSunPatch(color: Color, strength: number): SceneNode {
+function createSunPatch(color: Color, strength: number, angularSize = 0.45): SceneNode {
   return createWindowLight({
-    direction: [-1, -0.95, 0.5],
-    target: [0.02, 0.07, 0.27],
-    size: [0.5, 0.68],
+    direction: SUN_DIRECTION,
+    target: [0.04, -0.03, 0.27],
+    size: [0.66, 0.74],
     distance: 1.2,
-    barWidth: 0.014,
-    angularSize: 0.45,
+    paneCounts: [1, 1],
+    angularSize,
     color,
     strength,
   });
 }
 
+function createGardenWall(): Scene {
+  return {
+    nodes: [
+      createPaving('#b9b2a2', [8, 8]),
+      createWall(createPlaster('#f2ede2'), 0.4, [10, 5]),
+      placeNode(createSpindleChair(createPaint('#a8382a')), [-0.42, 0.1, 0], 8),
+      placeNode(createBamboo(7, 3), [-2.35, -2.5, 0], 0, 1.25),
+      createSun({ direction: [-1, -1, 0.55], strength: 1.7, angularSize: 0.6 }),
+    ],
+    sky: createClearSky(0.5),
+    camera: { position: [0.1, -4.6, 1.1], target: [0.05, 0, 0.9], focalLength: 72 },
+  };
+}
+
 export default [
-  defineScene('general_03_hard', () => createStillLife(createSunPatch('#fff1da', 1.7), createIndoorSky(0.42))),
-  defineScene('general_03_soft', () => createStillLife(createSoftLight([-1, -0.6, 0.55], 1), createIndoorSky(0.5))),
+  defineScene('general_03_hard', () => createVaseScene(createSunPatch('#fff1da', 1.9), createIndoorSky(0.42))),
+  defineScene('general_03_hazy', () => createVaseScene(createSunPatch('#fff5e6', 1.5, 7), createIndoorSky(0.5))),
+  defineScene('general_03_soft', () => createVaseScene(createSoftLight(SUN_DIRECTION, 1), createIndoorSky(0.5))),
   defineScene('general_03_dusk', () =>
-    createStillLife(createSunPatch('#ffb060', 1.8), { color: '#b4c0f0', strength: 0.24 }),
+    createVaseScene(createSunPatch('#ffb866', 2), { color: '#cfcbe6', strength: 0.22 }),
   ),
+  defineScene('general_03_garden_wall', createGardenWall),
 ];
