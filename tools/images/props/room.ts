@@ -10,7 +10,7 @@ const WOODWORK = createPaint('#f0ebe0', 0.6);
 /** A wall at y = 0 with a skirting board, and floorboards in front of it. openings are [x, z] outlines. */
 export function createRoom(wallColor: Color, floorColor: Color = '#c49a68', openings: Point2[][] = []): GroupNode {
   return createGroup([
-    createPiercedWall([9, 0.16, 3.6], openings, createPlaster(wallColor, 0.001)),
+    createPiercedWall([9, 0.16, 3.6], openings, createPlaster(wallColor, 0)),
     createBox([9, 0.03, 0.09], WOODWORK),
     placeNode(createFloorboards(floorColor, [9, 8]), [0, -3.9, 0]),
   ]);
@@ -19,7 +19,7 @@ export function createRoom(wallColor: Color, floorColor: Color = '#c49a68', open
 /** A side wall at the given x that, with createRoom, makes a corner on the right. */
 export function createRightWall(color: Color, x: number): GroupNode {
   return placeNode(
-    createGroup([createWall(createPlaster(color, 0.001), 0, [4, 3.6]), createBox([4, 0.03, 0.089], WOODWORK)]),
+    createGroup([createWall(createPlaster(color, 0), 0, [4, 3.6]), createBox([4, 0.03, 0.089], WOODWORK)]),
     [x, -2, 0],
     -90,
   );

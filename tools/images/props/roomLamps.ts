@@ -10,7 +10,7 @@ import { createGroup, createLathe, createMesh, createSphere, placeNode } from '.
 import { getPolarPoint } from '../scene/transforms';
 import type { Color, GroupNode, Material } from '../scene/types';
 
-const BULB_COLOR = '#ffc488';
+const BULB_COLOR = '#ffd09c';
 const SHADE_COLOR = '#f2e9d6';
 const CORD = createMatte('#26221f');
 const getGlowColor = createGradient('#f0a858', '#ffe2ae', '#ffd596', '#e39a50');
@@ -79,6 +79,7 @@ export function createPendantLamp(color: Color, strength = 0): GroupNode {
   ];
   return createGroup([
     createLathe('210,0 196,50 140,118 50,152 28,166 26,210 0,214', createPaint(color, 0.3)),
+    createLathe('208,0 193,49 137,115 48,148 0,150', createMatte(SHADE_COLOR)),
     createRods('0,0,0.2 0,0,2', 0.004, CORD),
     ...(strength > 0 ? bulb : []),
   ]);
