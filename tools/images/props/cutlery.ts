@@ -2,6 +2,7 @@ import { MathUtils } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
+import { createWood } from '../scene/materials';
 import { createBox, createExtrusion, createGroup, createMesh, createTube, parsePoints } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
@@ -33,15 +34,16 @@ export function createSpoon(shape: keyof typeof SPOON_SHAPES, material: Material
   return createMesh(geometry, material, { smoothAngle: 180, ...tilt });
 }
 
-function createFlatPiece(outline: Point2[], material: Material): MeshNode {
-  return createExtrusion(outline, 0.0028, material, {
-    position: [0, 0, 0.0028],
-    rotation: [-90, 0, 0],
-    bevelRadius: 0.001,
-  });
+/** A flat steel outline with a wooden handle over its lower half. */
+function createFlatPiece(outline: Point2[], material: Material): GroupNode {
+  const handleRadii = [0.005, 0.0078, 0.008, 0.0078, 0.0076, 0.0074, 0.007, 0.0066, 0.0062, 0.0058, 0.0054];
+  return createGroup([
+    createExtrusion(outline, 0.0028, material, { position: [0, 0, 0.005], rotation: [-90, 0, 0], bevelRadius: 0.001 }),
+    createTube('0,-106,7 0,-55,7 0,-6,7', handleRadii, createWood('#6a4228', 0.15), { scale: [1, 1, 0.55] }),
+  ]);
 }
 
-export function createFork(material: Material): MeshNode {
+export function createFork(material: Material): GroupNode {
   const rightSide = smoothProfile(parsePoints('1,-92 6,-87 6,-60 3,0 3.5,26 11,42 12,60', 0.001));
   const tines = mapRange(4, (index) => {
     const x = 10.2 - index * 6.8;
@@ -51,7 +53,7 @@ export function createFork(material: Material): MeshNode {
   return createFlatPiece([...rightSide, ...parsePoints(tines.join(' '), 0.001), ...leftSide], material);
 }
 
-export function createTableKnife(material: Material): MeshNode {
+export function createTableKnife(material: Material): GroupNode {
   const outline = '0,-102 6,-97 6,-60 4.5,0 5,60 4,100 -3,99 -11,70 -12,25 -9,8 -3.5,-2 -6,-60 -6,-97 -1,-102';
   return createFlatPiece(smoothProfile(parsePoints(outline, 0.001)), material);
 }

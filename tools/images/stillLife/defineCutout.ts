@@ -3,7 +3,7 @@ import { defineScene } from '../scene/defineScene';
 import type { SceneNode } from '../scene/types';
 import { createStillLifeScene, type StillLifeOptions } from './stillLifeScene';
 
-/** Defines the transparent image of a composition_editor sprite. size is in pixels. */
+/** Defines a transparent image for an interactive page. size is in pixels. */
 export function defineCutout(
   id: string,
   createNode: () => SceneNode,
