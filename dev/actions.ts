@@ -2,6 +2,7 @@ import { loadBundledContent } from '@/services/device/bundledContent';
 
 import type { DevEnvironment } from './environment';
 import { createFixtureCatalogue } from './fixtureCatalogue';
+import { seedDraft, seedJournal } from './seed/journal';
 import { seedAnsweredLesson, seedCompletedDays } from './seed/lessons';
 
 interface DevAction {
@@ -39,6 +40,11 @@ export const DEV_ACTIONS = {
     async run({ services }) {
       services.catalogue = createFixtureCatalogue(loadBundledContent);
     },
+  },
+  fillJournal: { label: 'Journal: six stamps', run: seedJournal },
+  leaveJournalDraft: {
+    label: 'Journal: an unfinished stamp',
+    run: (environment) => seedDraft(environment, { note: 'The shadow is' }),
   },
   becomeMember: {
     label: 'Store: become a member',

@@ -6,7 +6,6 @@ import type { CameraScene } from '../camera.fake';
 import type { DevEnvironment } from '../environment';
 
 const SAMPLE_INDEXES = { back: 0, front: 1 };
-const MAX_MAGNIFICATION = 10;
 
 /** Points each lens at one sample image. Zoom magnifies the preview and the photo alike. */
 export function createCameraScene(getSampleImageUri: DevEnvironment['getSampleImageUri']): CameraScene {
@@ -19,14 +18,11 @@ export function createCameraScene(getSampleImageUri: DevEnvironment['getSampleIm
   }
 
   return {
-    renderPreview: ({ facing, zoom }) => (
-      <ScenePreview sampleIndex={SAMPLE_INDEXES[facing]} scale={MAX_MAGNIFICATION ** zoom} />
-    ),
+    renderPreview: ({ facing, zoom }) => <ScenePreview sampleIndex={SAMPLE_INDEXES[facing]} scale={zoom} />,
     async captureImage({ facing, zoom }) {
       const response = await fetch(await getSampleImageUri(SAMPLE_INDEXES[facing]));
       const bitmap = await createImageBitmap(await response.blob());
-      const scale = MAX_MAGNIFICATION ** zoom;
-      const canvas = new OffscreenCanvas(bitmap.width / scale, bitmap.height / scale);
+      const canvas = new OffscreenCanvas(bitmap.width / zoom, bitmap.height / zoom);
       canvas
         .getContext('2d')
         ?.drawImage(bitmap, (canvas.width - bitmap.width) / 2, (canvas.height - bitmap.height) / 2);

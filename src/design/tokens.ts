@@ -13,6 +13,9 @@ export const fixedColors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
+/** Drawn over the live camera preview to approximate an effect. */
+export const effectTints = { warm: 'rgba(255, 150, 40, 0.13)', faded: 'rgba(226, 226, 218, 0.22)', mono: '#808080' };
+
 const lightColors = {
   background: '#FFFFFF',
   sheetBackground: '#FFFFFF',

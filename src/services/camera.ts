@@ -11,7 +11,7 @@ export interface CameraPreviewHandle {
 export interface CameraPreviewProps {
   ref: Ref<CameraPreviewHandle>;
   facing: 'back' | 'front';
-  /** A fraction of the lens's zoom range. */
+  /** The approximate magnification, from 1. */
   zoom: number;
   onReady(): void;
   onUnavailable(): void;

@@ -1,1 +1,1 @@
-export { NotFoundView as default } from '@/components/ui/NotFoundView';
+export { StampCamera as default } from '@/components/camera/StampCamera';

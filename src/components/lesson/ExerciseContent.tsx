@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { LessonEditor } from '@/hooks/useProgress';
 import type { Exercise, Lesson } from '@/lib/catalogue/schemas/lesson';
 
+import { LessonPhotoGrid } from './LessonPhotoGrid';
 import { PageBody } from './PageBody';
 import { SelfCheckList } from './SelfCheckList';
 
@@ -17,6 +18,7 @@ export function ExerciseContent({ lesson, exercise, editor }: ExerciseContentPro
   return (
     <>
       <PageBody body={exercise.instructions} terms={lesson.terms} />
+      {exercise.kind === 'photo' && <LessonPhotoGrid lesson={lesson} />}
       {exercise.kind === 'selfcheck' && <SelfCheckList items={exercise.selfCheckItems} editor={editor} />}
     </>
   );

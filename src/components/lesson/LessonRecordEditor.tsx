@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { spacing } from '@/design/tokens';
 import { getDayHref } from '@/hooks/navigation';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLessonPhotos } from '@/hooks/useLessonPhotos';
 import { useLessonEditor, useSetLessonStatus } from '@/hooks/useProgress';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { joinDetails } from '@/lib/text/joinDetails';
@@ -19,6 +20,7 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 import { ExerciseContent } from './ExerciseContent';
 import type { LessonScreenProps } from './LessonLoader';
+import { LessonPhotoGrid } from './LessonPhotoGrid';
 import { RecordedAnswer } from './RecordedAnswer';
 import { RecordSection } from './RecordSection';
 import { ReflectionField } from './ReflectionField';
@@ -35,6 +37,7 @@ export function LessonRecordEditor({
   const language = useLanguage();
   const editor = useLessonEditor(lesson, initialRecord);
   const setStatus = useSetLessonStatus(lesson);
+  const { data: photos = [] } = useLessonPhotos(lesson.id);
   if (!initialRecord) return <Redirect href={`/lesson/${lesson.id}`} />;
 
   async function redoLesson(): Promise<void> {
@@ -76,6 +79,11 @@ export function LessonRecordEditor({
         {exercise.kind !== 'none' && (
           <RecordSection title={exercise.title[language]}>
             <ExerciseContent lesson={lesson} exercise={exercise} editor={editor} />
+          </RecordSection>
+        )}
+        {exercise.kind !== 'photo' && photos.length > 0 && (
+          <RecordSection title={t('media.lessonPhotos')}>
+            <LessonPhotoGrid lesson={lesson} />
           </RecordSection>
         )}
       </ScrollContent>

@@ -9,12 +9,19 @@ interface StoredImageProps {
   path: string;
   /** Omit it inside a control that has its own accessible name. */
   label?: string;
+  /** Decodes at full resolution instead of at the view's size. */
+  isZoomable?: boolean;
   /** By default the image covers its parent. */
   style?: StyleProp<ImageStyle>;
 }
 
 /** An image from the file store. */
-export function StoredImage({ path, label = '', style = StyleSheet.absoluteFill }: StoredImageProps): ReactNode {
+export function StoredImage({
+  path,
+  label = '',
+  isZoomable = false,
+  style = StyleSheet.absoluteFill,
+}: StoredImageProps): ReactNode {
   const { fileStore } = useServices();
   const { colors } = useTheme();
   return (
@@ -23,6 +30,7 @@ export function StoredImage({ path, label = '', style = StyleSheet.absoluteFill 
       recyclingKey={path}
       // A disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
+      allowDownscaling={!isZoomable}
       accessible={label !== ''}
       accessibilityLabel={label}
       contentFit="cover"

@@ -3,10 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useMediaRecovery } from '@/hooks/useMediaRecovery';
 import { useTheme } from '@/hooks/useTheme';
 
 export function RootStack(): ReactNode {
   useEntitlementSync();
+  useMediaRecovery();
   const { colorScheme, colors } = useTheme();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const { background, text, border } = colors;
@@ -22,6 +24,9 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="lesson/[lessonId]/index" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="lesson/[lessonId]/complete" options={{ animation: 'fade' }} />
+        <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="entry/[entryId]/edit" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="entry/[entryId]/share" options={{ presentation: 'modal' }} />
         <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         <Stack.Screen name="terms" options={{ presentation: 'modal' }} />
         <Stack.Screen name="privacy" options={{ presentation: 'modal' }} />

@@ -1,9 +1,18 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { launchCameraAsync } from 'expo-image-picker';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import type { Camera, CameraPreviewProps } from '../camera';
+
+/** expo-camera does not report the lens's maximum magnification, so these are estimates. */
+const TYPICAL_MAX_ZOOM = { ios: 100, android: 8 };
+
+/** CameraView takes a fraction of the zoom range, which is exponential on iOS and linear on Android. */
+function getZoomFraction(zoom: number): number {
+  if (zoom === 1) return 0;
+  return Platform.OS === 'ios' ? Math.log(zoom) / Math.log(TYPICAL_MAX_ZOOM.ios) : zoom / TYPICAL_MAX_ZOOM.android;
+}
 
 function CameraPreview({ ref, facing, zoom, onReady, onUnavailable }: CameraPreviewProps): ReactNode {
   const viewRef = useRef<CameraView>(null);
@@ -20,7 +29,7 @@ function CameraPreview({ ref, facing, zoom, onReady, onUnavailable }: CameraPrev
       ref={viewRef}
       mirror={facing === 'front'}
       facing={facing}
-      zoom={zoom}
+      zoom={getZoomFraction(zoom)}
       onCameraReady={onReady}
       onMountError={onUnavailable}
       style={StyleSheet.absoluteFill}

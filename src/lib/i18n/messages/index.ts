@@ -1,8 +1,10 @@
+import { camera } from './camera';
 import { cases } from './cases';
 import { common } from './common';
 import { courses } from './courses';
 import { axisNames, evenSplitSentences, learning, poleSentences } from './learning';
 import { interactive } from './interactive';
+import { journal } from './journal';
 import { legal } from './legal';
 import { lesson } from './lesson';
 import { media } from './media';
@@ -10,10 +12,12 @@ import { paywall } from './paywall';
 
 export const messages = {
   axisNames,
+  camera,
   cases,
   common,
   courses,
   evenSplitSentences,
+  journal,
   learning,
   interactive,
   legal,

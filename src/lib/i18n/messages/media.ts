@@ -15,6 +15,22 @@ export const media = {
     en: 'This lesson has no room for more photos. Remove one to add another.',
     zh: '这一课的照片已经放满了，移除一张后才能再添加。',
   },
+  lessonPhotosEmptyHint: {
+    en: 'Not now? You can add photos later, from this day’s record.',
+    zh: '现在不方便？以后也可以在这一天的记录里补上照片。',
+  },
+  lessonPhotosHint: {
+    en: 'Tap a photo to see it whole or save it to your journal.',
+    zh: '点开照片可以看全图，也可以存入手账。',
+  },
+  lessonPhotos: { en: 'Your photos', zh: '你的照片' },
+  removePhoto: { en: 'Remove photo', zh: '移除照片' },
+  removePhotoTitle: { en: 'Remove this photo?', zh: '移除这张照片？' },
+  removePhotoMessage: {
+    en: 'It leaves this lesson for good. Stamps and works made from it are kept.',
+    zh: '它会从这一课永久移除，用它做的邮票和作品不受影响。',
+  },
+  add: { en: 'Add', zh: '添加' },
   addPhotos: { en: 'Add photos', zh: '添加照片' },
   takePhoto: { en: 'Take a photo', zh: '拍一张' },
   fromLibrary: { en: 'Photo library', zh: '从相册选' },

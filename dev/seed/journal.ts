@@ -1,0 +1,54 @@
+import { findEntry } from '@/lib/journal/entryRepository';
+import type { DraftChanges, JournalEntry } from '@/lib/journal/journalEntry';
+import { createDraft, saveDraft } from '@/lib/journal/journalOperations';
+import type { StampFormat } from '@/lib/journal/stampFormat';
+
+import type { DevEnvironment } from '../environment';
+
+interface EntrySeed extends Omit<DraftChanges, 'format' | 'crop'> {
+  format?: StampFormat;
+  sampleIndex?: number;
+  ageInDays?: number;
+}
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PHONE_WINDOW_SIZE = { width: 390, height: 844 };
+
+const SAMPLE_ENTRIES: EntrySeed[] = [
+  { note: 'The light and its shadow at five.', tags: ['window', 'hard light'], favourite: true },
+  { note: 'One colour needs the other.', tags: ['table'], format: 'square' },
+  { note: '下午的光，把边缘都描了一遍。', tags: ['光影'], effect: 'warm', format: 'landscape' },
+  { note: 'I walked past, then went back for another look', tags: ['home'], effect: 'faded', favourite: true },
+  { effect: 'mono', format: 'square' },
+  { note: 'Mostly empty, and better for it.', tags: ['white space', 'window'] },
+];
+
+/** Creates a draft from a sample image and returns its id. */
+export async function seedDraft(
+  { services, getSampleImageUri }: DevEnvironment,
+  seed: EntrySeed = {},
+): Promise<string> {
+  const { format = 'portrait', sampleIndex = 0, ageInDays = 0, ...initialValues } = seed;
+  const creationTime = new Date(services.clock.getCurrentTime().getTime() - ageInDays * DAY_MS);
+  return createDraft(
+    { ...services, clock: { getCurrentTime: () => creationTime } },
+    {
+      source: { kind: 'file', uri: await getSampleImageUri(sampleIndex) },
+      viewfinder: { format, windowSize: PHONE_WINDOW_SIZE },
+      initialValues,
+    },
+  );
+}
+
+export async function seedEntry(environment: DevEnvironment, seed: EntrySeed = {}): Promise<JournalEntry> {
+  const entryId = await seedDraft(environment, seed);
+  await saveDraft(environment.services, entryId);
+  const entry = await findEntry(environment.services.database, entryId);
+  if (!entry) throw new Error(`saveDraft created no entry for entryId=${entryId}`);
+  return entry;
+}
+
+export async function seedJournal(environment: DevEnvironment): Promise<void> {
+  for (const [index, seed] of SAMPLE_ENTRIES.entries())
+    await seedEntry(environment, { ...seed, sampleIndex: index, ageInDays: index });
+}
