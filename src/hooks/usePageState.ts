@@ -22,13 +22,14 @@ export function usePageState<State>(
   pageId: string,
   parseState: (storedState: unknown) => State,
 ): PageState<State> {
+  const { pageStates } = editor.value;
+  const [initialState] = useState(() => parseState(undefined));
+  const [savedState, setSavedState] = useState(() => parseState(pageStates[pageId]));
   const [preview, setPreview] = useState<State | null>(null);
   const [history, setHistory] = useState<State[]>([]);
-  const { pageStates } = editor.value;
-  const initialState = parseState(undefined);
-  const savedState = parseState(pageStates[pageId]);
 
   function writeState(state: State): void {
+    setSavedState(state);
     editor.updateValue({ pageStates: { ...pageStates, [pageId]: state } });
   }
 

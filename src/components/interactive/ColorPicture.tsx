@@ -21,9 +21,9 @@ export function ColorPicture({ page, values, size }: ColorPictureProps): ReactNo
   const shapes = page.shapes.map((shape) => ({ ...shape, ...getShapeAttributes(page, values, shape) }));
   return (
     <View style={[styles.picture, size]}>
-      <PictureImage imageId={page.backgroundImageId} />
+      {page.backgroundImageId && <PictureImage imageId={page.backgroundImageId} />}
       <ShapeLayer viewBox={page.canvas} shapes={shapes} />
-      <PictureImage imageId={page.overlayImageId} />
+      {page.overlayImageId && <PictureImage imageId={page.overlayImageId} />}
     </View>
   );
 }

@@ -16,9 +16,11 @@ import { showToast } from '@/lib/state/toastStore';
 
 import { Text } from '../ui/Text';
 import { CompositionCanvas } from './CompositionCanvas';
+import { CompositionPicture } from './CompositionPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
 import { ItemTools } from './ItemTools';
-import { ActionButton, PageActions } from './PageActions';
+import { KeepButton } from './KeepButton';
+import { ActionButton, PageActions, ResetButton } from './PageActions';
 import { PanelSelector } from './PanelSelector';
 import { SpriteTray } from './SpriteTray';
 
@@ -27,6 +29,7 @@ export function CompositionEditor({ lesson, page, editor }: InteractivePageProps
   const pageState = usePageState(editor, page.id, (storedState) => parseCompositionState(page, storedState));
   const [panelIndex, setPanelIndex] = useState(0);
   const [selectedItemId, setSelectedItemId] = useState<number | null>(null);
+  const aspectRatio = page.canvas.width / page.canvas.height;
   const items = pageState.state[panelIndex];
   const selectedItem = items.find((item) => item.id === selectedItemId);
 
@@ -56,7 +59,7 @@ export function CompositionEditor({ lesson, page, editor }: InteractivePageProps
       isDraggable
       lesson={lesson}
       page={page}
-      aspectRatio={page.canvas.width / page.canvas.height}
+      aspectRatio={aspectRatio}
       renderCanvas={(size) => (
         <CompositionCanvas
           key={panelIndex}
@@ -90,13 +93,23 @@ export function CompositionEditor({ lesson, page, editor }: InteractivePageProps
         )}
       </View>
       {page.addableSpriteIds.length > 0 && <SpriteTray spriteIds={page.addableSpriteIds} onAdd={addItem} />}
-      <PageActions canReset={pageState.isChanged} onReset={resetPanels}>
+      <PageActions>
         <ActionButton
           isRepeatable
           icon="corner-up-left"
           label={t('interactive.undo')}
           disabled={!pageState.canUndo}
           onPress={pageState.undoChange}
+        />
+        <ResetButton isChanged={pageState.isChanged} onReset={resetPanels} />
+        <KeepButton
+          lesson={lesson}
+          aspectRatio={aspectRatio}
+          renderPictures={(size) =>
+            pageState.state.map((panelItems, index) => (
+              <CompositionPicture key={index} page={page} panelIndex={index} items={panelItems} size={size} />
+            ))
+          }
         />
       </PageActions>
     </InteractiveLayout>

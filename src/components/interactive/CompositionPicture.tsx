@@ -23,7 +23,7 @@ export function CompositionPicture({ page, panelIndex, items, size, children }: 
   return (
     <View style={[styles.panel, size, { backgroundColor }]}>
       <View style={[StyleSheet.absoluteFill, styles.background]}>
-        <PictureImage imageId={backgroundImageId} />
+        {backgroundImageId && <PictureImage imageId={backgroundImageId} />}
       </View>
       {items.map((item) => {
         const sprite = catalogue.getSprite(item.spriteId);

@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { fixedColors, sizes, spacing } from '@/design/tokens';
+import { durations, fixedColors, sizes, spacing } from '@/design/tokens';
 import type { Crop, Size } from '@/lib/catalogue/schemas/primitives';
 import { getCropCenter, transformCrop } from '@/lib/interactive/cropEditor';
 import { TRANSFORM_STEPS, type TransformStepName } from '@/lib/interactive/transform';
@@ -35,7 +35,7 @@ export function CropCanvas({ imageId, crop, size, onChangeEnd }: CropCanvasProps
   const gesture = useCropGesture(liveCrop, size, onChangeEnd);
 
   useEffect(() => {
-    liveCrop.set(crop);
+    liveCrop.set(withTiming(crop, { duration: durations.transition }));
   }, [crop, liveCrop]);
 
   const frameStyle = useAnimatedStyle(() => {

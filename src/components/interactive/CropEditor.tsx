@@ -13,7 +13,8 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { CropCanvas } from './CropCanvas';
 import { CropPicture } from './CropPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { ActionButton, PageActions } from './PageActions';
+import { KeepButton } from './KeepButton';
+import { ActionButton, PageActions, ResetButton } from './PageActions';
 
 export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_editor'>): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_
 
   function renderResult(size: Size): ReactNode {
     return (
-      <Reveal style={[styles.result, size]}>
+      <Reveal accessible role="img" aria-label={t('interactive.cropResult')} style={[styles.result, size]}>
         <CropPicture imageId={page.imageId} crop={crop} size={fitSize(parseAspectRatio(aspectRatio), size)} />
       </Reveal>
     );
@@ -55,11 +56,17 @@ export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_
         value={aspectRatio}
         onChange={(name) => pageState.saveState(changeAspectRatio(crop, name, imageAspectRatio))}
       />
-      <PageActions canReset={pageState.isChanged} onReset={pageState.resetState}>
+      <PageActions>
         <ActionButton
           icon={isResultShown ? 'crop' : 'eye'}
           label={t(isResultShown ? 'interactive.showFrame' : 'interactive.showResult')}
           onPress={() => setIsResultShown(!isResultShown)}
+        />
+        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
+        <KeepButton
+          lesson={lesson}
+          aspectRatio={parseAspectRatio(aspectRatio)}
+          renderPictures={(size) => [<CropPicture key={page.id} imageId={page.imageId} crop={crop} size={size} />]}
         />
       </PageActions>
     </InteractiveLayout>

@@ -12,7 +12,7 @@ import { ContentImage, useImageAspectRatio } from '../ui/ContentImage';
 import { Slider } from '../ui/Slider';
 import { CanvasFrame } from './CanvasFrame';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { PageActions } from './PageActions';
+import { PageActions, ResetButton } from './PageActions';
 
 interface SequenceFrameProps {
   imageId: string;
@@ -66,7 +66,9 @@ export function ImageSequence({ lesson, page, editor }: InteractivePageProps<'im
         onChange={previewFrame}
         onChangeEnd={pageState.saveState}
       />
-      <PageActions canReset={pageState.isChanged} onReset={pageState.resetState} />
+      <PageActions>
+        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
+      </PageActions>
     </InteractiveLayout>
   );
 }

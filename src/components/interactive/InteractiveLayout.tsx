@@ -74,7 +74,7 @@ export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  phoneColumn: { paddingTop: spacing.sm, gap: spacing.xs },
+  phoneColumn: { paddingTop: spacing.sm, marginBottom: -spacing.sm, gap: spacing.xs },
   tabletColumn: { justifyContent: 'center' },
   introduction: { gap: spacing.xs },
   canvasArea: { flexGrow: 1, alignSelf: 'center', marginVertical: spacing.sm },

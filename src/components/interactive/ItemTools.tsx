@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing } from '@/design/tokens';
+import { radius, sizes } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -90,7 +90,7 @@ export function ItemTools({ palette, items, item, onChange }: ItemToolsProps): R
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  tool: { flexGrow: 1, minWidth: spacing.xxl, gap: 2 },
+  tool: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.full },
   swatch: { width: 30, height: 30, borderWidth: sizes.borderWidth, borderRadius: radius.full },
 });

@@ -33,20 +33,14 @@ export function HoldButton({ label, isHeld, onChange }: HoldButtonProps): ReactN
   );
 }
 
-interface PageActionsProps extends PropsWithChildren {
-  canReset: boolean;
-  onReset(): void;
+export function ResetButton({ isChanged, onReset }: { isChanged: boolean; onReset(): void }): ReactNode {
+  const { t } = useTranslation();
+  return <ActionButton label={t('interactive.reset')} disabled={!isChanged} onPress={onReset} />;
 }
 
-/** The last row of an interactive page: its own action (`children`), then Reset. */
-export function PageActions({ canReset, onReset, children }: PageActionsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.row}>
-      {children}
-      <ActionButton label={t('interactive.reset')} disabled={!canReset} onPress={onReset} />
-    </View>
-  );
+/** The last row of an interactive page. */
+export function PageActions({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ export function SpritePicture({ sprite, scale, color }: SpritePictureProps): Rea
   return (
     <View style={{ width: sprite.width * scale, height: sprite.height * scale, pointerEvents: 'none' }}>
       {shapes.length > 0 && <ShapeLayer viewBox={sprite} shapes={shapes} />}
-      <PictureImage imageId={sprite.imageId} />
+      {sprite.imageId && <PictureImage imageId={sprite.imageId} />}
     </View>
   );
 }

@@ -9,7 +9,8 @@ import { replaceAtIndex } from '@/lib/replaceAtIndex';
 
 import { CanvasFrame } from './CanvasFrame';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { HoldButton, PageActions } from './PageActions';
+import { KeepButton } from './KeepButton';
+import { HoldButton, PageActions, ResetButton } from './PageActions';
 import { TypographyField } from './TypographyField';
 import { TypographyPicture } from './TypographyPicture';
 
@@ -19,13 +20,14 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
   const { t } = useTranslation();
   const pageState = usePageState(editor, page.id, (storedState) => parseTypographyValues(page, storedState));
   const [isComparing, setIsComparing] = useState(false);
+  const aspectRatio = page.canvas.width / page.canvas.height;
   const blocks = applyTypographyValues(page, pageState.state);
   const hasTwoColumns = page.controls.length > MAX_SINGLE_COLUMN_CONTROL_COUNT;
   return (
     <InteractiveLayout
       lesson={lesson}
       page={page}
-      aspectRatio={page.canvas.width / page.canvas.height}
+      aspectRatio={aspectRatio}
       renderCanvas={(size) => (
         <CanvasFrame accessible>
           <TypographyPicture page={page} blocks={isComparing ? page.blocks : blocks} size={size} />
@@ -45,8 +47,14 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
           </View>
         ))}
       </View>
-      <PageActions canReset={pageState.isChanged} onReset={pageState.resetState}>
+      <PageActions>
         <HoldButton label={t('interactive.holdToCompare')} isHeld={isComparing} onChange={setIsComparing} />
+        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
+        <KeepButton
+          lesson={lesson}
+          aspectRatio={aspectRatio}
+          renderPictures={(size) => [<TypographyPicture key={page.id} page={page} blocks={blocks} size={size} />]}
+        />
       </PageActions>
     </InteractiveLayout>
   );

@@ -47,7 +47,7 @@ export function TypographyPicture({ page, blocks, size }: TypographyPictureProps
         backgroundColor: page.backgroundColor,
       }}
     >
-      <PictureImage imageId={page.backgroundImageId} />
+      {page.backgroundImageId && <PictureImage imageId={page.backgroundImageId} />}
       {blocks.map((block) => (
         <Text key={block.id} allowFontScaling={false} style={getBlockStyle(block, block.text[language], scale)}>
           {block.text[language]}

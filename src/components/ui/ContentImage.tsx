@@ -11,10 +11,11 @@ interface ContentImageProps {
   style: StyleProp<ImageStyle>;
   /** Hides the image from screen readers, for use inside a control that has its own name. */
   isDecorative?: boolean;
+  onDisplay?(): void;
 }
 
 /** A bundled image, in the interface language. */
-export function ContentImage({ imageId, style, isDecorative = false }: ContentImageProps): ReactNode {
+export function ContentImage({ imageId, style, isDecorative = false, onDisplay }: ContentImageProps): ReactNode {
   const { catalogue } = useServices();
   const language = useLanguage();
   const { description, focalPoint } = catalogue.getImage(imageId);
@@ -26,6 +27,7 @@ export function ContentImage({ imageId, style, isDecorative = false }: ContentIm
       accessibilityLabel={isDecorative ? '' : description[language]}
       contentFit="cover"
       contentPosition={{ left: `${focalPoint.x * 100}%`, top: `${focalPoint.y * 100}%` }}
+      onDisplay={onDisplay}
       style={style}
     />
   );
