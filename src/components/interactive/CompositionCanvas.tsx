@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { sizes } from '@/design/tokens';
+import type { Point } from '@/lib/catalogue/schemas/primitives';
 import type { CompositionItem } from '@/lib/interactive/compositionEditor';
 import { useServices } from '@/services/ServicesContext';
 
@@ -18,6 +19,7 @@ export function CompositionCanvas(props: CompositionPictureProps & ItemEditingPr
   const { page, panelIndex, items, size, selectedItem, onSelect, onChangeEnd } = props;
   const { catalogue } = useServices();
   const draftItem = useSharedValue<CompositionItem | null>(null);
+  const handleDragPoint = useSharedValue<Point | null>(null);
   const scale = size.width / page.canvas.width;
   const spriteSizes = Object.fromEntries(
     items.map(({ spriteId }) => {
@@ -26,7 +28,7 @@ export function CompositionCanvas(props: CompositionPictureProps & ItemEditingPr
     }),
   );
   const geometry = { canvas: page.canvas, spriteSizes, touchRadius: sizes.touchTarget / 2 / scale };
-  const panel = { geometry, scale, draftItem };
+  const panel = { geometry, scale, draftItem, handleDragPoint };
   const gesture = useCompositionGesture(panel, props);
 
   // The draft is discarded only after the saved items have rendered, so the item does not jump back in between.

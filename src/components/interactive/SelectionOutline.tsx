@@ -5,17 +5,18 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { fixedColors, radius, shadows, sizes } from '@/design/tokens';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 import type { CompositionItem } from '@/lib/interactive/compositionEditor';
-import { getHandlePosition, getItemSize } from '@/lib/interactive/compositionGeometry';
+import { getDirection, getHandlePosition, getItemSize } from '@/lib/interactive/compositionGeometry';
 
 import { Icon } from '../ui/Icon';
 import { getLiveItem, type LivePanel } from './useCompositionGesture';
 
 const HANDLE_SIZE = 26;
 const OUTLINE_MARGIN = 4;
+const ICON_ARROW_ANGLE = -45;
 
 /** The box around the selected item, and the handle that scales and rotates it. */
 export function SelectionOutline({ panel, item }: { panel: LivePanel; item: CompositionItem }): ReactNode {
-  const { geometry, scale, draftItem } = panel;
+  const { geometry, scale, draftItem, handleDragPoint } = panel;
 
   const outlineStyle = useAnimatedStyle(() => {
     const liveItem = getLiveItem(draftItem.get(), item);
@@ -35,11 +36,9 @@ export function SelectionOutline({ panel, item }: { panel: LivePanel; item: Comp
 
   const handleStyle = useAnimatedStyle(() => {
     const liveItem = getLiveItem(draftItem.get(), item);
-    const { x, y } = getHandlePosition(geometry, liveItem);
-    // The extra quarter turn aligns the icon's arrows with the item's diagonal.
-    return {
-      transform: [{ translateX: x * scale }, { translateY: y * scale }, { rotate: `${liveItem.rotation + 90}deg` }],
-    };
+    const point = handleDragPoint.get() ?? getHandlePosition(geometry, liveItem);
+    const angle = getDirection(liveItem, point) - ICON_ARROW_ANGLE;
+    return { transform: [{ translateX: point.x * scale }, { translateY: point.y * scale }, { rotate: `${angle}deg` }] };
   });
 
   return (

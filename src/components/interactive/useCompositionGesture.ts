@@ -22,6 +22,8 @@ export interface LivePanel {
   scale: number;
   /** The item that a gesture is changing, until the change is saved. */
   draftItem: SharedValue<CompositionItem | null>;
+  /** The position of the finger while it drags the handle. */
+  handleDragPoint: SharedValue<Point | null>;
 }
 
 export interface ItemEditingProps {
@@ -44,7 +46,7 @@ export function getLiveItem(draftItem: CompositionItem | null, item: Composition
 
 /** One finger drags an item or its handle; two fingers scale and rotate the selected item. All run on the UI thread. */
 export function useCompositionGesture(
-  { geometry, scale, draftItem }: LivePanel,
+  { geometry, scale, draftItem, handleDragPoint }: LivePanel,
   { items, selectedItem, onSelect, onChangeEnd }: ItemEditingProps,
 ): ComposedGesture {
   const activeDrag = useSharedValue<Drag | null>(null);
@@ -70,11 +72,11 @@ export function useCompositionGesture(
   function saveDraft(): void {
     'worklet';
     const item = draftItem.get();
+    handleDragPoint.set(null);
     if (item) scheduleOnRN(onChangeEnd, item);
   }
 
   const pan = Gesture.Pan()
-    .withTestId('composition-pan')
     .minDistance(sizes.dragThreshold)
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches, changedTouches }, stateManager) => {
@@ -95,7 +97,9 @@ export function useCompositionGesture(
       const drag = activeDrag.get();
       const { width, height } = geometry.canvas;
       if (drag?.isOnHandle) {
-        draftItem.set(dragItemHandle(geometry, drag.item, drag.startPoint, convertToCanvasPoint(event)));
+        const point = convertToCanvasPoint(event);
+        handleDragPoint.set(point);
+        draftItem.set(dragItemHandle(geometry, drag.item, drag.startPoint, point));
       } else {
         transformDraft(drag?.item, { offsetX: event.changeX / scale / width, offsetY: event.changeY / scale / height });
       }
@@ -103,7 +107,6 @@ export function useCompositionGesture(
     .onEnd(saveDraft);
 
   const pinch = Gesture.Pinch()
-    .withTestId('composition-pinch')
     .onChange(({ scaleChange }) => {
       'worklet';
       if (activeDrag.get()?.isOnHandle) activeDrag.set(null);

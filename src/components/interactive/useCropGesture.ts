@@ -31,7 +31,6 @@ export function useCropGesture(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('crop-pan')
     .minDistance(sizes.dragThreshold)
     .averageTouches(true)
     .onBegin(({ x, y }) => {

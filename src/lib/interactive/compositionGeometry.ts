@@ -14,6 +14,13 @@ export interface PanelGeometry {
 /** Limits of an item's longer side, as fractions of the canvas width. */
 const MIN_ITEM_EXTENT = 0.04;
 const MAX_ITEM_EXTENT = 1.5;
+const HANDLE_MARGIN_FRACTION = 0.7;
+const CORNER_DIRECTIONS = [
+  { x: 1, y: 1 },
+  { x: 1, y: -1 },
+  { x: -1, y: 1 },
+  { x: -1, y: -1 },
+];
 const SNAP_ANGLE_DEGREES = 6;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -40,7 +47,7 @@ function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-function getDirection(from: Point, to: Point): number {
+export function getDirection(from: Point, to: Point): number {
   'worklet';
   return convertToDegrees(Math.atan2(to.y - from.y, to.x - from.x));
 }
@@ -73,20 +80,24 @@ export function transformItem(
   };
 }
 
-/** The handle lies just outside the item's bottom right corner, or at the nearest point inside the canvas. */
+/** The handle lies just outside the item's first corner that is on the canvas, or at the canvas edge if none is. */
 export function getHandlePosition(geometry: PanelGeometry, item: CompositionItem): Point {
   'worklet';
   const { canvas, touchRadius } = geometry;
   const { width, height } = getItemSize(geometry, item);
-  const margin = touchRadius * 0.7;
-  const corner = rotatePoint(
-    { x: Math.max(touchRadius, (width + margin) / 2), y: Math.max(touchRadius, (height + margin) / 2) },
-    item.rotation,
-  );
-  return {
-    x: clampNumber(item.x + corner.x, margin, canvas.width - margin),
-    y: clampNumber(item.y + corner.y, margin, canvas.height - margin),
-  };
+  const margin = touchRadius * HANDLE_MARGIN_FRACTION;
+  const halfWidth = Math.max(touchRadius, (width + margin) / 2);
+  const halfHeight = Math.max(touchRadius, (height + margin) / 2);
+  const candidates = CORNER_DIRECTIONS.map(({ x, y }) => {
+    const offset = rotatePoint({ x: x * halfWidth, y: y * halfHeight }, item.rotation);
+    const corner = { x: item.x + offset.x, y: item.y + offset.y };
+    const position = {
+      x: clampNumber(corner.x, margin, canvas.width - margin),
+      y: clampNumber(corner.y, margin, canvas.height - margin),
+    };
+    return { position, isOnCanvas: getDistance(corner, position) < margin };
+  });
+  return (candidates.find(({ isOnCanvas }) => isOnCanvas) ?? candidates[0]).position;
 }
 
 /** Scales and rotates the item about its centre. The rotation snaps to upright and to its value before the drag. */
@@ -105,8 +116,7 @@ export function dragItemHandle(
 
 export function isPointOnHandle(geometry: PanelGeometry, item: CompositionItem, point: Point): boolean {
   'worklet';
-  const distance = getDistance(point, getHandlePosition(geometry, item));
-  return distance < Math.min(geometry.touchRadius, getDistance(point, item));
+  return getDistance(point, getHandlePosition(geometry, item)) < geometry.touchRadius;
 }
 
 function isPointOnItem(geometry: PanelGeometry, item: CompositionItem, point: Point): boolean {
