@@ -10,6 +10,8 @@ export interface ImageOptions {
   size?: ImageSize;
   /** Encodes exact colours. For flat colour plates. */
   lossless?: boolean;
+  /** Lossy WebP quality from 1 to 100. Flat artwork stays sharp below the default. */
+  quality?: number;
   /** Keeps the background transparent. For cut-outs. */
   transparent?: boolean;
   /** Renders `<id>_en` and `<id>_zh`. For images that contain text. */

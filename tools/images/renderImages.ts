@@ -29,7 +29,7 @@ async function renderFile(definition: ImageDefinition, language: Language, isDra
   try {
     const scale = isDraft ? DRAFT_SCALE : 1;
     const image = await definition.renderImage({ language, scale, tempDirectory, getBrowser });
-    const byteCount = await writeImage(image, outputPath, definition.lossless);
+    const byteCount = await writeImage(image, outputPath, definition);
     console.log(`${fileName}  ${Math.round(byteCount / 1024)} KB  ${((Date.now() - startTime) / 1000).toFixed(1)} s`);
     return outputPath;
   } finally {

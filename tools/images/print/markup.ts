@@ -67,6 +67,7 @@ export function placeMotif(elements: string, left: number, top: number, size: nu
 export function definePrint(id: string, drawMarkup: (t: Translate) => string): ImageDefinition {
   return defineIllustration(id, (language) => drawMarkup((en, zh) => (language === 'en' ? en : zh)), {
     localized: true,
+    quality: 66,
   });
 }
 

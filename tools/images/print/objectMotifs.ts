@@ -3,7 +3,7 @@ import { INK } from './markup';
 
 export function drawLanternMotif(color: string): string {
   const ribs = [18, 42, 64].map((radius) => `<ellipse cx="100" cy="92" rx="${radius}" ry="62"/>`);
-  return `<path d="M100-400V170" stroke="${INK.ochre}" stroke-width="1.5"/>
+  return `<path d="M100-800V170" stroke="${INK.ochre}" stroke-width="1.5"/>
     <ellipse cx="100" cy="92" rx="80" ry="63" fill="${color}"/>
     <g fill="${INK.yellow}" fill-opacity=".13" stroke="#00000030">${ribs.join('')}</g>
     <path d="M74 22h52v13H74zM74 149h52v13H74zM96 170h8l4 34H92z" fill="${INK.ochre}"/>`;
