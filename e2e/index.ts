@@ -1,2 +1,3 @@
 // One process runs every flow, so that they share one dev server and one browser.
 import './lesson.flow';
+import './journal.flow';

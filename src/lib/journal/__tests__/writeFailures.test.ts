@@ -1,0 +1,68 @@
+import { createDatabase } from '@/lib/database/database';
+import { listReferencedPaths } from '@/lib/media/mediaReferences';
+
+import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
+import { openSqlJsConnection } from '../../../../dev/node/sqlJsConnection';
+import { seedDraft, seedEntry } from '../../../../dev/seed/journal';
+import { listDrafts, updateDraft } from '../draftRepository';
+import { listEntries } from '../entryRepository';
+import { deleteEntry, saveDraft, updateEntry } from '../journalOperations';
+
+/** Returns an environment in which the write that brings injection.remainingWriteCount to 0 fails. */
+function createInjectableEnvironment() {
+  const environment = createNodeEnvironment();
+  const injection = { remainingWriteCount: Infinity };
+
+  function injectFailures(service, methodNames) {
+    for (const methodName of methodNames) {
+      const runMethod = service[methodName];
+      service[methodName] = async (...parameters) => {
+        if (parameters[0] !== 'ROLLBACK' && --injection.remainingWriteCount === 0) throw new Error('Injected failure');
+        return runMethod(...parameters);
+      };
+    }
+    return service;
+  }
+
+  injectFailures(environment.fileStore, ['writeBytes', 'moveFile', 'deleteFile']);
+  environment.services.database = createDatabase(async () =>
+    injectFailures(await openSqlJsConnection(), ['runStatement', 'runScript']),
+  );
+  return { environment, injection };
+}
+
+async function readJournal({ services: { database } }) {
+  return { entries: await listEntries(database), drafts: await listDrafts(database) };
+}
+
+async function seedEditedEntry(environment) {
+  const { id } = await seedEntry(environment, { note: 'Saved' });
+  await updateDraft(environment.services.database, id, { note: 'Edited', effect: 'warm' });
+  return id;
+}
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['creating a draft', 5, seedDraft, (environment) => seedDraft(environment)],
+  ['saving a new entry', 8, seedDraft, ({ services }, id) => saveDraft(services, id)],
+  ['saving an edit', 10, seedEditedEntry, ({ services }, id) => saveDraft(services, id)],
+  ['changing the effect', 10, seedEditedEntry, ({ services }, id) => updateEntry(services, id, { effect: 'mono' })],
+  ['deleting', 8, seedEditedEntry, ({ services }, id) => deleteEntry(services, id)],
+])('%s loses no file or draft if any of its %i writes fails', async (_name, writeCount, seedData, runOperation) => {
+  for (let writeNumber = 1; writeNumber <= writeCount + 1; writeNumber += 1) {
+    const { environment, injection } = createInjectableEnvironment();
+    const entryId = await seedData(environment);
+    const journalBefore = await readJournal(environment);
+
+    injection.remainingWriteCount = writeNumber;
+    const [{ status }] = await Promise.allSettled([runOperation(environment, entryId)]);
+
+    expect(injection.remainingWriteCount <= 0).toBe(writeNumber <= writeCount);
+    const referencedPaths = await listReferencedPaths(environment.services.database);
+    expect(await environment.fileStore.listFiles('media')).toEqual(expect.arrayContaining(referencedPaths));
+    if (status === 'rejected') expect(await readJournal(environment)).toEqual(journalBefore);
+    else expect(await readJournal(environment)).not.toEqual(journalBefore);
+  }
+});

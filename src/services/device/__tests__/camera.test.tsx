@@ -1,0 +1,36 @@
+import { render } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { launchCameraAsync } from 'expo-image-picker';
+import { createRef } from 'react';
+
+import { camera } from '../camera';
+
+jest.mock('expo-camera', () => ({ CameraView: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn() }));
+
+function renderPreview(props) {
+  render(<camera.Preview facing="back" zoom={1} {...props} />);
+  return CameraView.mock.lastCall[0];
+}
+
+test('takePicture rejects a result without a uri', async () => {
+  const ref = createRef();
+  renderPreview({ ref }).ref.current = { takePictureAsync: async () => ({ width: 3, height: 4 }) };
+  await expect(ref.current.takePicture()).rejects.toThrow('no uri');
+});
+
+test('the front camera mirrors the photo as it does the preview', () => {
+  expect(renderPreview({ facing: 'front' }).mirror).toBe(true);
+});
+
+test.each([
+  [1, 0],
+  [10, 0.5],
+])('on iOS, a magnification of %d is the zoom fraction %d', (zoom, expectedFraction) => {
+  expect(renderPreview({ zoom }).zoom).toBeCloseTo(expectedFraction);
+});
+
+test('takeSystemPhoto returns null on cancel', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await camera.takeSystemPhoto()).toBeNull();
+});

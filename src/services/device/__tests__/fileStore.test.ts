@@ -1,0 +1,60 @@
+import { File } from 'expo-file-system';
+
+import { fileStore } from '../fileStore';
+
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+      this.name = parts.at(-1);
+      this.exists = !this.uri.includes('missing');
+    }
+  }
+  class MockFile extends Entry {
+    size = 0;
+  }
+  class MockDirectory extends Entry {
+    list = () => [new MockFile(this.uri, 'a.jpg'), new MockDirectory(this.uri, 'nested')];
+  }
+  Object.assign(MockFile.prototype, {
+    delete: jest.fn(),
+    move: jest.fn(),
+    write: jest.fn(),
+    parentDirectory: { create: jest.fn() },
+  });
+  return {
+    File: MockFile,
+    Directory: MockDirectory,
+    Paths: { document: 'file:///Documents', cache: 'file:///Caches' },
+  };
+});
+
+test.each([
+  ['media/a.jpg', 'file:///Documents/media/a.jpg'],
+  ['cache/temporary/a.jpg', 'file:///Caches/temporary/a.jpg'],
+])('%s resolves to %s', (path, expectedUri) => {
+  expect(fileStore.getUri(path)).toBe(expectedUri);
+});
+
+test('writeBytes creates the parent directories', async () => {
+  await fileStore.writeBytes('media/a.jpg', new Uint8Array(1));
+  expect(File.prototype.parentDirectory.create).toHaveBeenCalledWith({ intermediates: true, idempotent: true });
+});
+
+test('moveFile rejects if the asynchronous move fails', async () => {
+  File.prototype.move.mockRejectedValue(new Error('ENOSPC'));
+  await expect(fileStore.moveFile('cache/a.jpg', 'media/a.jpg')).rejects.toThrow('ENOSPC');
+});
+
+test('deleteFile ignores a missing file', async () => {
+  await fileStore.deleteFile('media/missing.jpg');
+  expect(File.prototype.delete).not.toHaveBeenCalled();
+});
+
+test('getFileSize returns null for a missing file', async () => {
+  expect(await fileStore.getFileSize('media/missing.jpg')).toBeNull();
+});
+
+test('listFiles returns relative paths and omits directories', async () => {
+  expect(await fileStore.listFiles('media')).toEqual(['media/a.jpg']);
+});
