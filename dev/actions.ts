@@ -4,6 +4,7 @@ import type { DevEnvironment } from './environment';
 import { createFixtureCatalogue } from './fixtureCatalogue';
 import { seedDraft, seedJournal } from './seed/journal';
 import { seedAnsweredLesson, seedCompletedDays } from './seed/lessons';
+import { seedWork } from './seed/works';
 
 interface DevAction {
   label: string;
@@ -34,6 +35,14 @@ export const DEV_ACTIONS = {
       for (const course of services.catalogue.listCourses().slice(0, 3).reverse())
         await seedCompletedDays(services, course.id, 2);
     },
+  },
+  createWork: {
+    label: 'General plan: a work with two versions',
+    run: (environment) => seedWork(environment),
+  },
+  fillWorkHistory: {
+    label: 'General plan: a work with 50 versions',
+    run: (environment) => seedWork(environment, 50),
   },
   publishVersionTwo: {
     label: 'Publish version 2 of the general plan',

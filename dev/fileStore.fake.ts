@@ -1,3 +1,5 @@
+import SparkMD5 from 'spark-md5';
+
 import type { FileStore } from '@/services/fileStore';
 
 import type { Faults } from './faults';
@@ -54,6 +56,13 @@ export function createFakeFileStore(
     listFiles: async (directoryPath) =>
       listDescendants(directoryPath).filter((path) => path.lastIndexOf('/') === directoryPath.length),
     readBase64: async (path) => btoa(Array.from(await readBytes(path), (byte) => String.fromCharCode(byte)).join('')),
+    readText: async (path) => new TextDecoder().decode(await readBytes(path)),
+    readFirstBytes: async (path, byteCount) => (await readBytes(path)).subarray(0, byteCount),
+    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
+    async getChecksum(path) {
+      const bytes = files.get(path);
+      return bytes ? { size: bytes.length, md5: SparkMD5.ArrayBuffer.hash(new Uint8Array(bytes).buffer) } : null;
+    },
     importFile: async (sourceUri, targetPath) => writeBytes(targetPath, await readUri(sourceUri)),
     async moveFile(sourcePath, targetPath) {
       await writeBytes(targetPath, await readBytes(sourcePath));

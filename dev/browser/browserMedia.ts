@@ -1,20 +1,33 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { captureRef } from 'react-native-view-shot';
 
 import type { SkiaModule } from '@/services/device/skiaRenderer';
 import type { Services } from '@/services/services';
 
+import { createFakeArchiver } from '../archiver.fake';
 import { createFakeCamera } from '../camera.fake';
 import type { DevEnvironment } from '../environment';
 import type { Faults } from '../faults';
 import { createFakeFileStore, type FakeFileStore } from '../fileStore.fake';
 import { createFakeImageProcessor } from '../imageProcessor.fake';
+import { createFakePdfPrinter } from '../pdfPrinter.fake';
 import { createFakePhotoLibrary } from '../photoLibrary.fake';
 import { createFakeShareSheet, type SharedFile } from '../shareSheet.fake';
 import { createCameraScene } from './cameraScene';
 import { createObjectUrl, openIndexedDbBackend } from './indexedDbBackend';
 
-type BrowserMedia = Pick<Services, 'camera' | 'imageProcessor' | 'photoLibrary' | 'shareSheet' | 'viewCapture'> & {
+type BrowserMedia = Pick<
+  Services,
+  | 'archiver'
+  | 'camera'
+  | 'documentPicker'
+  | 'pdfPrinter'
+  | 'imageProcessor'
+  | 'photoLibrary'
+  | 'shareSheet'
+  | 'viewCapture'
+> & {
   fileStore: FakeFileStore;
 };
 
@@ -29,6 +42,16 @@ function loadSkia(): Promise<SkiaModule> {
 
 function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
   Object.assign(document.createElement('a'), { href: createObjectUrl(bytes, mimeType), download: fileName }).click();
+}
+
+/** Opens the print dialog for the HTML that the fake printer wrote. The dialog can save it as a PDF. */
+function printFile({ bytes }: SharedFile): void {
+  const frame = Object.assign(document.createElement('iframe'), {
+    hidden: true,
+    srcdoc: new TextDecoder().decode(bytes),
+  });
+  frame.addEventListener('load', () => frame.contentWindow?.print());
+  document.body.append(frame);
 }
 
 export async function createBrowserMedia(
@@ -50,10 +73,15 @@ export async function createBrowserMedia(
 
   return {
     fileStore,
+    archiver: createFakeArchiver(fileStore),
+    documentPicker: { pickDocument: async () => (await getDocumentAsync({ base64: false })).assets?.[0] ?? null },
+    pdfPrinter: createFakePdfPrinter(fileStore),
     camera: createFakeCamera(faults, createCameraScene(getSampleImageUri)),
     imageProcessor: createFakeImageProcessor(fileStore, loadSkia),
     photoLibrary: createFakePhotoLibrary(faults, fileStore, chooseImages),
-    shareSheet: createFakeShareSheet(fileStore, downloadFile),
+    shareSheet: createFakeShareSheet(fileStore, (file) =>
+      file.mimeType === 'application/pdf' ? printFile(file) : downloadFile(file),
+    ),
     viewCapture: { captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', result: 'data-uri' }) },
   };
 }

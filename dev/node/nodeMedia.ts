@@ -2,16 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '@/services/services';
 
+import { createFakeArchiver } from '../archiver.fake';
 import { createFakeCamera } from '../camera.fake';
+import { createFakeDocumentPicker, type FakeDocumentPicker } from '../documentPicker.fake';
 import type { DevEnvironment } from '../environment';
 import type { Faults } from '../faults';
 import { createFakeFileStore, type FakeFileStore, type FileBackend } from '../fileStore.fake';
 import { createFakeImageProcessor } from '../imageProcessor.fake';
+import { createFakePdfPrinter } from '../pdfPrinter.fake';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from '../photoLibrary.fake';
 import { createFakeShareSheet, type FakeShareSheet } from '../shareSheet.fake';
 import { loadSkia } from './loadSkia';
 
-export interface NodeMediaServices extends Pick<Services, 'camera' | 'imageProcessor' | 'viewCapture'> {
+export interface NodeMediaServices extends Pick<
+  Services,
+  'archiver' | 'camera' | 'pdfPrinter' | 'imageProcessor' | 'viewCapture'
+> {
+  documentPicker: FakeDocumentPicker;
   fileStore: FakeFileStore;
   photoLibrary: FakePhotoLibrary;
   shareSheet: FakeShareSheet;
@@ -61,6 +68,9 @@ export function createNodeMedia(faults: Faults): NodeMediaServices & Pick<DevEnv
   return {
     getSampleImageUri,
     fileStore,
+    archiver: createFakeArchiver(fileStore),
+    documentPicker: createFakeDocumentPicker(fileStore),
+    pdfPrinter: createFakePdfPrinter(fileStore),
     camera: createFakeCamera(faults, { captureImage: getNextSampleUri }),
     imageProcessor: createFakeImageProcessor(fileStore, loadSkia),
     photoLibrary: createFakePhotoLibrary(faults, fileStore, async () => [await getNextSampleUri()]),

@@ -98,6 +98,35 @@ CREATE TABLE lesson_photos (
   UNIQUE (lesson_record_id, position)
 ) STRICT;
 
+CREATE TABLE works (
+  id TEXT PRIMARY KEY,
+  lesson_record_id TEXT NOT NULL UNIQUE REFERENCES lesson_records (id) ON DELETE CASCADE,
+  title TEXT NOT NULL,
+  draft_caption TEXT NOT NULL,
+  created_at TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE work_versions (
+  id TEXT PRIMARY KEY,
+  work_id TEXT NOT NULL REFERENCES works (id) ON DELETE CASCADE,
+  number INTEGER NOT NULL, -- the highest is the current version
+  caption TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  UNIQUE (work_id, number)
+) STRICT;
+
+CREATE TABLE work_images (
+  work_id TEXT NOT NULL REFERENCES works (id) ON DELETE CASCADE,
+  version_id TEXT REFERENCES work_versions (id) ON DELETE CASCADE, -- NULL for the draft
+  position INTEGER NOT NULL,
+  path TEXT NOT NULL,
+  thumbnail_path TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL,
+  journal_entry_id TEXT -- the entry may have been deleted
+) STRICT;
+CREATE INDEX work_images_version_id ON work_images (version_id, work_id, position);
+
 -- Every column in media_references has an index, so that looking up a path scans no table.
 CREATE INDEX journal_entries_original_path ON journal_entries (original_path);
 CREATE INDEX journal_entries_original_thumbnail_path ON journal_entries (original_thumbnail_path);
@@ -107,6 +136,8 @@ CREATE INDEX journal_drafts_original_path ON journal_drafts (original_path);
 CREATE INDEX journal_drafts_original_thumbnail_path ON journal_drafts (original_thumbnail_path);
 CREATE INDEX lesson_photos_path ON lesson_photos (path);
 CREATE INDEX lesson_photos_thumbnail_path ON lesson_photos (thumbnail_path);
+CREATE INDEX work_images_path ON work_images (path);
+CREATE INDEX work_images_thumbnail_path ON work_images (thumbnail_path);
 
 CREATE VIEW media_references (path) AS
   SELECT original_path FROM journal_entries
@@ -116,5 +147,7 @@ CREATE VIEW media_references (path) AS
   UNION ALL SELECT original_path FROM journal_drafts
   UNION ALL SELECT original_thumbnail_path FROM journal_drafts
   UNION ALL SELECT path FROM lesson_photos
-  UNION ALL SELECT thumbnail_path FROM lesson_photos;
+  UNION ALL SELECT thumbnail_path FROM lesson_photos
+  UNION ALL SELECT path FROM work_images
+  UNION ALL SELECT thumbnail_path FROM work_images;
 `;

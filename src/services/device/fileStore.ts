@@ -1,18 +1,24 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { CACHE_PATH_PREFIX, type FileStore } from '../fileStore';
+
+/** A directory of its own, apart from the database, so that a backup can zip it in place. */
+export function getDocumentsRoot(): Directory {
+  return new Directory(Paths.document, 'library');
+}
 
 function resolvePath(path: string): [root: Directory, relativePath: string] {
   return path.startsWith(CACHE_PATH_PREFIX)
     ? [Paths.cache, path.slice(CACHE_PATH_PREFIX.length)]
-    : [Paths.document, path];
+    : [getDocumentsRoot(), path];
 }
 
 function getFile(path: string): File {
   return new File(...resolvePath(path));
 }
 
-function prepareTargetFile(path: string): File {
+export function prepareTargetFile(path: string): File {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -32,6 +38,23 @@ export const fileStore: FileStore = {
   },
   readBytes: (path) => getFile(path).bytes(),
   readBase64: (path) => getFile(path).base64(),
+  readText: (path) => getFile(path).text(),
+  async readFirstBytes(path, byteCount) {
+    const handle = getFile(path).open();
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+  async getChecksum(path) {
+    // File.md5 is synchronous, and would block progress and Cancel.
+    const info = await getInfoAsync(getFile(path).uri, { md5: true });
+    if (!info.exists) return null;
+    if (!info.md5) throw new Error(`getInfoAsync returned no md5 for path=${path}`);
+    return { size: info.size, md5: info.md5.toLowerCase() };
+  },
+  writeText: async (path, text) => prepareTargetFile(path).write(text),
   writeBytes: async (path, bytes) => prepareTargetFile(path).write(bytes),
   importFile: async (sourceUri, targetPath) =>
     new File(sourceUri).copy(prepareTargetFile(targetPath), { overwrite: true }),

@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { camera } from './camera';
 import { cases } from './cases';
 import { common } from './common';
@@ -9,9 +10,12 @@ import { legal } from './legal';
 import { lesson } from './lesson';
 import { media } from './media';
 import { paywall } from './paywall';
+import { settings } from './settings';
+import { works } from './works';
 
 export const messages = {
   axisNames,
+  backup,
   camera,
   cases,
   common,
@@ -25,4 +29,6 @@ export const messages = {
   media,
   paywall,
   poleSentences,
+  settings,
+  works,
 };

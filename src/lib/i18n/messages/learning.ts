@@ -27,6 +27,7 @@ export const learning = {
   choicesSoFar: { en: 'Your choices so far', zh: '你目前的选择' },
   quoteSource: { en: 'You, on day {{day}} of {{course}}', zh: '你写于《{{course}}》第 {{day}} 天' },
   sharePreference: { en: 'Share: {{axis}}', zh: '分享：{{axis}}' },
+  shareCard: { en: 'Share this card', zh: '分享这张卡片' },
   searchWords: { en: 'Search words', zh: '搜索词汇' },
   noWordsTitle: { en: 'No word matches that', zh: '没有找到这个词' },
   noWordsMessage: {

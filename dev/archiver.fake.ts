@@ -1,0 +1,38 @@
+import { unzipSync, zipSync } from 'fflate';
+
+import type { ArchiveEntry, Archiver } from '@/services/archiver';
+import { CACHE_PATH_PREFIX } from '@/services/fileStore';
+
+import type { FakeFileStore } from './fileStore.fake';
+
+/** Reads and writes real zip files in the fake file store. */
+export function createFakeArchiver(fileStore: FakeFileStore): Archiver {
+  return {
+    async zipDocuments(archivePath, { onProgress }) {
+      const documents = [...fileStore.files].filter(([path]) => !path.startsWith(CACHE_PATH_PREFIX));
+      await fileStore.writeBytes(archivePath, zipSync(Object.fromEntries(documents), { level: 0 }));
+      onProgress(1);
+    },
+
+    async listEntries(archivePath) {
+      const entries: ArchiveEntry[] = [];
+      unzipSync(await fileStore.readBytes(archivePath), {
+        filter({ name, originalSize }) {
+          entries.push({ path: name, size: originalSize });
+          return false;
+        },
+      });
+      return entries;
+    },
+
+    async extractEntries(archivePath, directoryPath, { onProgress }, entryPaths) {
+      const files = unzipSync(await fileStore.readBytes(archivePath), {
+        filter: ({ name }) => !name.endsWith('/') && (entryPaths?.includes(name) ?? true),
+      });
+      // Both native libraries treat a backslash as a separator.
+      for (const [name, bytes] of Object.entries(files))
+        await fileStore.writeBytes(`${directoryPath}/${name.replaceAll('\\', '/')}`, bytes);
+      onProgress(1);
+    },
+  };
+}

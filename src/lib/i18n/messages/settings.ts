@@ -1,0 +1,26 @@
+export const settings = {
+  title: { en: 'Settings', zh: '设置' },
+  purchases: { en: 'Purchases', zh: '购买' },
+  isMember: { en: 'You’re a member', zh: '你已是会员' },
+  isNotMember: { en: 'You’re not a member', zh: '你还不是会员' },
+  seePlans: { en: 'See plans', zh: '查看方案' },
+  language: { en: 'Language', zh: '语言' },
+  system: { en: 'System', zh: '跟随系统' },
+  en: { en: 'English', zh: 'English' },
+  zh: { en: '简体中文', zh: '简体中文' },
+  about: { en: 'About', zh: '关于' },
+  privacy: { en: 'Privacy statement', zh: '隐私声明' },
+  credits: { en: 'Image and font credits', zh: '图片与字体来源' },
+  version: { en: 'Linger, version {{version}}', zh: '留意 版本 {{version}}' },
+  ownImages: { en: 'Renders and illustrations', zh: '渲染图与插图' },
+  ownImagesBody: {
+    en: 'Most images were made for Linger: scenes rendered with Blender, and illustrations drawn in code. The people, shops and events in the examples are fictional.',
+    zh: '大部分图片是为留意制作的：场景用 Blender 渲染，插图用代码绘制。示例里的人物、店铺和活动均为虚构。',
+  },
+  photographs: { en: 'Photographs', zh: '照片' },
+  fonts: { en: 'Fonts and icons', zh: '字体与图标' },
+  fontsBody: {
+    en: 'The app is set in Source Serif 4. The illustrations also use Dancing Script, IBM Plex Mono, Inter, Jost, LXGW WenKai, Noto Sans SC, Noto Serif SC, Oswald and Playfair Display. All are under the SIL Open Font License. The icons are Feather, under the MIT License.',
+    zh: '应用的西文字体是 Source Serif 4。插图中还用到 Dancing Script、IBM Plex Mono、Inter、Jost、霞鹜文楷、Noto Sans SC、Noto Serif SC、Oswald 和 Playfair Display，均采用 SIL 开放字体许可。图标来自 Feather，采用 MIT 许可。',
+  },
+} as const;
