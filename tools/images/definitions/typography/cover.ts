@@ -1,0 +1,16 @@
+import { defineIllustration } from '../../illustration/defineIllustration';
+import { FONTS } from '../../illustration/fonts';
+import { drawText, INK } from '../../print/markup';
+import { drawStillLife } from '../../print/stationery';
+import { drawPlasterSurface } from '../../print/surfaces';
+
+function drawCover(): string {
+  const textShadow = '2px 3px 2px #3a1e0550, 16px 20px 22px #3a1e0555';
+  return drawStillLife(
+    drawPlasterSurface(INK.ochre),
+    drawText('字', 520, { left: 490, top: 330, fontFamily: FONTS.song, fontWeight: 900, color: INK.cream, textShadow }),
+    drawText('a', 800, { left: 80, top: 110, fontFamily: FONTS.display, fontWeight: 800, color: INK.navy, textShadow }),
+  );
+}
+
+export default [defineIllustration('typography_cover', drawCover)];
