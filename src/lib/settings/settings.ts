@@ -4,8 +4,12 @@ import type { SqlExecutor } from '@/services/sqlConnection';
 
 import { LANGUAGES } from '../catalogue/schemas/primitives';
 
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
+
 const settingsSchema = z.object({
-  language: z.enum(['system', ...LANGUAGES]).default('system'),
+  language: z.enum(LANGUAGE_PREFERENCES).default('system'),
+  lastBackupAt: z.string().nullable().default(null),
+  backupReminderDismissedAt: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

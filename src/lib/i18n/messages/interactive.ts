@@ -4,7 +4,7 @@ export const interactive = {
   undo: { en: 'Undo', zh: '撤销' },
   keep: { en: 'Keep', zh: '存图' },
   keepAsPhoto: { en: 'Keep as a photo', zh: '存图到本课照片' },
-  kept_one: { en: 'Kept with this lesson’s photos', zh: '{{count}} 张图已存入本课照片' },
+  kept_one: { en: 'Kept with this lesson’s photos', zh: '已存入本课照片' },
   kept_other: { en: '{{count}} pictures kept with this lesson’s photos', zh: '{{count}} 张图已存入本课照片' },
   holdToCompare: { en: 'Hold to compare', zh: '按住对比' },
   holdToIsolate: { en: 'Hold to isolate', zh: '按住单看颜色' },

@@ -38,7 +38,7 @@ export const media = {
   fromLessons: { en: 'From your lessons', zh: '从课程照片选' },
   addSelected_one: { en: 'Add {{count}} photo', zh: '添加 {{count}} 张' },
   addSelected_other: { en: 'Add {{count}} photos', zh: '添加 {{count}} 张' },
-  chooseUpTo_one: { en: 'Choose a photo', zh: '最多可选 {{count}} 张' },
+  chooseUpTo_one: { en: 'Choose a photo', zh: '选一张照片' },
   chooseUpTo_other: { en: 'Choose up to {{count}}', zh: '最多可选 {{count}} 张' },
   noPhotosTitle: { en: 'Nothing here yet', zh: '这里还是空的' },
   noJournalPhotos: { en: 'Stamps that you save to your journal will appear here.', zh: '存进手账的邮票会出现在这里。' },
