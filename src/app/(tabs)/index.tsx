@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CourseSearchResults } from '@/components/courses/CourseSearchResults';
 import { CoursesOverview } from '@/components/courses/CoursesOverview';
+import { LearningLink } from '@/components/learning/LearningLink';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenHeader';
@@ -20,7 +21,9 @@ export default function CoursesScreen(): ReactNode {
     <Screen>
       <ScrollContent maxWidth={sizes.maxGridWidth}>
         <View style={{ gap: spacing.sm }}>
-          <ScreenTitle title={t('common.coursesTab')} />
+          <ScreenTitle title={t('common.coursesTab')}>
+            <LearningLink />
+          </ScreenTitle>
           <SearchField label={t('courses.search')} onChangeQuery={setQuery} />
         </View>
         <QueryView query={learnerStateQuery}>

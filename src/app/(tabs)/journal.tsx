@@ -6,6 +6,7 @@ import { DraftBanner } from '@/components/journal/DraftBanner';
 import { EmptyJournal } from '@/components/journal/EmptyJournal';
 import { EntryGrid } from '@/components/journal/EntryGrid';
 import { JournalFilterBar } from '@/components/journal/JournalFilterBar';
+import { BackupReminder } from '@/components/settings/BackupReminder';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -48,6 +49,7 @@ export default function JournalScreen(): ReactNode {
         </>
       )}
       <DraftBanner drafts={drafts} />
+      <BackupReminder />
     </>
   );
   return (

@@ -11,6 +11,7 @@ import type { DesignCase } from '@/lib/catalogue/schemas/designCase';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 
+import { CaseStamps } from '../journal/CaseStamps';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { Screen } from '../ui/Screen';
@@ -73,6 +74,7 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
             <Section title={t('cases.tryNearby')}>
               <Text variant="body">{designCase.tryPrompt[language]}</Text>
             </Section>
+            <CaseStamps caseId={designCase.id} />
             <RelatedLessonLink designCase={designCase} />
             <Text variant="caption">{t('cases.credit', { sourceKind: t(`cases.${sourceKind}`), credit })}</Text>
           </ScrollContent>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecentTags } from '@/hooks/useJournal';
+import { useLearnedTermNames } from '@/hooks/useLearning';
 import {
   acceptTagSuggestion,
   confirmTagInput,
@@ -27,7 +28,9 @@ export function TagField({
   onChange(changes: Partial<TagState>): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const suggestions = suggestTags(useRecentTags(), state);
+  const suggestions = [
+    ...new Set([...suggestTags(useRecentTags(), state), ...suggestTags(useLearnedTermNames(), state)]),
+  ];
   const error = findTagError(state);
   // The field is uncontrolled, so confirming its text remounts it.
   const [fieldKey, setFieldKey] = useState(0);

@@ -4,6 +4,7 @@ import type { LessonEditor } from '@/hooks/useProgress';
 import type { Exercise, Lesson } from '@/lib/catalogue/schemas/lesson';
 
 import { LessonPhotoGrid } from './LessonPhotoGrid';
+import { WorkExercise } from '../works/WorkExercise';
 import { PageBody } from './PageBody';
 import { SelfCheckList } from './SelfCheckList';
 
@@ -19,6 +20,7 @@ export function ExerciseContent({ lesson, exercise, editor }: ExerciseContentPro
     <>
       <PageBody body={exercise.instructions} terms={lesson.terms} />
       {exercise.kind === 'photo' && <LessonPhotoGrid lesson={lesson} />}
+      {exercise.kind === 'work' && <WorkExercise lessonId={lesson.id} />}
       {exercise.kind === 'selfcheck' && <SelfCheckList items={exercise.selfCheckItems} editor={editor} />}
     </>
   );

@@ -9,11 +9,11 @@ import { hasEntitlement, MEMBERSHIP_ID } from '@/lib/billing/entitlement';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 
-import { ContentStamp } from '../ui/ContentStamp';
+import { StampFan } from '../ui/StampFan';
 import { Text } from '../ui/Text';
 import type { PaywallProps } from './Paywall';
 
-const STAMP_ROTATIONS = [-7, 0, 7];
+const PREVIEW_COUNT = 3;
 const MAX_STAMP_WIDTH = 112;
 const STAMP_WIDTH_PER_SCREEN_HEIGHT = 0.125;
 
@@ -36,17 +36,13 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
   const { catalogue } = useServices();
   const stampWidth = Math.min(MAX_STAMP_WIDTH, useLayout().height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
   const items = course ? catalogue.listLessons(course) : catalogue.listCourses();
-  const firstIndex = Math.min(firstPreviewDay - 1, items.length - STAMP_ROTATIONS.length);
-  const previewItems = items.slice(firstIndex, firstIndex + STAMP_ROTATIONS.length);
+  const firstIndex = Math.min(firstPreviewDay - 1, items.length - PREVIEW_COUNT);
+  const previewItems = items.slice(firstIndex, firstIndex + PREVIEW_COUNT);
   const { titleKey, messageKey } = TEXT_KEYS[getAudience(props)];
   return (
     <>
       <View style={styles.stamps}>
-        {previewItems.map(({ id, coverImageId }, index) => (
-          <View key={id} style={index === 1 && styles.middleStamp}>
-            <ContentStamp imageId={coverImageId} width={stampWidth} rotationDegrees={STAMP_ROTATIONS[index]} />
-          </View>
-        ))}
+        <StampFan imageIds={previewItems.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
       </View>
       <View style={styles.group}>
         <Text role="heading" variant="title" align="center">
@@ -71,7 +67,6 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stamps: { flexDirection: 'row', justifyContent: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.xs },
-  middleStamp: { zIndex: 1, marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
+  stamps: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
   group: { gap: spacing.xs },
 });

@@ -27,6 +27,9 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }} />
         <Stack.Screen name="entry/[entryId]/edit" options={{ presentation: 'modal' }} />
         <Stack.Screen name="entry/[entryId]/share" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="settings/index" options={{ headerShown: true }} />
+        <Stack.Screen name="settings/credits" options={{ headerShown: true }} />
+        <Stack.Screen name="work/[lessonId]/index" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
         <Stack.Screen name="terms" options={{ presentation: 'modal' }} />
         <Stack.Screen name="privacy" options={{ presentation: 'modal' }} />

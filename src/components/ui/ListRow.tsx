@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Omit<TouchableProps, 'children' | 'label'> {
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'label'> {
   title: string;
   /** Shown above the title. */
   caption?: string;

@@ -10,8 +10,15 @@ import { Overlay } from './Overlay';
 import { Reveal } from './Reveal';
 import { ModalHeader } from './ScreenHeader';
 
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Set it to false if a stray tap would discard slow work. */
+  closesOnScrimPress?: boolean;
+  onClose(): void;
+}
+
 /** A short sheet, shown while mounted: at the bottom on a phone, centred on a tablet. It holds no text field. */
-export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose(): void }>): ReactNode {
+export function Sheet({ title, closesOnScrimPress = true, onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
@@ -27,7 +34,14 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
           },
         ]}
       >
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          disabled={!closesOnScrimPress}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Reveal offsetY={spacing.xxl} style={[styles.sheet, { backgroundColor: colors.sheetBackground }]}>
           <ModalHeader title={title} onClose={onClose} />
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { spacing } from '@/design/tokens';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatDate } from '@/lib/i18n/formatDate';
+import { sortByCourseAndDay, type RecordedLesson } from '@/lib/learning/recordedLessons';
+import { joinDetails } from '@/lib/text/joinDetails';
+
+import { ColumnList } from '../ui/ColumnList';
+import { ContentThumbnail } from '../ui/ContentThumbnail';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { EmptySection } from './EmptySection';
+
+export function LessonRecordList({ recordedLessons }: { recordedLessons: RecordedLesson[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const items = sortByCourseAndDay(recordedLessons);
+  return (
+    <ColumnList
+      items={items}
+      getKey={({ lesson }) => lesson.id}
+      emptyState={<EmptySection sectionName="records" />}
+      renderItem={({ course, lesson, record }, index) => (
+        <>
+          {items[index - 1]?.course !== course && (
+            <Text role="heading" variant="overline" style={index > 0 && { marginTop: spacing.lg }}>
+              {joinDetails(
+                course.title[language],
+                t('courses.version', { version: course.version }),
+                course.legacy && t('courses.legacy'),
+              )}
+            </Text>
+          )}
+          <ListRow
+            caption={joinDetails(
+              t('courses.day', { day: lesson.day }),
+              record.completedAt ? formatDate(record.completedAt, language, 'short') : t('lesson.inProgress'),
+            )}
+            title={lesson.title[language]}
+            leading={<ContentThumbnail imageId={lesson.coverImageId} />}
+            trailing={<Icon name="chevron-right" size={18} color="textSecondary" />}
+            onPress={() => router.navigate(`/lesson/${lesson.id}/record`)}
+          />
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { spacing } from '@/design/tokens';
+import { playHaptic } from '@/hooks/haptics';
+import { useLayout } from '@/hooks/useLayout';
+import { useAddDraftImages, useMoveDraftImage, useRemoveDraftImage } from '@/hooks/useWorks';
+import type { Lesson } from '@/lib/catalogue/schemas/lesson';
+import type { PickedPhoto } from '@/lib/media/storedPhoto';
+import { joinDetails } from '@/lib/text/joinDetails';
+import { WORK_LIMITS } from '@/lib/works/work';
+
+import { AddPhotoTile } from '../media/AddPhotoTile';
+import { ImageSourcePicker } from '../media/ImageSourcePicker';
+import { PhotoViewer } from '../media/PhotoViewer';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { DraftImageTile } from './DraftImageTile';
+
+const COLUMN_COUNT = 3;
+
+export function DraftImageGrid({ lesson, images }: { lesson: Lesson; images: PickedPhoto[] }): ReactNode {
+  const { t } = useTranslation();
+  const addImages = useAddDraftImages(lesson);
+  const { mutate: removeImage } = useRemoveDraftImage(lesson);
+  const { mutate: saveMove } = useMoveDraftImage(lesson);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const [viewedPath, setViewedPath] = useState<string | null>(null);
+  const viewedIndex = images.findIndex(({ path }) => path === viewedPath);
+
+  const width = (useLayout().textWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT;
+  const size = { width, height: width * 1.25 };
+  const remainingCount = WORK_LIMITS.imageCount - images.length;
+  // The Add tile lies over the first free cell, outside the grid, so that it takes no part in a drag.
+  const addTilePosition = {
+    left: (images.length % COLUMN_COUNT) * (size.width + spacing.sm),
+    top: Math.floor(images.length / COLUMN_COUNT) * (size.height + spacing.sm),
+  };
+
+  /** A failure remounts the grid, which otherwise keeps showing the dragged order. */
+  function moveImage(path: string, targetIndex: number): void {
+    saveMove({ path, targetIndex }, { onError: () => setFailedMoveCount((count) => count + 1) });
+  }
+
+  return (
+    <View style={{ gap: spacing.sm, zIndex: 1 }}>
+      <View style={remainingCount > 0 && { minHeight: addTilePosition.top + size.height }}>
+        <Sortable.Grid
+          key={failedMoveCount}
+          data={images}
+          columns={COLUMN_COUNT}
+          rowGap={spacing.sm}
+          columnGap={spacing.sm}
+          keyExtractor={(image) => image.path}
+          onDragStart={() => playHaptic('impact')}
+          onOrderChange={() => playHaptic('selection')}
+          onDragEnd={({ key, toIndex }) => moveImage(key, toIndex)}
+          renderItem={({ item, index }) => (
+            <DraftImageTile
+              image={item}
+              index={index}
+              imageCount={images.length}
+              height={size.height}
+              onOpen={() => setViewedPath(item.path)}
+              onMove={(targetIndex) => moveImage(item.path, targetIndex)}
+              onRemove={() => removeImage(item.path)}
+            />
+          )}
+        />
+        {remainingCount > 0 && (
+          <View style={{ position: 'absolute', ...addTilePosition }}>
+            <AddPhotoTile size={size} isLoading={addImages.isPending} onPress={() => setIsPickerOpen(true)} />
+          </View>
+        )}
+      </View>
+      <Text variant="caption">
+        {images.length === 0
+          ? t('works.emptyHint')
+          : joinDetails(
+              t('works.imageCount', { number: images.length, total: WORK_LIMITS.imageCount }),
+              images.length > 1 && t('works.reorderHint'),
+            )}
+      </Text>
+      {isPickerOpen && (
+        <ImageSourcePicker maxCount={remainingCount} onPick={addImages.mutate} onClose={() => setIsPickerOpen(false)} />
+      )}
+      {viewedIndex >= 0 && (
+        <PhotoViewer
+          photo={images[viewedIndex]}
+          label={t('works.image', { number: viewedIndex + 1, total: images.length })}
+          onClose={() => setViewedPath(null)}
+          footer={
+            <Button
+              variant="tonal"
+              icon="trash-2"
+              label={t('works.removeImage')}
+              onPress={() => removeImage(images[viewedIndex].path, { onSettled: () => setViewedPath(null) })}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}

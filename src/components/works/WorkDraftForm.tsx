@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import { useWorkText } from '@/hooks/useWorks';
+import { WORK_LIMITS, type Work } from '@/lib/works/work';
+
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
+import { SaveErrorBanner } from '../ui/SaveErrorBanner';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { DraftImageGrid } from './DraftImageGrid';
+import { formatWorkStatus } from './formatWorkStatus';
+import type { WorkScreenProps } from './WorkLoader';
+
+interface WorkDraftFormProps extends WorkScreenProps {
+  isSaving: boolean;
+  onSave(editedWork: Work): void;
+  onExport(editedWork: Work): void;
+}
+
+export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: WorkDraftFormProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const text = useWorkText(lesson, work);
+  const editedWork = { ...work, title: text.value.title, draft: { ...work.draft, caption: text.value.caption } };
+
+  async function runAfterFlush(action: (editedWork: Work) => void): Promise<void> {
+    if (await text.flushChanges()) action(editedWork);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader>
+        <IconButton
+          icon="clock"
+          label={t('works.history')}
+          onPress={() => runAfterFlush(() => router.navigate(`/work/${lesson.id}/history`))}
+        />
+        <IconButton
+          icon="share"
+          label={t('works.export')}
+          disabled={!work.currentVersion && work.draft.images.length === 0}
+          onPress={() => runAfterFlush(onExport)}
+        />
+      </ScreenHeader>
+      <ScrollContent>
+        <View>
+          <Text role="heading" variant="overline">
+            {formatWorkStatus(editedWork, t)}
+          </Text>
+          <TextField
+            isBorderless
+            variant="title"
+            label={t('works.titleLabel')}
+            placeholder={lesson.title[language]}
+            defaultValue={text.value.title}
+            lengthLimit={WORK_LIMITS.titleLength}
+            maxFontSizeMultiplier={1.4}
+            enterKeyHint="done"
+            onChangeText={(title) => text.updateValue({ title })}
+          />
+        </View>
+        <DraftImageGrid lesson={lesson} images={work.draft.images} />
+        <Section title={t('works.captionLabel')}>
+          <TextField
+            multiline
+            label={t('works.captionLabel')}
+            placeholder={t('works.captionPlaceholder')}
+            defaultValue={text.value.caption}
+            lengthLimit={WORK_LIMITS.captionLength}
+            onChangeText={(caption) => text.updateValue({ caption })}
+          />
+        </Section>
+      </ScrollContent>
+      <Footer>
+        <SaveErrorBanner autosave={text} />
+        <Button label={t('works.saveVersion')} isLoading={isSaving} onPress={() => runAfterFlush(onSave)} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import { useCreateVersion } from '@/hooks/useWorks';
+import { showErrorToast } from '@/lib/state/toastStore';
+import { findVersionError, getWorkTitle, hasUnsavedChanges, willPruneOldestVersion, type Work } from '@/lib/works/work';
+
+import { PruneSheet } from './PruneSheet';
+import { SaveBeforeExportSheet } from './SaveBeforeExportSheet';
+import { WorkDraftForm } from './WorkDraftForm';
+import { WorkExportSheet } from './WorkExportSheet';
+import type { WorkScreenProps } from './WorkLoader';
+
+type OpenSheet = { name: 'saveBeforeExport' | 'export' } | { name: 'prune'; onConfirm(): void };
+
+/** The draft form, with the sheets that saving a version and exporting can open. */
+export function WorkEditor({ lesson, work }: WorkScreenProps): ReactNode {
+  const language = useLanguage();
+  const createVersion = useCreateVersion(lesson);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+
+  function closeSheet(): void {
+    setSheet(null);
+  }
+
+  function openExportSheet(): void {
+    setSheet({ name: 'export' });
+  }
+
+  function requestSave(editedWork: Work, onSuccess?: () => void): void {
+    const saveVersion = (): void => createVersion.mutate('draft', { onSuccess });
+    const error = findVersionError(editedWork, editedWork.draft);
+    if (error) showErrorToast(error);
+    else if (willPruneOldestVersion(editedWork)) setSheet({ name: 'prune', onConfirm: saveVersion });
+    else saveVersion();
+  }
+
+  return (
+    <>
+      {/* Restoring a version replaces the caption, so each version remounts the uncontrolled fields. */}
+      <WorkDraftForm
+        key={work.currentVersion?.id}
+        lesson={lesson}
+        work={work}
+        isSaving={createVersion.isPending}
+        onSave={requestSave}
+        onExport={(editedWork) => setSheet({ name: hasUnsavedChanges(editedWork) ? 'saveBeforeExport' : 'export' })}
+      />
+      {sheet?.name === 'prune' && <PruneSheet onConfirm={sheet.onConfirm} onClose={closeSheet} />}
+      {sheet?.name === 'saveBeforeExport' && (
+        <SaveBeforeExportSheet
+          work={work}
+          onSave={() => requestSave(work, openExportSheet)}
+          onSkip={openExportSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'export' && work.currentVersion && (
+        <WorkExportSheet
+          title={getWorkTitle(work.title, lesson, language)}
+          version={work.currentVersion}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { roundCorners, spacing } from '@/design/tokens';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useWorkVersions } from '@/hooks/useWorks';
+import { formatDate } from '@/lib/i18n/formatDate';
+import type { StoredPhoto } from '@/lib/media/storedPhoto';
+import { joinDetails } from '@/lib/text/joinDetails';
+import { getWorkTitle } from '@/lib/works/work';
+
+import { PhotoViewer } from '../media/PhotoViewer';
+import { StoredImage } from '../media/StoredImage';
+import { Footer } from '../ui/Footer';
+import { NotFoundView } from '../ui/NotFoundView';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { RestoreVersionButton } from './RestoreVersionButton';
+import type { WorkScreenProps } from './WorkLoader';
+
+function VersionImage({ image, label }: { image: StoredPhoto; label: string }): ReactNode {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  return (
+    <>
+      <Touchable label={label} onPress={() => setIsViewerOpen(true)}>
+        <StoredImage path={image.path} style={{ ...roundCorners('md'), aspectRatio: image.width / image.height }} />
+      </Touchable>
+      {isViewerOpen && <PhotoViewer photo={image} label={label} onClose={() => setIsViewerOpen(false)} />}
+    </>
+  );
+}
+
+/** One saved version, read-only. */
+export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const number = Number(useLocalSearchParams<{ number: string }>().number);
+  const versionsQuery = useWorkVersions(lesson.id);
+  const version = versionsQuery.data?.find((candidate) => candidate.number === number);
+  if (!version) return <QueryView query={versionsQuery}>{() => <NotFoundView />}</QueryView>;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScrollContent>
+        <View style={{ gap: spacing.xs }}>
+          <Text variant="overline">
+            {joinDetails(t('works.version', { number }), formatDate(version.createdAt, language, 'full'))}
+          </Text>
+          <Text role="heading" variant="title">
+            {getWorkTitle(work.title, lesson, language)}
+          </Text>
+          {version.caption.trim() !== '' && <Text variant="body">{version.caption.trim()}</Text>}
+        </View>
+        {version.images.map((image, index) => (
+          <VersionImage
+            key={image.path}
+            image={image}
+            label={t('works.image', { number: index + 1, total: version.images.length })}
+          />
+        ))}
+      </ScrollContent>
+      <Footer>
+        <RestoreVersionButton lesson={lesson} work={work} version={version} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { AppPage } from '../../browser/appPage';
+import type { Scenario } from '../scenario';
+
+async function pickBackupFile(app: AppPage, filePath: string): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton(app.t('backup.restore')),
+  ]);
+  await fileChooser.setFiles(filePath);
+  await app.page
+    .getByRole('button', { name: app.t('common.done') })
+    .or(app.page.getByText(app.t('backup.entries')))
+    .waitFor();
+}
+
+export default [
+  {
+    name: 'settings',
+    hasVariants: true,
+    path: '/settings',
+    actions: ['createWork'],
+    async run(app, captureScreen) {
+      await captureScreen('list');
+      const [download] = await Promise.all([
+        app.page.waitForEvent('download'),
+        app.pressButton(new RegExp(app.t('backup.backUpNow'))),
+      ]);
+      await captureScreen('confirm-saved');
+      await app.pressButton(app.t('backup.saved'));
+      await pickBackupFile(app, __filename);
+      await captureScreen('not-a-backup');
+      await app.pressButton(app.t('common.done'));
+      await pickBackupFile(app, await download.path());
+      await captureScreen('confirm-restore');
+      await app.pressButton(app.t('backup.replace'));
+      await app.page.getByText(app.t('backup.restored')).waitFor();
+      await captureScreen('restored');
+      await app.pressButton(app.t('settings.credits'));
+      await captureScreen('credits');
+    },
+  },
+] satisfies Scenario[];
