@@ -2,3 +2,4 @@
 import './interactivePages.flow';
 import './lesson.flow';
 import './journal.flow';
+import './workPdf.flow';

@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getWork, listWorkVersions } from '@/lib/works/workRepository';
+
+import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
+import { seedAnsweredLesson } from '../../dev/seed/lessons';
+import { seedWork } from '../../dev/seed/works';
+import { advanceTimers, pressButton, relaunchApp, renderApp, typeText } from '../utils/renderApp';
+
+const LESSON_ID = 'general-v1-day-3';
+let environment;
+
+beforeEach(() => {
+  environment = createNodeEnvironment();
+});
+
+async function openWork(versionCount) {
+  await seedWork(environment, versionCount);
+  await renderApp(`/work/${LESSON_ID}`, environment);
+}
+
+test('a work is made from the exercise of day 3', async () => {
+  await seedAnsweredLesson(environment.services, 'general', 3, { stepId: 'exercise' });
+  await renderApp(`/lesson/${LESSON_ID}`, environment);
+  for (const name of ['Start a work', 'Add photos', /library/i]) await pressButton(name);
+  await screen.findByLabelText('Image 1 of 1');
+  await pressButton('Save version');
+  expect(screen.getByRole('heading', { name: 'Version 1' })).toBeOnTheScreen();
+});
+
+test('cancelling the warning before the 51st version changes nothing', async () => {
+  await openWork(50);
+  const expectedVersions = await listWorkVersions(environment.services.database, LESSON_ID);
+  await typeText('Caption', 'One more');
+  await pressButton('Save version');
+  await pressButton('Cancel');
+  expect(await listWorkVersions(environment.services.database, LESSON_ID)).toEqual(expectedVersions);
+});
+
+describe('the editor of a work with two versions', () => {
+  beforeEach(() => openWork(2));
+
+  test('refuses an unchanged version with a toast', async () => {
+    await pressButton('Save version');
+    expect(screen.getByRole('alert')).toHaveTextContent('Nothing has changed since the current version.');
+  });
+
+  test('keeps the draft across a process kill', async () => {
+    await typeText('Caption', '还没写完');
+    await relaunchApp(environment, `/work/${LESSON_ID}`);
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('还没写完');
+  });
+
+  test('reorders with an accessibility action', async () => {
+    fireEvent(screen.getByLabelText('Image 1 of 4'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveLater' },
+    });
+    await advanceTimers();
+    const { draft, currentVersion } = await getWork(environment.services.database, LESSON_ID);
+    expect(draft.images[1]).toEqual(currentVersion.images[0]);
+  });
+
+  test('replaces unsaved changes with a restored version after asking', async () => {
+    await typeText('Caption', 'Unsaved');
+    for (const name of ['History', /^Version 1,/, 'Restore as new version', 'Replace and restore'])
+      await pressButton(name);
+    expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Morning was flat and kind.');
+  });
+
+  test('offers to save unsaved changes before an export', async () => {
+    await typeText('Caption', 'Unsaved');
+    await pressButton('Export');
+    await pressButton('Save a version and export it');
+    expect(screen.getByRole('heading', { name: 'Export version 3' })).toBeOnTheScreen();
+  });
+
+  test('offers Share when the photo library is denied', async () => {
+    environment.faults.add('photoLibraryDenied');
+    for (const name of ['Export', /^Image set/, 'Share image 2']) await pressButton(name);
+    expect(environment.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);
+  });
+
+  test('reports low storage during an export', async () => {
+    environment.faults.add('lowStorage');
+    await pressButton('Export');
+    await pressButton(/^PDF/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/storage|space/);
+  });
+});
