@@ -47,6 +47,6 @@ export function createFakeCamera(faults: Faults, scene: CameraScene): Camera {
       hasRequestedPermission = true;
       faults.delete('cameraDenied');
     },
-    takeSystemPhoto: () => takePicture({ facing: 'back', zoom: 0 }),
+    takeSystemPhoto: () => takePicture({ facing: 'back', zoom: 1 }),
   };
 }

@@ -1,28 +1,50 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { fitSize } from '@/lib/geometry';
 
 import type { CameraScene } from '../camera.fake';
 import type { DevEnvironment } from '../environment';
 
 const SAMPLE_INDEXES = { back: 0, front: 1 };
 
-/** Points each lens at one sample image. Zoom magnifies the preview and the photo alike. */
-export function createCameraScene(getSampleImageUri: DevEnvironment['getSampleImageUri']): CameraScene {
-  function ScenePreview({ sampleIndex, scale }: { sampleIndex: number; scale: number }): ReactNode {
-    const [uri, setUri] = useState<string>();
-    useEffect(() => {
-      void getSampleImageUri(sampleIndex).then(setUri);
-    }, [sampleIndex]);
-    return <Image source={uri} accessibilityLabel="" style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]} />;
-  }
+interface ScenePreviewProps extends Pick<DevEnvironment, 'getSampleImageUri'>, Pick<ViewProps, 'onLayout'> {
+  sampleIndex: number;
+  zoom: number;
+}
 
+function ScenePreview({ getSampleImageUri, sampleIndex, zoom, onLayout }: ScenePreviewProps): ReactNode {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    void getSampleImageUri(sampleIndex).then(setUri);
+  }, [getSampleImageUri, sampleIndex]);
+  return (
+    <View onLayout={onLayout} style={StyleSheet.absoluteFill}>
+      <Image source={uri} accessibilityLabel="" style={{ flex: 1, transform: [{ scale: zoom }] }} />
+    </View>
+  );
+}
+
+/** Points each lens at one sample image. As on iOS, a photo is cropped to what the preview shows. */
+export function createCameraScene(getSampleImageUri: DevEnvironment['getSampleImageUri']): CameraScene {
+  let previewAspectRatio = 3 / 4;
   return {
-    renderPreview: ({ facing, zoom }) => <ScenePreview sampleIndex={SAMPLE_INDEXES[facing]} scale={zoom} />,
+    renderPreview: ({ facing, zoom }) => (
+      <ScenePreview
+        getSampleImageUri={getSampleImageUri}
+        sampleIndex={SAMPLE_INDEXES[facing]}
+        zoom={zoom}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height > 0) previewAspectRatio = layout.width / layout.height;
+        }}
+      />
+    ),
     async captureImage({ facing, zoom }) {
       const response = await fetch(await getSampleImageUri(SAMPLE_INDEXES[facing]));
       const bitmap = await createImageBitmap(await response.blob());
-      const canvas = new OffscreenCanvas(bitmap.width / zoom, bitmap.height / zoom);
+      const { width, height } = fitSize(previewAspectRatio, bitmap);
+      const canvas = new OffscreenCanvas(width / zoom, height / zoom);
       canvas
         .getContext('2d')
         ?.drawImage(bitmap, (canvas.width - bitmap.width) / 2, (canvas.height - bitmap.height) / 2);

@@ -1,7 +1,8 @@
+import { findDraft, updateDraft } from '@/lib/journal/draftRepository';
 import { findEntry } from '@/lib/journal/entryRepository';
 import type { DraftChanges, JournalEntry } from '@/lib/journal/journalEntry';
 import { createDraft, saveDraft } from '@/lib/journal/journalOperations';
-import type { StampFormat } from '@/lib/journal/stampFormat';
+import { getCenteredFraming, type StampFormat } from '@/lib/journal/stampFormat';
 
 import type { DevEnvironment } from '../environment';
 
@@ -12,7 +13,6 @@ interface EntrySeed extends Omit<DraftChanges, 'format' | 'crop'> {
 }
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const PHONE_WINDOW_SIZE = { width: 390, height: 844 };
 
 const SAMPLE_ENTRIES: EntrySeed[] = [
   { note: 'The light and its shadow at five.', tags: ['window', 'hard light'], favourite: true },
@@ -28,16 +28,18 @@ export async function seedDraft(
   { services, getSampleImageUri }: DevEnvironment,
   seed: EntrySeed = {},
 ): Promise<string> {
-  const { format = 'portrait', sampleIndex = 0, ageInDays = 0, ...initialValues } = seed;
+  const { format, sampleIndex = 0, ageInDays = 0, ...initialValues } = seed;
   const creationTime = new Date(services.clock.getCurrentTime().getTime() - ageInDays * DAY_MS);
-  return createDraft(
+  const entryId = await createDraft(
     { ...services, clock: { getCurrentTime: () => creationTime } },
     {
       source: { kind: 'file', uri: await getSampleImageUri(sampleIndex) },
-      viewfinder: { format, windowSize: PHONE_WINDOW_SIZE },
       initialValues,
     },
   );
+  const draft = await findDraft(services.database, entryId);
+  if (draft && format) await updateDraft(services.database, entryId, getCenteredFraming(draft.original, format));
+  return entryId;
 }
 
 export async function seedEntry(environment: DevEnvironment, seed: EntrySeed = {}): Promise<JournalEntry> {

@@ -14,7 +14,7 @@ export const fixedColors = {
 };
 
 /** Drawn over the live camera preview to approximate an effect. */
-export const effectTints = { warm: 'rgba(255, 150, 40, 0.13)', faded: 'rgba(226, 226, 218, 0.22)', mono: '#808080' };
+export const effectTints = { warm: 'rgba(255, 140, 20, 0.1)', faded: 'rgba(226, 226, 218, 0.22)', mono: '#808080' };
 
 const lightColors = {
   background: '#FFFFFF',

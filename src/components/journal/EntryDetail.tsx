@@ -20,7 +20,7 @@ import { EntryPicture } from './EntryPicture';
 import { EntryText } from './EntryText';
 import { FavouriteToggle } from './FavouriteToggle';
 
-const STAMP_HEIGHT_FRACTIONS = { stacked: 0.5, wide: 0.62 };
+const STAMP_HEIGHT_FRACTIONS = { stacked: 0.56, wide: 0.62 };
 
 export function EntryDetail({ entry, onDelete }: { entry: JournalEntry; onDelete(): void }): ReactNode {
   const { t } = useTranslation();

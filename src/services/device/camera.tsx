@@ -24,13 +24,21 @@ function CameraPreview({ ref, facing, zoom, onReady, onUnavailable }: CameraPrev
       return picture.uri;
     },
   }));
+
+  /** iOS reports a ready camera and no mount error on a device that has no lens. */
+  async function handleCameraReady(): Promise<void> {
+    const lenses = Platform.OS === 'ios' ? await viewRef.current?.getAvailableLensesAsync() : undefined;
+    if (lenses?.length === 0) onUnavailable();
+    else onReady();
+  }
+
   return (
     <CameraView
       ref={viewRef}
       mirror={facing === 'front'}
       facing={facing}
       zoom={getZoomFraction(zoom)}
-      onCameraReady={onReady}
+      onCameraReady={handleCameraReady}
       onMountError={onUnavailable}
       style={StyleSheet.absoluteFill}
     />

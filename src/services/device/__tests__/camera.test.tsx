@@ -34,3 +34,14 @@ test('takeSystemPhoto returns null on cancel', async () => {
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await camera.takeSystemPhoto()).toBeNull();
 });
+
+test.each([
+  [[], 'onUnavailable'],
+  [['Back Camera'], 'onReady'],
+])('on iOS, a ready camera with the lenses %j calls %s', async (lenses, callbackName) => {
+  const callback = jest.fn();
+  const { ref, onCameraReady } = renderPreview({ [callbackName]: callback });
+  ref.current = { getAvailableLensesAsync: async () => lenses };
+  await onCameraReady();
+  expect(callback).toHaveBeenCalled();
+});
