@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { catalogue } from '../dev/node/contentLoader';
 import { dragPointer } from '../tools/browser/dragPointer';
-import { playLesson } from '../tools/browser/playLesson';
+import { openLessonPage } from '../tools/browser/openLessonPage';
 import { testFlow } from './session';
-
-async function openInteractivePage(app, lessonId, kind) {
-  const lesson = catalogue.findLesson(lessonId);
-  await app.openPath(`/lesson/${lessonId}`);
-  await playLesson(app, lesson, { endIndex: lesson.pages.findIndex((page) => page.kind === kind) });
-}
 
 async function getSettledBox(app, element) {
   await element.waitFor();
@@ -18,7 +11,7 @@ async function getSettledBox(app, element) {
 }
 
 testFlow('a resized and moved crop frame survives a reload', {}, async (app) => {
-  await openInteractivePage(app, 'general-v1-day-1', 'crop_editor');
+  await openLessonPage(app, 'general-v1-day-1', 'crop_editor');
   const frame = app.page.getByRole('img', { name: 'Frame', exact: true });
   const initialBox = await getSettledBox(app, frame);
 
@@ -33,7 +26,7 @@ testFlow('a resized and moved crop frame survives a reload', {}, async (app) => 
 });
 
 testFlow('a moved and enlarged composition item survives a reload', {}, async (app) => {
-  await openInteractivePage(app, 'general-v1-day-2', 'composition_editor');
+  await openLessonPage(app, 'general-v1-day-2', 'composition_editor');
   const cat = app.page.getByRole('button', { name: /\bcat\b/i });
   const initialBox = await getSettledBox(app, cat);
 

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getTrackColors, listControlledParts, type ColorPage, type ColorValues } from '@/lib/interactive/colorEditor';
 import { replaceAtIndex } from '@/lib/replaceAtIndex';
 
 import { ChipSelector } from '../ui/ChipSelector';
 import { Slider } from '../ui/Slider';
+import { ControlGrid, MAX_CONTROL_ROW_COUNT } from './ControlGrid';
 
 interface ColorControlsProps {
   page: ColorPage;
@@ -15,8 +15,6 @@ interface ColorControlsProps {
   onChange(values: ColorValues): void;
   onChangeEnd(values: ColorValues): void;
 }
-
-const MAX_UNGROUPED_CONTROL_COUNT = 3;
 
 /** The sliders of a page. If there are many, chips choose the part whose sliders show. */
 export function ColorControls({ page, values, onChange, onChangeEnd }: ColorControlsProps): ReactNode {
@@ -40,7 +38,7 @@ export function ColorControls({ page, values, onChange, onChangeEnd }: ColorCont
     );
   }
 
-  if (page.controls.length <= MAX_UNGROUPED_CONTROL_COUNT || parts.length === 1) return page.controls.map(renderSlider);
+  if (page.controls.length <= MAX_CONTROL_ROW_COUNT || parts.length === 1) return page.controls.map(renderSlider);
   return (
     <>
       <ChipSelector
@@ -55,7 +53,7 @@ export function ColorControls({ page, values, onChange, onChangeEnd }: ColorCont
             aria-hidden={id !== selectedPartId}
             style={[styles.group, id !== selectedPartId && styles.hidden]}
           >
-            {page.controls.filter(({ partIds }) => partIds[0] === id).map(renderSlider)}
+            <ControlGrid controls={page.controls.filter(({ partIds }) => partIds[0] === id).map(renderSlider)} />
           </View>
         ))}
       </View>
@@ -66,6 +64,6 @@ export function ColorControls({ page, values, onChange, onChangeEnd }: ColorCont
 // The groups overlap in a row as tall as the tallest one, so choosing a part does not resize the canvas.
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row' },
-  group: { width: '100%', marginRight: '-100%', gap: spacing.xs },
+  group: { width: '100%', marginRight: '-100%' },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -31,7 +31,7 @@ interface InteractiveLayoutProps extends PropsWithChildren {
 }
 
 /** The canvas keeps this fraction of the screen height. If the page then does not fit, it scrolls. */
-const MIN_CANVAS_HEIGHT_FRACTION = 0.33;
+const MIN_CANVAS_HEIGHT_FRACTION = 0.32;
 
 /** The prompt, the canvas and the controls (`children`). The canvas takes the height that the others leave. */
 export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {

@@ -33,7 +33,7 @@ function getPictureSize(aspectRatio: number): Size {
   return { width: Math.round(width), height: Math.round(height) };
 }
 
-/** Adds a page's result to the lesson's photos. It captures a copy that has no handles and is the same on any screen. */
+/** Adds a page's result to the lesson's photos. It captures a copy that has no handles and a fixed resolution. */
 export function KeepButton({ lesson, aspectRatio, renderPictures }: KeepButtonProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();

@@ -1,20 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/design/tokens';
 import { usePageState } from '@/hooks/usePageState';
 import { applyTypographyValues, getControlValue, parseTypographyValues } from '@/lib/interactive/typographyEditor';
 import { replaceAtIndex } from '@/lib/replaceAtIndex';
 
 import { CanvasFrame } from './CanvasFrame';
+import { ControlGrid, MAX_CONTROL_ROW_COUNT } from './ControlGrid';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
 import { KeepButton } from './KeepButton';
 import { HoldButton, PageActions, ResetButton } from './PageActions';
 import { TypographyField } from './TypographyField';
 import { TypographyPicture } from './TypographyPicture';
-
-const MAX_SINGLE_COLUMN_CONTROL_COUNT = 3;
 
 export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<'typography_editor'>): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +19,17 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
   const [isComparing, setIsComparing] = useState(false);
   const aspectRatio = page.canvas.width / page.canvas.height;
   const blocks = applyTypographyValues(page, pageState.state);
-  const hasTwoColumns = page.controls.length > MAX_SINGLE_COLUMN_CONTROL_COUNT;
+  const hasTwoColumns = page.controls.length > MAX_CONTROL_ROW_COUNT;
+  const fields = page.controls.map((control, index) => (
+    <TypographyField
+      key={index}
+      control={control}
+      value={getControlValue(blocks, control)}
+      isNarrow={hasTwoColumns}
+      onChange={(value) => pageState.previewState(replaceAtIndex(pageState.state, index, value))}
+      onChangeEnd={(value) => pageState.saveState(replaceAtIndex(pageState.state, index, value))}
+    />
+  ));
   return (
     <InteractiveLayout
       lesson={lesson}
@@ -34,19 +41,7 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
         </CanvasFrame>
       )}
     >
-      <View style={styles.fields}>
-        {page.controls.map((control, index) => (
-          <View key={index} style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
-            <TypographyField
-              control={control}
-              value={getControlValue(blocks, control)}
-              isNarrow={hasTwoColumns}
-              onChange={(value) => pageState.previewState(replaceAtIndex(pageState.state, index, value))}
-              onChangeEnd={(value) => pageState.saveState(replaceAtIndex(pageState.state, index, value))}
-            />
-          </View>
-        ))}
-      </View>
+      {hasTwoColumns ? <ControlGrid controls={fields} /> : fields}
       <PageActions>
         <HoldButton label={t('interactive.holdToCompare')} isHeld={isComparing} onChange={setIsComparing} />
         <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
@@ -59,9 +54,3 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
     </InteractiveLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  fullWidth: { width: '100%' },
-  halfWidth: { flexBasis: '40%', flexGrow: 1 },
-});

@@ -129,7 +129,7 @@ function isPointOnItem(geometry: PanelGeometry, item: CompositionItem, point: Po
   );
 }
 
-/** Of the items whose touch target contains `point`, returns the one with the nearest centre. */
+/** Of the items whose touch target contains `point`, returns the nearest, with distance weighted by size. */
 export function findItemAtPoint(
   geometry: PanelGeometry,
   items: readonly CompositionItem[],
