@@ -2,7 +2,7 @@ import { loadBundledContent } from '@/services/device/bundledContent';
 
 import type { DevEnvironment } from './environment';
 import { createFixtureCatalogue } from './fixtureCatalogue';
-import { seedDraft, seedJournal } from './seed/journal';
+import { seedDraft, seedJournal, seedLongJournal } from './seed/journal';
 import { seedAnsweredLesson, seedCompletedDays } from './seed/lessons';
 import { seedWork } from './seed/works';
 
@@ -51,6 +51,7 @@ export const DEV_ACTIONS = {
     },
   },
   fillJournal: { label: 'Journal: six stamps', run: seedJournal },
+  fillLongJournal: { label: 'Journal: 100 stamps', run: (environment) => seedLongJournal(environment, 100) },
   leaveJournalDraft: {
     label: 'Journal: an unfinished stamp',
     run: (environment) => seedDraft(environment, { note: 'The shadow is' }),

@@ -46,3 +46,19 @@ testFlow(
     assert.ok(height > 3 * width, `height=${height} is too small for width=${width}`);
   },
 );
+
+testFlow(
+  'scrolling loads the last page of the journal',
+  { path: '/journal', actions: ['fillLongJournal'] },
+  async (app) => {
+    const lastEntry = app.page.getByText('Stamp 100', { exact: true });
+    await app.page.getByText('Stamp 1', { exact: true }).hover();
+
+    for (let scrollCount = 0; scrollCount < 30 && !(await lastEntry.isVisible()); scrollCount += 1) {
+      await app.page.mouse.wheel(0, 3000);
+      await app.waitUntilSettled();
+    }
+
+    assert.ok(await lastEntry.isVisible());
+  },
+);

@@ -1,5 +1,5 @@
 import { findDraft, updateDraft } from '@/lib/journal/draftRepository';
-import { findEntry } from '@/lib/journal/entryRepository';
+import { findEntry, upsertEntry } from '@/lib/journal/entryRepository';
 import type { DraftChanges, JournalEntry } from '@/lib/journal/journalEntry';
 import { createDraft, saveDraft } from '@/lib/journal/journalOperations';
 import { getCenteredFraming, type StampFormat } from '@/lib/journal/stampFormat';
@@ -53,4 +53,16 @@ export async function seedEntry(environment: DevEnvironment, seed: EntrySeed = {
 export async function seedJournal(environment: DevEnvironment): Promise<void> {
   for (const [index, seed] of SAMPLE_ENTRIES.entries())
     await seedEntry(environment, { ...seed, sampleIndex: index, ageInDays: index });
+}
+
+/** Adds entryCount entries that share one photo. The newest has the note "Stamp 1". */
+export async function seedLongJournal(environment: DevEnvironment, entryCount: number): Promise<void> {
+  const { database, createUuid } = environment.services;
+  const entry = await seedEntry(environment, { note: 'Stamp 1' });
+  await database.runTransaction(async (transaction) => {
+    for (let number = 2; number <= entryCount; number += 1) {
+      const createdAt = new Date(Date.parse(entry.createdAt) - number).toISOString();
+      await upsertEntry(transaction, { ...entry, id: createUuid(), note: `Stamp ${number}`, createdAt });
+    }
+  });
 }

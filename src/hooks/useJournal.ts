@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -22,10 +21,17 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useInitialQuery, useScreenQuery } from './useScreenQuery';
 
+interface EntriesQuery {
+  data: JournalEntry[] | undefined;
+  error: Error | null;
+  refetch(): unknown;
+  loadNextPage(): void;
+}
+
 /** Returns the pages loaded so far as one list. The previous list stays visible while a new filter loads. */
-export function useJournalEntries(filter: EntryFilter): UseInfiniteQueryResult<JournalEntry[]> {
+export function useJournalEntries(filter: EntryFilter): EntriesQuery {
   const { database } = useServices();
-  return useInfiniteQuery({
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['journalEntries', filter],
     queryFn: ({ pageParam }) => listEntries(database, filter, pageParam),
     initialPageParam: null as EntryCursor | null,
@@ -34,6 +40,12 @@ export function useJournalEntries(filter: EntryFilter): UseInfiniteQueryResult<J
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
+
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, error, refetch, loadNextPage };
 }
 
 export function useJournalEntry(entryId: string): UseQueryResult<JournalEntry | null> {

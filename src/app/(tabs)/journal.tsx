@@ -62,7 +62,7 @@ export default function JournalScreen(): ReactNode {
             {() => <EmptyJournal filter={filter} isJournalEmpty={isJournalEmpty} />}
           </QueryView>
         }
-        onEndReached={() => entriesQuery.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={entriesQuery.loadNextPage}
         onSelectTag={(selectedTag) => router.setParams({ tag: selectedTag })}
       />
     </Screen>

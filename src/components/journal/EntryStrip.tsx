@@ -14,7 +14,7 @@ const STAMP_BOUNDS = { width: Infinity, height: 160 };
 
 /** The entries that match `filter`, in one scrolling row. It renders nothing if there is none. */
 export function EntryStrip({ title, filter }: { title: string; filter: EntryFilter }): ReactNode {
-  const { data: entries = [], fetchNextPage } = useJournalEntries(filter);
+  const { data: entries = [], loadNextPage } = useJournalEntries(filter);
   if (entries.length === 0) return null;
   return (
     <Section title={title}>
@@ -24,7 +24,7 @@ export function EntryStrip({ title, filter }: { title: string; filter: EntryFilt
         renderItem={({ item }) => (
           <EntryTile entry={item} width={fitStampWidth(STAMP_ASPECT_RATIOS[item.format], STAMP_BOUNDS)} />
         )}
-        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadNextPage}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -28,16 +28,19 @@ const ACCESSIBILITY_ACTIONS = [
 export function FramingControl({ crop, frameSize: { width, height }, onChangeEnd }: FramingControlProps): ReactNode {
   const { t } = useTranslation();
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet';
     crop.set(zoomCrop(crop.get(), scaleChange, { x: focalX / width, y: focalY / height }));
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .minDistance(1)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       crop.set(panCrop(crop.get(), { x: changeX / width, y: changeY / height }));
     })
     // The pan finalises when the last finger lifts, so this also reports a pinch.
     .onFinalize(() => {
+      'worklet';
       scheduleOnRN(onChangeEnd, crop.get());
     });
 

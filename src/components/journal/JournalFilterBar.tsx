@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
 import type { EntryFilter } from '@/lib/journal/entryRepository';
@@ -21,37 +21,41 @@ export function JournalFilterBar({ filter, onChange, onClearTag }: JournalFilter
   const { isFavouritesOnly = false, isOldestFirst = false, tags } = filter;
   const sortLabel = t(isOldestFirst ? 'journal.oldestFirst' : 'journal.newestFirst');
   return (
-    <ChipGroup>
-      {[false, true].map((value) => (
-        <Chip
-          key={String(value)}
-          role="radio"
-          label={t(value ? 'journal.favourites' : 'common.all')}
-          aria-checked={value === isFavouritesOnly}
-          isSelected={value === isFavouritesOnly}
-          onPress={() => onChange({ isFavouritesOnly: value })}
-        />
-      ))}
-      {tags?.map((tag) => (
-        <Chip
-          key={tag}
-          isSelected
-          label={t('journal.clearTagFilter', { tag })}
-          text={tag}
-          trailingIcon="x"
-          onPress={onClearTag}
-        />
-      ))}
-      <Touchable
-        label={sortLabel}
-        accessibilityHint={t('journal.sortHint')}
-        onPress={() => onChange({ isOldestFirst: !isOldestFirst })}
-        style={styles.sort}
-      >
-        <Text variant="caption">{sortLabel}</Text>
-        <Icon name={isOldestFirst ? 'chevron-up' : 'chevron-down'} size={14} color="textSecondary" />
-      </Touchable>
-    </ChipGroup>
+    <View>
+      <ChipGroup>
+        {[false, true].map((value) => (
+          <Chip
+            key={String(value)}
+            role="radio"
+            label={t(value ? 'journal.favourites' : 'common.all')}
+            aria-checked={value === isFavouritesOnly}
+            isSelected={value === isFavouritesOnly}
+            onPress={() => onChange({ isFavouritesOnly: value })}
+          />
+        ))}
+        <Touchable
+          label={sortLabel}
+          accessibilityHint={t('journal.sortHint')}
+          onPress={() => onChange({ isOldestFirst: !isOldestFirst })}
+          style={styles.sort}
+        >
+          <Text variant="caption">{sortLabel}</Text>
+          <Icon name={isOldestFirst ? 'chevron-up' : 'chevron-down'} size={14} color="textSecondary" />
+        </Touchable>
+      </ChipGroup>
+      <ChipGroup>
+        {tags?.map((tag) => (
+          <Chip
+            key={tag}
+            isSelected
+            label={t('journal.clearTagFilter', { tag })}
+            text={tag}
+            trailingIcon="x"
+            onPress={onClearTag}
+          />
+        ))}
+      </ChipGroup>
+    </View>
   );
 }
 

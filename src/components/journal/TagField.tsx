@@ -66,7 +66,7 @@ export function TagField({
         autoCapitalize="none"
         enterKeyHint="done"
         onChangeText={(tagInput) => onChange({ tagInput })}
-        onSubmitEditing={() => confirmTags(confirmTagInput(state))}
+        onSubmitEditing={() => error === null && confirmTags(confirmTagInput(state))}
       />
       {error && (
         <Text role="alert" variant="caption" color="destructive">

@@ -13,7 +13,7 @@ import { PhotoChooser, type PhotoSelectionProps } from './PhotoChooser';
 export function JournalPhotoChooser(props: PhotoSelectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { data: entries, error, refetch, fetchNextPage } = useJournalEntries({});
+  const { data: entries, error, refetch, loadNextPage } = useJournalEntries({});
   const options = entries?.map(({ id, note, localDate, rendered }) => ({
     id,
     label: joinDetails(note, formatLocalDate(localDate, language, 'full')),
@@ -26,7 +26,7 @@ export function JournalPhotoChooser(props: PhotoSelectionProps): ReactNode {
       title={t('media.fromJournal')}
       emptyMessage={t('media.noJournalPhotos')}
       query={{ data: options, error, refetch }}
-      onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
     />
   );
 }

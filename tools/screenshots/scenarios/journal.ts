@@ -59,7 +59,7 @@ export default [
     actions: ['completeTwoDays', 'fillJournal'],
     faults: ['cameraDenied'],
     async run(app, captureScreen) {
-      const { page, t } = app;
+      const { t } = app;
       await app.pressButton(t('media.addPhotos'));
       await captureScreen('sources');
       await app.pressButton(t('media.takePhoto'));
