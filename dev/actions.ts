@@ -52,6 +52,8 @@ export const DEV_ACTIONS = {
   },
   fillJournal: { label: 'Journal: six stamps', run: seedJournal },
   fillLongJournal: { label: 'Journal: 100 stamps', run: (environment) => seedLongJournal(environment, 100) },
+  fillLargeJournal: { label: 'Journal: 1,000 stamps', run: (environment) => seedLongJournal(environment, 1000) },
+  fillHugeJournal: { label: 'Journal: 10,000 stamps', run: (environment) => seedLongJournal(environment, 10_000) },
   leaveJournalDraft: {
     label: 'Journal: an unfinished stamp',
     run: (environment) => seedDraft(environment, { note: 'The shadow is' }),
