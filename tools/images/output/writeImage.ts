@@ -19,7 +19,7 @@ async function encodeLossyImage(image: Buffer, quality = LOSSY_OPTIONS.quality):
     .toBuffer();
   if (encodedImage.length < DETAILED_IMAGE_BYTE_COUNT) return encodedImage;
   return sharp(image)
-    .webp({ ...LOSSY_OPTIONS, quality: DETAILED_IMAGE_QUALITY })
+    .webp({ ...LOSSY_OPTIONS, quality: Math.min(quality, DETAILED_IMAGE_QUALITY) })
     .toBuffer();
 }
 

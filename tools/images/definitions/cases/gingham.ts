@@ -1,0 +1,64 @@
+import { MathUtils } from 'three';
+
+import { drawSvg } from '../../illustration/defineIllustration';
+import { mapRange } from '../../mapRange';
+import { createApple } from '../../props/fruit';
+import { createTabletop } from '../../props/surfaces';
+import { createVessel } from '../../props/vessels';
+import { createDrapedCloth } from '../../scene/cloth';
+import { deformGeometry } from '../../scene/geometry';
+import { createGlaze, createPrint } from '../../scene/materials';
+import { createGroup, placeNode } from '../../scene/primitives';
+import type { Point3, Scene } from '../../scene/types';
+import { OAK } from '../../stillLife/backdrops';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';
+
+const THREADS_PER_STRIPE = 12;
+const THREAD_WIDTH = 12;
+const REPEAT_SIZE = 2 * THREADS_PER_STRIPE * THREAD_WIDTH;
+
+/** One repeat of a plain weave whose warp and weft have the same two stripes. */
+function drawGinghamRepeat(): string {
+  const crossings = mapRange(2 * THREADS_PER_STRIPE, (row) =>
+    mapRange(2 * THREADS_PER_STRIPE, (column) => {
+      const visibleThreadIndex = (row + column) % 2 === 0 ? column : row;
+      const color = visibleThreadIndex < THREADS_PER_STRIPE ? '#b5302a' : '#f4ebdd';
+      return `<rect x="${column * THREAD_WIDTH}" y="${row * THREAD_WIDTH}" width="${THREAD_WIDTH}" height="${THREAD_WIDTH}" fill="${color}"/>`;
+    }),
+  );
+  return drawSvg(crossings.flat(), [REPEAT_SIZE, REPEAT_SIZE]);
+}
+
+function createTableScene(): Scene {
+  const cotton = createPrint({ markup: drawGinghamRepeat(), size: [REPEAT_SIZE, REPEAT_SIZE], repeat: [8.5, 8.5] });
+  const plate = createGroup([
+    placeNode(createVessel('plate', createGlaze('#f3efe4', '#ebe5d6')), [0, 0, 0], 0, 0.8),
+    placeNode(createApple(), [-0.026, 0.018, 0.006], 30, 0.9),
+    placeNode(createApple(), [0.034, -0.016, 0.006], 140, 0.84),
+  ]);
+  const cloth = createDrapedCloth([0.56, 0.56], cotton, { wrinkleHeight: 0.016, seed: 3 });
+  const plateCenter: Point3 = [0.05, 0.17, 0.0015];
+  // The plate presses the cloth flat.
+  const geometry = deformGeometry(cloth.geometry, ([x, y, z]) => [
+    x,
+    y,
+    0.001 + z * MathUtils.smoothstep(Math.hypot(x - plateCenter[0], y - plateCenter[1]), 0.06, 0.16),
+  ]);
+  return createStillLifeScene(
+    [
+      createTabletop(OAK, [2, 2]),
+      placeNode(createGroup([{ ...cloth, geometry }, placeNode(plate, plateCenter)]), [0.04, -0.09, 0], 14),
+    ],
+    {
+      target: [0, 0, 0],
+      frameSize: 0.46,
+      elevation: 72,
+      lightDirection: [-1, 0.3, 0.45],
+      skyStrength: 0.3,
+      exposure: 0.4,
+    },
+  );
+}
+
+export default [defineCaseScene('case_gingham', createTableScene, DENSE_PATTERN_QUALITY)];

@@ -1,0 +1,97 @@
+import { mapRange } from '../../mapRange';
+import { createRowingBoat } from '../../props/boats';
+import { createPaintedSky, createRidge, createWater } from '../../props/landscape';
+import { createTree } from '../../props/trees';
+import { createRandom } from '../../random';
+import { repeatNode } from '../../scene/assemblies';
+import { mixColors } from '../../scene/colors';
+import { createSun } from '../../scene/lights';
+import { createMatte, createStone } from '../../scene/materials';
+import { createBox, createExtrusion, createGroup, createTube, placeNode } from '../../scene/primitives';
+import { sampleTileNoise, TILES } from '../../scene/tiles';
+import { getPolarPoint } from '../../scene/transforms';
+import type { GroupNode, Point2, Point3, Scene, Tile } from '../../scene/types';
+import { defineCaseScene } from './defineCaseImage';
+
+const ARCH_RADIUS = 3;
+const HALF_LENGTH = 10;
+const BRIDGE_WIDTH = 1.8;
+const VOUSSOIR_COUNT = 23;
+const MIST_COLOR = '#f3dcc0';
+
+function getDeckHeight(x: number): number {
+  return 0.5 + 3.15 * Math.exp(-((x / 5.6) ** 2));
+}
+
+function createArchRing(): GroupNode {
+  const random = createRandom(2);
+  const stones = mapRange(VOUSSOIR_COUNT, (index) => {
+    const [startAngle, endAngle] = [index + 0.03, index + 0.97].map((position) => (position * 180) / VOUSSOIR_COUNT);
+    const [innerRadius, outerRadius] = [ARCH_RADIUS - 0.03, ARCH_RADIUS + 0.36];
+    const outline = [
+      getPolarPoint(innerRadius, startAngle),
+      getPolarPoint(outerRadius, startAngle),
+      getPolarPoint(outerRadius, endAngle),
+      getPolarPoint(innerRadius, endAngle),
+    ];
+    return createExtrusion(outline, BRIDGE_WIDTH + 0.12, createStone(mixColors('#cfc6b4', '#a39c8e', random()), 2), {
+      position: [0, -0.06, 0],
+    });
+  });
+  return createGroup(stones);
+}
+
+function sampleMasonry(u: number, v: number): ReturnType<Tile> {
+  const row = Math.floor(v * 12);
+  const column = u * 5 + (row % 2) / 2;
+  const isJoint = (v * 12) % 1 < 0.08 || column % 1 < 0.035;
+  return [isJoint ? 1 : 0.4 * sampleTileNoise(Math.floor(column) / 5, row / 12, 5, 12) + 0.3 * TILES.stone(u, v)[0], 0];
+}
+
+function createArchBridge(): GroupNode {
+  const stone = createStone('#c4bcab', 2);
+  const deck = mapRange(41, (_, fraction): Point2 => {
+    const x = HALF_LENGTH * (2 * fraction - 1);
+    return [x, getDeckHeight(x)];
+  });
+  const arch = mapRange(49, (_, fraction) => getPolarPoint(ARCH_RADIUS, fraction * 180));
+  const railing = createGroup([
+    ...[0, 0.3, 0.58].map((height) =>
+      createTube(
+        deck.map(([x, z]): Point3 => [x, 0, z + height]),
+        height ? 0.05 : 0.1,
+        stone,
+      ),
+    ),
+    ...deck
+      .filter((_, index) => index % 2)
+      .map(([x, z]) => createBox([0.15, 0.15, 0.82], stone, { position: [x, 0, z], bevelRadius: 0.03 })),
+  ]);
+  const masonry = { ...createMatte('#8f8b80'), secondColor: '#45483f', pattern: { tile: sampleMasonry, size: 3.6 } };
+  return createGroup([
+    createExtrusion([...deck, [HALF_LENGTH, 0], ...arch, [-HALF_LENGTH, 0]], BRIDGE_WIDTH, masonry),
+    createArchRing(),
+    repeatNode(railing, 2, [0, BRIDGE_WIDTH, 0]),
+  ]);
+}
+
+function createBridgeScene(): Scene {
+  const water = createWater('#a9b9b4', 0.003);
+  return {
+    nodes: [
+      { ...water, material: { ...water.material, metallic: 1, roughness: 0.02 } },
+      createPaintedSky([MIST_COLOR, '#f3cfae', '#c9d3d3', '#8fb2cc'], { cloudColor: '#fbe6cf', extent: 0.36 }),
+      placeNode(createRidge([700, 150], '#9fb0b6', MIST_COLOR, 3), [130, 800, 0]),
+      placeNode(createRidge([330, 105], '#7f999c', MIST_COLOR, 6), [-140, 500, 0]),
+      createArchBridge(),
+      placeNode(createTree(['#c9481f', '#f0a035'], { seed: 3 }), [-5.6, 4.5, 0], 0, 2),
+      placeNode(createTree(['#6c8438', '#c9b847'], { seed: 5 }), [6.8, 5, 0], 0, 1.6),
+      placeNode(createRowingBoat('#b5351f'), [0.9, 20, 0], 12),
+      createSun({ direction: [-1, -0.5, 0.35], strength: 1.5, color: '#ffdcae', angularSize: 3 }),
+    ],
+    sky: { color: '#c4d6ee', horizonColor: MIST_COLOR, strength: 0.6 },
+    camera: { position: [0, -26, 1.1], target: [0, 0, 0.3], focalLength: 62 },
+  };
+}
+
+export default [defineCaseScene('case_moon_bridge', createBridgeScene)];
