@@ -30,14 +30,14 @@ interface InteractiveLayoutProps extends PropsWithChildren {
   renderCanvas(size: Size): ReactNode;
 }
 
-/** The canvas keeps this fraction of the screen height. If the page then does not fit, it scrolls. */
-const MIN_CANVAS_HEIGHT_FRACTION = 0.32;
+/** If the page does not fit with a canvas of this height, it scrolls. */
+const MIN_CANVAS_HEIGHT = 220;
 
 /** The prompt, the canvas and the controls (`children`). The canvas takes the height that the others leave. */
 export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {
   const { lesson, page, aspectRatio, isDraggable = false, renderCanvas, children } = props;
   const { t } = useTranslation();
-  const { width, height, textWidth, isTablet, isWide } = useLayout();
+  const { width, textWidth, isTablet, isWide } = useLayout();
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
   const heading = { overline: t('interactive.overline'), title: page.title[useLanguage()] };
   const prompt = <PageBody body={page.body} terms={lesson.terms} variant={isTablet ? 'body' : 'note'} />;
@@ -53,7 +53,7 @@ export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {
 
   const maxWidth = isDraggable || isTablet ? textWidth : width - 2 * spacing.sm;
   const maxHeight = maxWidth / aspectRatio;
-  const minHeight = Math.min(maxHeight, height * MIN_CANVAS_HEIGHT_FRACTION);
+  const minHeight = Math.min(maxHeight, MIN_CANVAS_HEIGHT);
   return (
     <ScrollContent alwaysBounceVertical={false} columnStyle={isTablet ? styles.tabletColumn : styles.phoneColumn}>
       <View style={styles.introduction}>
