@@ -29,7 +29,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src/lib,dev,tests/content}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src/lib,dev,tests/content,tests/release}/**/*.test.ts'],
     },
     createPlatformProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/{src,tests/screens}/**/*.test.{ts,tsx}']),
     createPlatformProject('android', [ACCEPTANCE_TESTS]),

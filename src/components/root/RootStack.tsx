@@ -1,10 +1,20 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
 import { useMediaRecovery } from '@/hooks/useMediaRecovery';
 import { useTheme } from '@/hooks/useTheme';
+
+/** The shorter side, in points, from which both platforms treat a device as a tablet. */
+const MIN_TABLET_SIDE = 600;
+
+/** app.json locks Android to portrait at launch. This lets a tablet rotate. */
+function getOrientation(): 'default' | 'portrait_up' {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIDE ? 'default' : 'portrait_up';
+}
 
 export function RootStack(): ReactNode {
   useEntitlementSync();
@@ -20,7 +30,14 @@ export function RootStack(): ReactNode {
       }}
     >
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+      <Stack
+        screenOptions={{
+          orientation: getOrientation(),
+          headerShown: false,
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+        }}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="lesson/[lessonId]/index" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="lesson/[lessonId]/complete" options={{ animation: 'fade' }} />

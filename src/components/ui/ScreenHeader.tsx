@@ -36,7 +36,7 @@ export function ModalHeader({ title, onClose = goBack }: { title: string; onClos
   const { t } = useTranslation();
   return (
     <View style={[styles.row, styles.modalBar]}>
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text role="heading" variant="heading" style={[styles.title, styles.modalTitle]}>
         {title}
       </Text>
       <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -48,11 +48,13 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.headerHeight, flexDirection: 'row', alignItems: 'center' },
   bar: { paddingHorizontal: spacing.gutter },
   modalBar: {
+    alignItems: 'flex-start',
     paddingLeft: spacing.lg,
     paddingRight: spacing.gutter,
     paddingTop: spacing.gutter,
     paddingBottom: spacing.sm,
   },
+  modalTitle: { paddingVertical: spacing.sm },
   back: { marginRight: 'auto' },
   title: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import { File } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { fileStore } from '../fileStore';
 
+jest.mock('expo-file-system/legacy', () => ({ getInfoAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
       this.name = parts.at(-1);
       this.exists = !this.uri.includes('missing');
     }
@@ -19,6 +21,7 @@ jest.mock('expo-file-system', () => {
   Object.assign(MockFile.prototype, {
     delete: jest.fn(),
     move: jest.fn(),
+    open: jest.fn(),
     write: jest.fn(),
     parentDirectory: { create: jest.fn() },
   });
@@ -30,7 +33,7 @@ jest.mock('expo-file-system', () => {
 });
 
 test.each([
-  ['media/a.jpg', 'file:///Documents/media/a.jpg'],
+  ['media/a.jpg', 'file:///Documents/library/media/a.jpg'],
   ['cache/temporary/a.jpg', 'file:///Caches/temporary/a.jpg'],
 ])('%s resolves to %s', (path, expectedUri) => {
   expect(fileStore.getUri(path)).toBe(expectedUri);
@@ -57,4 +60,22 @@ test('getFileSize returns null for a missing file', async () => {
 
 test('listFiles returns relative paths and omits directories', async () => {
   expect(await fileStore.listFiles('media')).toEqual(['media/a.jpg']);
+});
+
+test.each([
+  [
+    { exists: true, size: 3, md5: 'AB12' },
+    { size: 3, md5: 'ab12' },
+  ],
+  [{ exists: false }, null],
+])('getChecksum maps %j to %j', async (info, expectedChecksum) => {
+  getInfoAsync.mockResolvedValue(info);
+  expect(await fileStore.getChecksum('media/a.jpg')).toEqual(expectedChecksum);
+});
+
+test('readFirstBytes closes its file handle', async () => {
+  const handle = { readBytes: jest.fn(), close: jest.fn() };
+  File.prototype.open.mockReturnValue(handle);
+  await fileStore.readFirstBytes('cache/backup.zip', 2);
+  expect(handle.close).toHaveBeenCalled();
 });
