@@ -9,7 +9,7 @@ export const fixedColors = {
   handle: '#FFFFFF',
   handleOutline: 'rgba(0, 0, 0, 0.35)',
   neutralGround: '#B9B9B9',
-  spriteTile: '#E4E4E4',
+  spriteTile: '#CECECE',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
