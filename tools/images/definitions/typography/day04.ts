@@ -1,5 +1,14 @@
 import { FONTS } from '../../illustration/fonts';
-import { definePrint, drawBox, drawRow, drawText, INK, placeMotif, type Translate } from '../../print/markup';
+import {
+  defineEditorBackground,
+  definePrint,
+  drawBox,
+  drawRow,
+  drawText,
+  INK,
+  placeMotif,
+  type Translate,
+} from '../../print/markup';
 import { drawNoodleBowlMotif, drawSteamingCupMotif } from '../../print/objectMotifs';
 import { drawChopsticksMotif, drawPin, drawSheet, drawStillLife } from '../../print/stationery';
 import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
@@ -98,9 +107,18 @@ function drawCakeBoard(t: Translate): string {
   );
 }
 
+function drawMenuPanel(): string {
+  return drawBox(
+    { left: 680, top: 0, width: 400, height: 1080, background: INK.red },
+    placeMotif(drawNoodleBowlMotif(INK.navy), 50, 190, 300),
+    placeMotif(drawSteamingCupMotif(INK.cream), 90, 630, 240),
+  );
+}
+
 export default [
   definePrint('typography_04_menu', drawNoodleMenu),
   definePrint('typography_04_even', (t) => drawLibraryProgramme(t, 46, 46)),
   definePrint('typography_04_grouped', (t) => drawLibraryProgramme(t, 0, 115)),
   definePrint('typography_04_cake_board', drawCakeBoard),
+  defineEditorBackground('typography_04_paper', INK.cream, drawMenuPanel),
 ];

@@ -1,6 +1,15 @@
 import { FONTS } from '../../illustration/fonts';
 import { mapRange } from '../../mapRange';
-import { definePrint, drawBox, drawRow, drawText, INK, placeMotif, type Translate } from '../../print/markup';
+import {
+  defineEditorBackground,
+  definePrint,
+  drawBox,
+  drawRow,
+  drawText,
+  INK,
+  placeMotif,
+  type Translate,
+} from '../../print/markup';
 import { drawHillsMotif } from '../../print/objectMotifs';
 import {
   drawCarrotMotif,
@@ -11,6 +20,8 @@ import {
 } from '../../print/plantMotifs';
 import { drawSheet, drawStillLife } from '../../print/stationery';
 import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../print/surfaces';
+
+const PRODUCE_MOTIFS = [drawCarrotMotif(), drawTomatoMotif(), drawPeaMotif(), drawRadishMotif()];
 
 function getGardenStory(t: Translate): string {
   return t(
@@ -51,7 +62,6 @@ function drawPaperback(t: Translate): string {
 }
 
 function drawNewsletter(t: Translate, columnCount: number): string {
-  const produce = [drawCarrotMotif(), drawTomatoMotif(), drawPeaMotif(), drawRadishMotif()];
   return drawStillLife(
     drawWoodSurface('#b98a58'),
     drawSheet(
@@ -59,7 +69,7 @@ function drawNewsletter(t: Translate, columnCount: number): string {
       drawText(t('Stairwell News', '楼道小报'), t(98, 112), { fontWeight: 900, color: INK.pine, textAlign: 'center' }),
       drawBox(
         { height: 250, margin: '26px 0 44px', background: INK.celadon },
-        ...produce.map((motif, index) => placeMotif(motif, 24 + index * 204, 24, 200)),
+        ...PRODUCE_MOTIFS.map((motif, index) => placeMotif(motif, 24 + index * 204, 24, 200)),
       ),
       drawText(getGardenStory(t), t(27, 29.6), {
         columnCount,
@@ -113,9 +123,14 @@ function drawTrailSign(t: Translate): string {
   );
 }
 
+function drawProduceRow(): string {
+  return mapRange(7, (index) => placeMotif(PRODUCE_MOTIFS[index % 4], 26 + index * 148, 916, 140)).join('');
+}
+
 export default [
   definePrint('typography_08_paperback', drawPaperback),
   definePrint('typography_08_one_column', (t) => drawNewsletter(t, 1)),
   definePrint('typography_08_three_columns', (t) => drawNewsletter(t, 3)),
   definePrint('typography_08_trail_sign', drawTrailSign),
+  defineEditorBackground('typography_08_paper', INK.white, drawProduceRow),
 ];

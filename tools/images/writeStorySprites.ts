@@ -1,0 +1,11 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createSpriteFile, SPRITE_SOURCES } from './cutPaper/sprites';
+
+const SPRITE_DIRECTORY = path.resolve(__dirname, '../../content/sprites');
+
+for (const [name, source] of Object.entries(SPRITE_SOURCES)) {
+  const outputPath = path.join(SPRITE_DIRECTORY, `visual-story-${name.replaceAll('_', '-')}.json`);
+  writeFileSync(outputPath, JSON.stringify(createSpriteFile(name, source)));
+}
