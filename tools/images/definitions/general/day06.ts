@@ -1,0 +1,113 @@
+import { mapRange } from '../../mapRange';
+import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createBicycle } from '../../props/bicycle';
+import { createPaintedSky, createRidge } from '../../props/landscape';
+import { createPaving } from '../../props/street';
+import { createWall } from '../../props/surfaces';
+import { createTree } from '../../props/trees';
+import { defineScene } from '../../scene/defineScene';
+import { createLatheGeometry } from '../../scene/geometry';
+import { createClearSky } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createMatte, createPaint, createPlaster } from '../../scene/materials';
+import {
+  createBox,
+  createExtrusion,
+  createGroup,
+  createLathe,
+  createMesh,
+  createSphere,
+  createTube,
+  parsePoints,
+  placeNode,
+} from '../../scene/primitives';
+import type { Point2, Scene } from '../../scene/types';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createFrontalCamera } from './frontalCamera';
+import { createStillWater } from './stillWater';
+
+function createMoonBridge(): Scene {
+  const stone = createPlaster('#b5a88e', 0.01);
+  const deck = mapRange(41, (_, fraction): Point2 => {
+    const x = 7 - 14 * fraction;
+    return [x, 0.7 + 2.15 * Math.exp(-((x / 3.6) ** 2))];
+  });
+  const archStone = createBox([0.285, 2.1, 0.36], createPlaster('#e8e0cc'), {
+    position: [0, 1, 1.99],
+    bevelRadius: 0.02,
+  });
+  const post = createBox([0.1, 0.1, 0.62], stone);
+  const tree = createTree(['#7f9c48', '#c3c765']);
+  return {
+    nodes: [
+      createStillWater('#c2d4c6', 0.002),
+      createPaintedSky(['#f5e6c8', '#d5e0d8', '#9fc2d0'], { extent: 0.25 }),
+      createExtrusion([[-7, -1], [7, -1], ...deck], 2, stone, {
+        holes: [createArchOutline(4.04, 2.1)],
+        position: [0, 0, -0.06],
+      }),
+      ...mapRange(22, (_, fraction) => createGroup([archStone], { rotation: [0, 180 * fraction - 90, 0] })),
+      ...deck.filter((_, index) => index % 2 === 0).map(([x, z]) => placeNode(post, [x, 0.08, z - 0.1])),
+      ...[0.18, 0.42].map((height) =>
+        createTube(
+          deck.map(([x, z]) => [x, 0.08, z + height]),
+          0.04,
+          stone,
+        ),
+      ),
+      placeNode(tree, [-4.8, 6, 0.3], 0, 1.45),
+      placeNode(createRidge([600, 42], '#a3b9b0', '#e6e2cc', 4), [40, 800, 0]),
+      createSun({ direction: [-1, -0.8, 0.45], strength: 1.3, color: '#ffe9c8' }),
+    ],
+    sky: createClearSky(),
+    camera: createFrontalCamera([-4.6, 6.4], 1.1),
+  };
+}
+
+function createNicheScene(isRounded: boolean): Scene {
+  const opening = isRounded ? createArchOutline(0.36, 0.52) : parsePoints('0.18,0 0.18,0.38 0,0.53 -0.18,0.38 -0.18,0');
+  const blue = createPaint('#2c5080', 0.55);
+  const ochre = createPaint('#dda032', 0.55);
+  const vase = isRounded
+    ? createLathe('0,0 36,1 72,45 78,95 50,155 22,195 22,240 18,240 16,200', blue)
+    : createMesh(createLatheGeometry(parsePoints('0,0 46,0 96,85 24,195 32,240 26,240 18,195', 0.001), 4), blue, {
+        smoothAngle: 5,
+      });
+  const ornament = isRounded
+    ? createSphere(0.042, ochre, { position: [0, 0, 0.042] })
+    : createBox([0.068, 0.068, 0.072], ochre, { bevelRadius: 0.0006 });
+  const nodes = [
+    createPiercedWall([3, 0.2, 2], [opening], createPlaster('#e9d9c0', 0.001)),
+    createWall(createMatte('#e2a98a'), 0.2),
+    placeNode(vase, [-0.045, 0.09, -0.005], 14),
+    placeNode(ornament, [0.1, 0.055, -0.005], 35),
+  ];
+  return createStillLifeScene(nodes, {
+    target: [0, 0.05, 0.24],
+    frameSize: 0.72,
+    elevation: 7,
+    light: 'sun',
+    lightDirection: [-0.45, -1, 0.45],
+    exposure: -0.15,
+  });
+}
+
+function createBicycleWall(): Scene {
+  return {
+    nodes: [
+      createPaving('#cfc4ae', [8, 10]),
+      createWall(createPlaster('#e8b95a', 0.004), 0.36, [8, 5]),
+      createGroup([createBicycle('#1f4a55')], { rotation: [-4, 0, 0] }),
+      createSun({ direction: [-0.5, -1, 0.9], strength: 1.3, angularSize: 6 }),
+    ],
+    sky: createClearSky(),
+    camera: createFrontalCamera([-0.55, 2.25], 1),
+  };
+}
+
+export default [
+  defineScene('general_06_bridge', createMoonBridge),
+  defineScene('general_06_angular', () => createNicheScene(false)),
+  defineScene('general_06_rounded', () => createNicheScene(true)),
+  defineScene('general_06_bicycle', createBicycleWall),
+];
