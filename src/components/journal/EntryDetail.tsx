@@ -20,7 +20,8 @@ import { EntryPicture } from './EntryPicture';
 import { EntryText } from './EntryText';
 import { FavouriteToggle } from './FavouriteToggle';
 
-const STAMP_HEIGHT_FRACTIONS = { stacked: 0.56, wide: 0.62 };
+/** Leaves room for the header, the footer, and either the effect switcher or the start of the note. */
+const RESERVED_HEIGHT = 300;
 
 export function EntryDetail({ entry, onDelete }: { entry: JournalEntry; onDelete(): void }): ReactNode {
   const { t } = useTranslation();
@@ -36,10 +37,7 @@ export function EntryDetail({ entry, onDelete }: { entry: JournalEntry; onDelete
         <IconButton icon="trash-2" label={t('journal.delete')} onPress={() => setIsConfirmingDelete(true)} />
       </ScreenHeader>
       <ScrollContent maxWidth={isWide ? gridWidth : textWidth} columnStyle={isWide && styles.wideColumn}>
-        <EntryPicture
-          entry={entry}
-          maxSize={{ width: columnWidth, height: height * STAMP_HEIGHT_FRACTIONS[isWide ? 'wide' : 'stacked'] }}
-        />
+        <EntryPicture entry={entry} maxSize={{ width: columnWidth, height: height - RESERVED_HEIGHT }} />
         <EntryText entry={entry} width={columnWidth} />
       </ScrollContent>
       <Footer>

@@ -32,7 +32,7 @@ export function EntrySharePreview({ entry }: { entry: JournalEntry }): ReactNode
       <ModalHeader title={t('journal.shareTitle')} />
       <ScrollContent columnStyle={styles.column}>
         <View style={surfaceStyle}>
-          <ColorSchemeContext value="light">
+          <ColorSchemeContext value="dark">
             <View ref={cardRef} collapsable={false} style={[styles.card, { width: cardWidth }]}>
               <EntryStamp entry={entry} width={cardWidth - 2 * spacing.lg} />
               {entry.note !== '' && (
@@ -61,6 +61,6 @@ export function EntrySharePreview({ entry }: { entry: JournalEntry }): ReactNode
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', justifyContent: 'center' },
-  card: { padding: spacing.lg, gap: spacing.md, backgroundColor: colorsByScheme.light.background },
+  card: { padding: spacing.lg, gap: spacing.md, backgroundColor: colorsByScheme.dark.sheetBackground },
   signature: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });

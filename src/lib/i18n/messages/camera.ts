@@ -26,7 +26,7 @@ export const camera = {
   permissionTitle: { en: 'Make a stamp of what you see', zh: '把眼前所见做成邮票' },
   permissionMessage: {
     en: 'Linger uses the camera only while you are framing a photo. Your photos stay on this device.',
-    zh: '留意只在你取景时使用相机，照片只保存在这台设备上。',
+    zh: '留意只在取景时使用相机，照片只存在本机。',
   },
   allowCamera: { en: 'Continue', zh: '继续' },
   unavailableTitle: { en: 'No camera to use', zh: '没有可用的相机' },
