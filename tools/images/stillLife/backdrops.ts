@@ -38,9 +38,18 @@ export function createTiledBackdrop(tileColor: Color, surface: Material, wallY =
   ]);
 }
 
-export function createPanelledBackdrop(panelColor: Color, surface: Material, wallY = 0.2): GroupNode {
+/** The boards join flush unless hasGrooves is true. */
+export function createPanelledBackdrop(
+  panelColor: Color,
+  surface: Material,
+  wallY = 0.2,
+  { hasGrooves = false } = {},
+): GroupNode {
+  const boardWidth = hasGrooves ? 0.1098 : 0.112;
   const boards = mapRange(21, (index) =>
-    createBox([0.112, 0.02, 1.4], createMatte(panelColor), { position: [(index - 10) * 0.11, wallY + 0.01, -0.1] }),
+    createBox([boardWidth, 0.02, 1.4], createMatte(panelColor), {
+      position: [(index - 10) * 0.11, wallY + 0.01, -0.1],
+    }),
   );
   return createGroup([...boards, createWall(createMatte(panelColor), wallY + 0.01), createWorktop(surface)]);
 }
