@@ -3,16 +3,9 @@ import type { SkiaModule } from '@/services/device/skiaRenderer';
 let skiaPromise: Promise<SkiaModule> | undefined;
 
 async function initializeSkia(): Promise<SkiaModule> {
-  // Node's own require bypasses Jest's sandbox, whose TextDecoder polyfill CanvasKit cannot use.
+  // Node's own require loads these modules without Jest's transforms and React Native's polyfills.
   const requireModule = process.getBuiltinModule('module').createRequire(__filename);
-  const wasmBytes = process
-    .getBuiltinModule('fs')
-    .readFileSync(requireModule.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'));
-  const canvasKit = await requireModule('canvaskit-wasm/bin/full/canvaskit')({
-    // Synchronous compilation finishes under fake timers too.
-    instantiateWasm: (imports: WebAssembly.Imports, onInstance: (instance: WebAssembly.Instance) => unknown) =>
-      onInstance(new WebAssembly.Instance(new WebAssembly.Module(wasmBytes), imports)),
-  });
+  const canvasKit = await requireModule('canvaskit-wasm/bin/full/canvaskit')();
   const { JsiSkApi } = requireModule('@shopify/react-native-skia/lib/commonjs/skia/web');
   return { ...requireModule('@shopify/react-native-skia/lib/commonjs/skia/types'), Skia: JsiSkApi(canvasKit) };
 }
@@ -21,4 +14,9 @@ async function initializeSkia(): Promise<SkiaModule> {
 export function loadSkia(): Promise<SkiaModule> {
   skiaPromise ??= initializeSkia();
   return skiaPromise;
+}
+
+/** Waits for a load that has already started. It takes real time, which fake timers cannot advance. */
+export async function waitForSkia(): Promise<void> {
+  await skiaPromise;
 }

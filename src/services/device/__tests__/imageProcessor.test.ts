@@ -9,7 +9,7 @@ const mockData = { dispose: jest.fn() };
 jest.mock('@shopify/react-native-skia', () => ({
   Skia: { Data: { fromBytes: () => mockData }, Image: { MakeImageFromEncoded: () => null } },
 }));
-jest.mock('expo-file-system', () => ({ File: class {}, Paths: {} }));
+jest.mock('expo-file-system', () => ({ Directory: class {}, File: class {}, Paths: {} }));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
