@@ -103,8 +103,8 @@ export function drawLake(skyColor: string = PAPER.peach): string {
 export function drawPond(): string {
   return (
     drawLake(PAPER.cream) +
-    placeFigure(createDiscFigure(), 288, 74, 0.8, { color: PAPER.pink }) +
-    placeFigure(createCloudFigure(), 80, 100, 1) +
+    placeFigure(createDiscFigure(), 312, 112, 0.7, { color: PAPER.pink }) +
+    placeFigure(createCloudFigure(), 62, 132, 0.9) +
     drawCutPath('M-10 296L124 300Q138 330 116 360Q130 410 96 460L-10 460', PAPER.moss) +
     placeFigure(createBulrushes(), 334, 440, 1.1) +
     placeFigure(createDaisyFigure(), 36, 400, 0.9)

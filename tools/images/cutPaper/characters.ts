@@ -89,11 +89,13 @@ const FOX_LEGS = {
   leaping: ['M44 72L62 82L20 108', 'M88 68L96 82L134 98', 'M36 62L54 82L6 96', 'M96 62L100 81L146 82'],
 };
 
+interface FoxOptions extends Expression {
+  pose?: keyof typeof FOX_LEGS;
+  eyeRadius?: number;
+}
+
 /** Zig, the yellow fox, who has no curves except his eyes. */
-export function createFox({
-  pose = 'standing',
-  ...expression
-}: Expression & { pose?: keyof typeof FOX_LEGS } = {}): Figure {
+export function createFox({ pose = 'standing', eyeRadius = 5.2, ...expression }: FoxOptions = {}): Figure {
   const legs = FOX_LEGS[pose].map((path, index) => cutPath(path, index < 2 ? PAPER.ink : PAPER.brown));
   const pieces = [
     cutPath('M46 62L32 30L-2 10L0 54L36 76'),
@@ -108,8 +110,8 @@ export function createFox({
     cutPath('M82 22L124 21L131 38L154 47L112 63L72 46'),
     cutPath('M72 46L104 44L118 50L154 47L112 63', PAPER.white),
     cutPath('M146 42L158 45L150 52', PAPER.ink),
-    ...cutEye([102, 34], 5.2, 1, expression),
-    ...cutEye([120, 33], 4.8, -1, expression),
+    ...cutEye([102, 34], eyeRadius, 1, expression),
+    ...cutEye([120, 33], eyeRadius - 0.4, -1, expression),
   ];
   return { anchor: [74, 112], color: PAPER.ochre, pieces };
 }

@@ -22,7 +22,7 @@ function drawTemptation(gazeAngle: number): string[] {
     drawGround(PAPER.moss),
     drawCutPath('M216 116Q300 112 370 96L370 110Q300 122 216 120', PAPER.brown),
     placeFigure(createBird({ mood: 'asleep' }), 280, 113, 1, { isFlipped: true }),
-    placeFigure(createFox({ gazeAngle }), 30, 470, 3.1),
+    placeFigure(createFox({ gazeAngle, eyeRadius: 8 }), -6, 530, 3.8),
     placeFigure(createPearFigure(), 270, 424, 1.9),
   ];
 }
