@@ -9,6 +9,7 @@ import { findLessonRecord } from '@/lib/progress/lessonRecordRepository';
 
 import { createContentLoader } from '../../dev/node/contentLoader';
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
+import { loadSkia } from '../../dev/node/loadSkia';
 import {
   colorPage,
   compositionPage,
@@ -149,6 +150,9 @@ describe('composition tools', () => {
 });
 
 describe('Keep', () => {
+  // CanvasKit loads in real time, which a wait on fake timers does not cover.
+  beforeAll(() => loadSkia());
+
   /** Presses Keep and reports the layout of the offscreen copy, which it returns. */
   async function pressKeep() {
     await pressButton('Keep as a photo');

@@ -9,6 +9,7 @@ import {
   convertToDegrees,
   dragItemHandle,
   findItemAtPoint,
+  findItemToDrag,
   isPointOnHandle,
   transformItem,
   type PanelGeometry,
@@ -60,7 +61,7 @@ export function useCompositionGesture(
     'worklet';
     const startPoint = convertToCanvasPoint(touch);
     const isOnHandle = selectedItem !== undefined && isPointOnHandle(geometry, selectedItem, startPoint);
-    const item = isOnHandle ? selectedItem : findItemAtPoint(geometry, items, startPoint);
+    const item = isOnHandle ? selectedItem : findItemToDrag(geometry, items, startPoint, selectedItem);
     return item ? { item, startPoint, isOnHandle } : null;
   }
 
@@ -125,7 +126,8 @@ export function useCompositionGesture(
     .maxDistance(spacing.sm)
     .onEnd((event) => {
       'worklet';
-      scheduleOnRN(onSelect, findDrag(event)?.item.id ?? null);
+      if (findDrag(event)?.isOnHandle) return;
+      scheduleOnRN(onSelect, findItemAtPoint(geometry, items, convertToCanvasPoint(event))?.id ?? null);
     });
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch, rotation), tap);

@@ -145,3 +145,16 @@ export function findItemAtPoint(
     .filter((item) => isPointOnItem(geometry, item, point))
     .sort((a, b) => getWeightedDistance(a) - getWeightedDistance(b))[0];
 }
+
+/** Like findItemAtPoint, except that a drag inside the selected item never takes an item that lies behind it. */
+export function findItemToDrag(
+  geometry: PanelGeometry,
+  items: readonly CompositionItem[],
+  point: Point,
+  selectedItem?: CompositionItem,
+): CompositionItem | undefined {
+  'worklet';
+  const isOnSelectedItem = selectedItem !== undefined && isPointOnItem(geometry, selectedItem, point);
+  const startIndex = isOnSelectedItem ? items.findIndex(({ id }) => id === selectedItem.id) : 0;
+  return findItemAtPoint(geometry, items.slice(startIndex), point);
+}

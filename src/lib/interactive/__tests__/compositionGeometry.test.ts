@@ -1,6 +1,7 @@
 import {
   dragItemHandle,
   findItemAtPoint,
+  findItemToDrag,
   getHandlePosition,
   isPointOnHandle,
   transformItem,
@@ -73,5 +74,15 @@ describe('findItemAtPoint', () => {
 
   test('finds nothing on the background', () => {
     expect(findItemAtPoint(geometry, [item], { x: 10, y: 10 })).toBeUndefined();
+  });
+});
+
+describe('findItemToDrag', () => {
+  test('prefers the selected item to a smaller one behind it', () => {
+    expect(findItemToDrag(geometry, [smallItem, item], { x: 230, y: 200 }, item)).toBe(item);
+  });
+
+  test('finds a smaller item in front of the selected item', () => {
+    expect(findItemToDrag(geometry, [item, smallItem], { x: 230, y: 200 }, item)).toBe(smallItem);
   });
 });
