@@ -1,3 +1,5 @@
+import { getPolarPoint as getPolarOffset } from '../scene/transforms';
+
 export type Point = readonly [x: number, y: number];
 
 export function formatPoint([x, y]: Point): string {
@@ -6,8 +8,8 @@ export function formatPoint([x, y]: Point): string {
 
 /** `angle` is in degrees, clockwise from the positive x axis. */
 export function getPolarPoint([x, y]: Point, radius: number, angle: number): Point {
-  const radians = (angle * Math.PI) / 180;
-  return [x + radius * Math.cos(radians), y + radius * Math.sin(radians)];
+  const [offsetX, offsetY] = getPolarOffset(radius, angle);
+  return [x + offsetX, y + offsetY];
 }
 
 export function getAngle(from: Point, to: Point): number {

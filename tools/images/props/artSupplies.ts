@@ -1,7 +1,7 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
 import { createLatheGeometry, createSurfaceGeometry, sampleNoise } from '../scene/geometry';
-import { createGlaze, createMatte, createMetal, createPaint, createStone, createWood } from '../scene/materials';
+import { createGlaze, createMetal, createPaint, createStone, createWood } from '../scene/materials';
 import { createCylinder, createGroup, createLathe, createMesh, createSphere, parsePoints } from '../scene/primitives';
 import { getPolarPoint } from '../scene/transforms';
 import type { Color, GroupNode, Material, MeshNode } from '../scene/types';

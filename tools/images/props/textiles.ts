@@ -26,3 +26,33 @@ export function createHangingCloth([width, drop]: Point2, material: Material, se
   );
   return createMesh(geometry, material, { smoothAngle: 180 });
 }
+
+/** A square of cloth that hangs by one corner from the origin. Stiff cloth has a large width and a low foldCount. */
+export function createPeggedCloth([width, drop]: Point2, foldCount: number, material: Material): MeshNode {
+  const foldWidth = width / foldCount;
+  const geometry = createSurfaceGeometry(
+    (u, v) => {
+      const phase = u * foldCount * 2 * Math.PI + 3 * sampleNoise(u * 3, v * 0.9, foldCount + 0.3);
+      const spread = 0.05 + 0.95 * v ** (0.35 + width * 1.4);
+      const x = (u - 0.5) * width + foldWidth * 0.14 * Math.sin(2 * phase);
+      const y = -(0.012 + foldWidth * 0.22) * (1 - Math.cos(phase)) - 0.03 * Math.sin(u * Math.PI);
+      return [x * spread, y * spread, -v * drop * (1 - 0.56 * Math.abs(u - 0.5))];
+    },
+    [220, 60],
+  );
+  return createMesh(geometry, material, { smoothAngle: 180, thickness: 0.001 });
+}
+
+/** A centred square of cloth, 60 cm wide, pushed into soft ridges on z = 0. */
+export function createRumpledCloth(material: Material, seed: number): MeshNode {
+  const geometry = createSurfaceGeometry(
+    (u, v) => {
+      const phase = (u * 0.8 + v * 0.6) * 56 + 11 * sampleNoise(u * 2.2, v * 2.2, seed + 0.5);
+      const height = 0.017 * (1 + 1.3 * sampleNoise(u * 3.4, v * 3.4, seed + 4.5));
+      const lean = height * 0.2 * Math.sin(2 * phase);
+      return [(u - 0.5) * 0.6 + lean * 0.8, (v - 0.5) * 0.6 + lean * 0.6, height * (1 + Math.cos(phase))];
+    },
+    [220, 220],
+  );
+  return createMesh(geometry, material, { smoothAngle: 180 });
+}

@@ -1,0 +1,55 @@
+import type { ImageDefinition, ImageSize } from '../../imageDefinition';
+import { mapRange } from '../../mapRange';
+import { defineIllustration, drawSvg } from '../defineIllustration';
+import { drawFilledShapes, fillPath } from '../filledShape';
+import { createRectanglePath, type Point } from '../pathData';
+import { fillPlate, PLATE_HEIGHT } from '../plates/definePlate';
+import type { Body } from './body';
+import { createOutfitLayers } from './figure';
+import { drawPanel, type Garment, type Panel } from './panel';
+import { PEOPLE } from './people';
+
+const FLAT_BODY: Body = { ...PEOPLE.youngAdult, chest: 96, waist: 80, hip: 104, pose: 'flat' };
+
+/** `x` and `y` are the garment's centre in image pixels, and `angle` is clockwise in degrees. */
+export type FlatLayItem = [garment: Garment, x: number, y: number, angle?: number];
+
+function getCenter(panels: Panel[]): Point {
+  const points = panels.flatMap(({ outline }) => outline.flat());
+  const [x, y] = [0, 1].map((axis) => {
+    const values = points.map((point) => point[axis]);
+    return (Math.min(...values) + Math.max(...values)) / 2;
+  });
+  return [x, y];
+}
+
+export function drawFlatGarment([garment, x, y, angle = 0]: FlatLayItem, scale: number): string {
+  const panels = Object.values(createOutfitLayers({ body: FLAT_BODY, outfit: [garment] })).flat();
+  const [centerX, centerY] = getCenter(panels);
+  return `<g style="filter: drop-shadow(5px 8px 5px #24162b40)">
+    <g transform="translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(${-centerX} ${-centerY})">${panels.map(drawPanel).join('')}</g>
+  </g>`;
+}
+
+/** Defines garments laid out on painted floorboards. */
+export function defineFlatLay(id: string, items: FlatLayItem[], floorColor: string, scale: number): ImageDefinition {
+  const floor = [
+    fillPlate(floorColor),
+    fillPath(
+      mapRange(5, (index) => createRectanglePath(108 + index * 216, 0, 3, PLATE_HEIGHT)),
+      floorColor,
+      -0.04,
+    ),
+  ];
+  return defineIllustration(id, () =>
+    drawSvg([drawFilledShapes(floor), ...items.map((item) => drawFlatGarment(item, scale))]),
+  );
+}
+
+/** Defines the transparent image of a `composition_editor` sprite, at one pixel per figure unit. */
+export function defineGarmentCutout(id: string, garment: Garment, size: ImageSize): ImageDefinition {
+  return defineIllustration(id, () => drawSvg(drawFlatGarment([garment, size[0] / 2, size[1] / 2], 1), size), {
+    size,
+    transparent: true,
+  });
+}

@@ -1,0 +1,112 @@
+import { mapRange } from '../../mapRange';
+import { type FilledShape, fillPath } from '../filledShape';
+import {
+  createCurvePath,
+  createEllipsePath,
+  createLeafPath,
+  formatPoint,
+  getPolarPoint,
+  type Point,
+} from '../pathData';
+import { fillBelow, shadePath } from './defineSetting';
+
+/** Pairs of a distance from the nose and the half-width of the body there. */
+const BODY_PROFILE = [
+  [4, 7],
+  [16, 13],
+  [38, 17],
+  [66, 14],
+  [94, 7.5],
+  [116, 3],
+];
+
+/** A carp that swims anticlockwise on a circle about `center`, with its nose at noseAngle. */
+function createKoi(color: string, center: Point, radius: number, noseAngle: number, scale = 1): FilledShape[] {
+  const getSpineAngle = (distance: number): number => noseAngle + ((distance * scale) / radius) * (180 / Math.PI);
+  const getBodyPoint = (distance: number, offset: number): Point =>
+    getPolarPoint(center, radius + offset * scale, getSpineAngle(distance));
+  const createFinPath = (distance: number, offset: number, length: number, turn: number): string =>
+    createLeafPath(
+      getBodyPoint(distance, offset),
+      length * scale,
+      length * scale * 0.36,
+      getSpineAngle(distance) + 90 - turn,
+    );
+  const traceFlank = (side: number): Point[] =>
+    BODY_PROFILE.map(([distance, halfWidth]) => getBodyPoint(distance, halfWidth * side));
+  const outline = [...traceFlank(-1).reverse(), getBodyPoint(0, 0), ...traceFlank(1)];
+  const fins = [-1, 1].flatMap((side) => [
+    createFinPath(26, 12 * side, 30, 56 * side),
+    createFinPath(70, 10 * side, 18, 38 * side),
+    createFinPath(110, 0, 44, 20 * side),
+  ]);
+  const scales = mapRange(7, (row) =>
+    [-0.5, 0.5].map((side) => createFinPath(30 + row * 9, side * (15 - row * 1.6), 7, 0)),
+  );
+  return [
+    shadePath(`${createCurvePath(outline.map(([x, y]) => [x + 7, y + 10]))}Z`),
+    { ...fillPath(fins, color, 0.08), opacity: 0.85 },
+    fillPath(`${createCurvePath(outline)}Z`, color),
+    fillPath(scales.flat(), color, 0.08),
+    fillPath(
+      `${createCurvePath(
+        [36, 60, 88].map((distance) => getBodyPoint(distance, 0)),
+        [getBodyPoint(88, 0), getBodyPoint(58, 3.5), getBodyPoint(36, 0)],
+      )}Z`,
+      color,
+      -0.1,
+    ),
+    fillPath(
+      [-8.5, 8.5].map((offset) => createEllipsePath(...getBodyPoint(12, offset), 1.7 * scale)),
+      '#25222a',
+    ),
+  ];
+}
+
+function createLilyPad(center: Point, radius: number, notchAngle: number, waterColor: string): FilledShape[] {
+  const createPadPath = (origin: Point): string => {
+    const [start, end] = [10, -10].map((turn) => formatPoint(getPolarPoint(origin, radius, notchAngle + turn)));
+    return `M${formatPoint(origin)}L${start}A${radius} ${radius} 0 1 1 ${end}Z`;
+  };
+  return [
+    shadePath(createPadPath([center[0] + 6, center[1] + 9])),
+    fillPath(createPadPath(center), waterColor, 0.13),
+    fillPath(
+      mapRange(9, (index) => createLeafPath(center, radius * 0.92, 1.3, notchAngle + 36 * (index + 1))),
+      waterColor,
+      0.05,
+    ),
+  ];
+}
+
+export function createKoiPond(waterColor: string, fishColor: string): FilledShape[] {
+  const ripples = [216, 170, 128].flatMap((radius, index) => [
+    fillPath(createEllipsePath(180, 150, radius), waterColor, 0.06),
+    fillPath(createEllipsePath(180.6, 150.6, radius - 1.2), waterColor, index * 0.012 - 0.012),
+  ]);
+  const pads = [
+    [34, 22, 44, 40],
+    [96, -42, 30, 160],
+    [330, 266, 46, 220],
+    [268, 336, 28, -40],
+    [334, -30, 22, 120],
+    [24, 320, 24, -20],
+  ];
+  return [
+    fillBelow(waterColor, undefined, -0.025),
+    ...ripples,
+    ...createKoi(fishColor, [172, 166], 104, -104),
+    ...createKoi(fishColor, [190, 134], 104, 78),
+    ...createKoi(fishColor, [150, 240], 96, -96, 0.5),
+    ...pads.flatMap(([x, y, radius, notchAngle]) => createLilyPad([x, y], radius, notchAngle, waterColor)),
+    fillPath(
+      mapRange(10, (index) => createLeafPath([312, 250], 25, 9, index * 36)),
+      '#e6dfd2',
+    ),
+    fillPath(
+      mapRange(8, (index) => createLeafPath([312, 250], 17, 7, index * 45 + 18)),
+      '#fdfaf2',
+    ),
+    fillPath(createEllipsePath(312, 250, 4.5), '#e9c25a'),
+  ];
+}
