@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
 import { textStylesByLanguage, type TextVariant } from '@/design/typography';
@@ -40,14 +40,24 @@ export function TextField({
   ref,
   ...props
 }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
-  const textStyle = textStylesByLanguage[useLanguage()][variant];
+  const { colorScheme, colors } = useTheme();
+  const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
+  const textStyle = textStylesByLanguage[language][variant];
   const surfaceStyle = useSurfaceStyle();
   const [text, setText] = useState(defaultValue);
   // A typed-in TextInput ignores a new defaultValue, so insertText remounts it with a new key.
   const [mount, setMount] = useState({ key: 0, text: defaultValue });
   const [initialSelection, setInitialSelection] = useState<TextInputProps['selection']>();
   const cursorIndex = useRef<number | null>(null);
+
+  // The native field reverts to defaultValue when its text style changes, so defaultValue must then be the typed text.
+  const styleKey = [colorScheme, language, fontScale].join();
+  const [previousStyleKey, setPreviousStyleKey] = useState(styleKey);
+  if (styleKey !== previousStyleKey) {
+    setPreviousStyleKey(styleKey);
+    setMount({ key: mount.key, text });
+  }
 
   function changeText(newText: string): void {
     setText(newText);
