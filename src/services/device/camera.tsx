@@ -45,10 +45,19 @@ function CameraPreview({ ref, facing, zoom, onReady, onUnavailable }: CameraPrev
   );
 }
 
+let hasRequestedPermission = false;
+
 export const camera: Camera = {
   Preview: CameraPreview,
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  async getPermission() {
+    const { granted, canAskAgain, status } = await ExpoCamera.getCameraPermissionsAsync();
+    // Android reports an expired "Only this time" grant as denied, although it can prompt again.
+    return !granted && canAskAgain && !hasRequestedPermission ? 'undetermined' : status;
+  },
+  async requestPermission() {
+    hasRequestedPermission = true;
+    return (await ExpoCamera.requestCameraPermissionsAsync()).status;
+  },
   openSettings: () => Linking.openSettings(),
   async takeSystemPhoto() {
     const { assets } = await launchCameraAsync({ mediaTypes: 'images' });

@@ -1,11 +1,14 @@
 import { render } from '@testing-library/react-native';
-import { CameraView } from 'expo-camera';
+import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { launchCameraAsync } from 'expo-image-picker';
 import { createRef } from 'react';
 
 import { camera } from '../camera';
 
-jest.mock('expo-camera', () => ({ CameraView: jest.fn() }));
+jest.mock('expo-camera', () => ({
+  CameraView: jest.fn(),
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn() }));
 
 function renderPreview(props) {
@@ -28,6 +31,15 @@ test.each([
   [10, 0.5],
 ])('on iOS, a magnification of %d is the zoom fraction %d', (zoom, expectedFraction) => {
   expect(renderPreview({ zoom }).zoom).toBeCloseTo(expectedFraction);
+});
+
+test('a permission that can be requested again is undetermined until this run has requested it', async () => {
+  const response = { status: 'denied', granted: false, canAskAgain: true };
+  ExpoCamera.getCameraPermissionsAsync.mockResolvedValue(response);
+  ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(response);
+  expect(await camera.getPermission()).toBe('undetermined');
+  await camera.requestPermission();
+  expect(await camera.getPermission()).toBe('denied');
 });
 
 test('takeSystemPhoto returns null on cancel', async () => {
