@@ -23,14 +23,16 @@ const STYLE_SHEET = `
   h1 { font-size: 30px; font-weight: 400; line-height: 1.25; }
   header p, footer { color: #666; font: 11px/1.5 -apple-system, Roboto, sans-serif; letter-spacing: 0.04em; }
   header p { margin-top: 8px; }
-  article { white-space: pre-line; line-height: ${CAPTION_BOX.lineHeight}; column-gap: ${CAPTION_BOX.columnGap}px; }
+  article { display: flex; white-space: pre-line; line-height: ${CAPTION_BOX.lineHeight}; column-gap: ${CAPTION_BOX.columnGap}px; }
+  article p { flex: 1; }
   footer { display: flex; justify-content: space-between; gap: 24px; padding-top: 10px; border-top: 0.5px solid #bbb; }
   footer span:last-child { flex: none; }`;
 
 function buildIntroduction({ title, subtitle, caption }: WorkDocumentText): string {
-  const { text, columnCount, fontSize } = getCaptionLayout(caption);
-  const article = `<article style="column-count: ${columnCount}; font-size: ${fontSize}px">${escapeHtml(text)}</article>`;
-  return `<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></header>${text === '' ? '' : article}`;
+  const { columns, fontSize } = getCaptionLayout(caption);
+  const paragraphs = columns.map((column) => `<p>${escapeHtml(column)}</p>`).join('');
+  const article = `<article style="font-size: ${fontSize}px">${paragraphs}</article>`;
+  return `<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></header>${caption.trim() === '' ? '' : article}`;
 }
 
 /** Returns one A4 page per image. The images are inlined because iOS cannot load local URLs when printing. */

@@ -22,8 +22,9 @@ test.each([
   expect(createFileName(title, 'pdf')).toBe(expectedName);
 });
 
-test('a caption of 60 short lines keeps its line breaks', () => {
-  expect(getCaptionLayout('光\n'.repeat(60)).text.split('\n')).toHaveLength(60);
+test('a caption of 60 short lines keeps its line breaks, in three columns', () => {
+  const { columns } = getCaptionLayout('光\n'.repeat(60));
+  expect(columns.map((column) => column.split('\n').length)).toEqual([20, 20, 20]);
 });
 
 describe('exporting a version', () => {
