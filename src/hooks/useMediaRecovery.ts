@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { runMediaOperation } from '@/lib/media/mediaOperation';
-import { TEMPORARY_DIRECTORY } from '@/lib/media/temporaryFiles';
+import { deleteTemporaryFiles } from '@/lib/media/temporaryFiles';
 import { showErrorToast } from '@/lib/state/toastStore';
 import { useServices } from '@/services/ServicesContext';
 
@@ -12,8 +12,8 @@ export function useMediaRecovery(): void {
   const services = useServices();
   const { mutate: createDraft } = useCreateDraft();
   useEffect(() => {
-    runMediaOperation(services, () => services.fileStore.deleteDirectory(TEMPORARY_DIRECTORY)).catch((error: unknown) =>
-      console.warn(`Deleting directoryPath=${TEMPORARY_DIRECTORY} failed`, error),
+    runMediaOperation(services, () => deleteTemporaryFiles(services)).catch((error: unknown) =>
+      console.warn('deleteTemporaryFiles failed', error),
     );
     services.photoLibrary.getPendingImages().then((uris) => {
       for (const uri of uris) createDraft({ source: { kind: 'file', uri } });

@@ -20,6 +20,8 @@ async function transcodeImage(uri: string, maxDimension: number, format: SaveFor
   } finally {
     context.release();
     decodedImage.release();
+    // loadAsync always writes to the disk cache, which would keep a copy of a deleted photo.
+    await Image.clearDiskCache();
   }
 }
 

@@ -4,6 +4,7 @@ import { expectFilesToMatchReferences } from '../../../../tests/utils/mediaFiles
 import { runMediaOperation } from '../mediaOperation';
 import { deleteOrphanedFiles } from '../mediaReferences';
 import { takePicture } from '../takePicture';
+import { deleteTemporaryFiles } from '../temporaryFiles';
 
 afterEach(() => jest.useRealTimers());
 
@@ -14,6 +15,17 @@ test('deleteOrphanedFiles deletes only the files that no row references', async 
   await environment.fileStore.writeBytes('media/orphan.jpg', new Uint8Array(1));
   await deleteOrphanedFiles(environment.services);
   await expectFilesToMatchReferences(environment);
+});
+
+test.each([
+  ['cache/temporary/a/shared.jpg', null],
+  ['cache/DocumentPicker/backup.zip', null],
+  ['cache/ImagePicker/pending.jpg', 1],
+])('after deleteTemporaryFiles, %s has size %s', async (path, expectedSize) => {
+  const { services, fileStore } = createNodeEnvironment();
+  await fileStore.writeBytes(path, new Uint8Array(1));
+  await deleteTemporaryFiles(services);
+  expect(await fileStore.getFileSize(path)).toBe(expectedSize);
 });
 
 test('a concurrent clean-up cannot delete a file before its operation ends', async () => {

@@ -10,7 +10,7 @@ jest.mock('@shopify/react-native-skia', () => ({
   Skia: { Data: { fromBytes: () => mockData }, Image: { MakeImageFromEncoded: () => null } },
 }));
 jest.mock('expo-file-system', () => ({ Directory: class {}, File: class {}, Paths: {} }));
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -52,6 +52,11 @@ test('normalizeImage releases its three native objects after a failure', async (
   saveAsync.mockRejectedValue(new Error('ENOSPC'));
   await expect(normalizeImage()).rejects.toThrow('ENOSPC');
   expect(release).toHaveBeenCalledTimes(3);
+});
+
+test('normalizeImage leaves no copy in the image disk cache', async () => {
+  await normalizeImage();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
 test('normalizeImage passes a PNG to Skia with its alpha channel', async () => {
