@@ -28,7 +28,7 @@ export function ZoomControl({
     <GestureDetector gesture={pinch}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('camera.viewfinder')}
         aria-valuetext={`${zoom.toFixed(1)}×`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

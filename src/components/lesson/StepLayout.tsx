@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -22,6 +22,10 @@ const HEADER_AND_FOOTER_HEIGHT = sizes.headerHeight + sizes.buttonHeight + spaci
 const MEDIA_HEIGHT_FRACTION = 0.72;
 
 export function StepHeading({ overline, title }: Pick<StepLayoutProps, 'overline' | 'title'>): ReactNode {
+  // A screen reader's focus stays on Continue, so it would not otherwise report the new step.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <View style={styles.heading}>
       {overline !== undefined && <Text variant="overline">{overline}</Text>}

@@ -10,8 +10,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
+  // Fabric would otherwise flatten this view, and VoiceOver's escape gesture would reach no handler.
   const content = (
-    <GestureHandlerRootView onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}
     </GestureHandlerRootView>
   );
