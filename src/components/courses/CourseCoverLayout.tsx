@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -43,6 +44,11 @@ export function CourseCoverLayout({
           </ScrollView>
           <Footer>{footer}</Footer>
         </View>
+        {/* Keeps the status bar legible over a cover of any lightness. */}
+        <LinearGradient
+          colors={[colors.background, `${colors.background}00`]}
+          style={[styles.statusBarScrim, { height: 2 * top }]}
+        />
         {isCoverHidden && !isWide && (
           <Reveal
             style={[styles.bar, { height: barHeight, backgroundColor: colors.background, borderColor: colors.border }]}
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   content: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxTextWidth + 2 * spacing.lg, padding: spacing.lg },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.55, pointerEvents: 'none' },
   bar: { position: 'absolute', top: 0, left: 0, right: 0, borderBottomWidth: sizes.borderWidth },
   back: { position: 'absolute', left: spacing.gutter, marginTop: (sizes.headerHeight - sizes.touchTarget) / 2 },
 });
