@@ -22,6 +22,7 @@ export interface Camera {
   Preview: ComponentType<CameraPreviewProps>;
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
+  /** Opens the app's page in the system settings, which lists every permission. */
   openSettings(): Promise<void>;
   /** Opens the system's camera screen. Returns the photo's URI, or null on cancel. */
   takeSystemPhoto(): Promise<string | null>;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useShareFile } from '@/hooks/useShareFile';
 import type { StoredPhoto } from '@/lib/media/storedPhoto';
 import { showErrorToast } from '@/lib/state/toastStore';
+import { useServices } from '@/services/ServicesContext';
 
 import { StoredImage } from '../media/StoredImage';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ import { Text } from '../ui/Text';
 /** Replaces saving when the photo library is denied. The system share sheet takes one file at a time. */
 export function ShareImagesSheet({ images, onClose }: { images: readonly StoredPhoto[]; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { camera } = useServices();
   const shareImage = useShareFile('image/jpeg');
   if (shareImage.isPending) return null;
   return (
@@ -39,7 +41,7 @@ export function ShareImagesSheet({ images, onClose }: { images: readonly StoredP
       <Button
         variant="tonal"
         label={t('media.openSettings')}
-        onPress={() => Linking.openSettings().then(onClose, showErrorToast)}
+        onPress={() => camera.openSettings().then(onClose, showErrorToast)}
       />
     </Sheet>
   );
