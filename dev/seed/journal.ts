@@ -3,6 +3,7 @@ import { findEntry, upsertEntry } from '@/lib/journal/entryRepository';
 import type { DraftChanges, JournalEntry } from '@/lib/journal/journalEntry';
 import { createDraft, saveDraft } from '@/lib/journal/journalOperations';
 import { getCenteredFraming, type StampFormat } from '@/lib/journal/stampFormat';
+import { DAY_MS } from '@/lib/time';
 
 import type { DevEnvironment } from '../environment';
 
@@ -11,8 +12,6 @@ interface EntrySeed extends Omit<DraftChanges, 'format' | 'crop'> {
   sampleIndex?: number;
   ageInDays?: number;
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const SAMPLE_ENTRIES: EntrySeed[] = [
   { note: 'The light and its shadow at five.', tags: ['window', 'hard light'], favourite: true },

@@ -2,10 +2,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { DAY_MS } from '@/lib/time';
 import { useServices } from '@/services/ServicesContext';
 
 /** A longer delay could overflow the 32-bit timer. After it elapses, the timer is set again. */
-const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = DAY_MS;
 
 /** Keeps access current: on launch, on foreground, on a store update and at expiry, for which stores send no event. */
 export function useEntitlementSync(): void {

@@ -1,4 +1,6 @@
-const MIN_OFFLINE_DURATION_MS = 3 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../time';
+
+const MIN_OFFLINE_DURATION_MS = 3 * DAY_MS;
 
 /** Adds calendar months in UTC. A day that the target month lacks becomes that month's last day. */
 export function addMonths(date: Date, monthCount: number): Date {

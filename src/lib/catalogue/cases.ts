@@ -1,8 +1,7 @@
+import { DAY_MS } from '../time';
 import type { Catalogue } from './catalogue';
 import { CASE_CATEGORIES, type DesignCase } from './schemas/designCase';
 import type { LessonKey } from './schemas/lesson';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Orders `cases` so that consecutive ones come from different categories. */
 export function interleaveCategories(cases: readonly DesignCase[]): DesignCase[] {

@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '../catalogue/schemas/primitives';
 import { formatDate } from '../i18n/formatDate';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../time';
 
 /** Returns the calendar date of `time` in the device's time zone, as YYYY-MM-DD. */
 export function getLocalDate(time: Date): string {

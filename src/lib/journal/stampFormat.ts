@@ -1,4 +1,5 @@
 import type { Crop, Point, Size } from '../catalogue/schemas/primitives';
+import { clampNumber } from '../clampNumber';
 import { fitSize } from '../geometry';
 
 export const STAMP_FORMATS = ['portrait', 'square', 'landscape'] as const;
@@ -56,8 +57,8 @@ export function getCenteredFraming(photoSize: Size, format: StampFormat): Framin
 export function panCrop({ x, y, width, height }: Crop, offset: Point): Crop {
   'worklet';
   return {
-    x: Math.max(0, Math.min(1 - width, x - offset.x * width)),
-    y: Math.max(0, Math.min(1 - height, y - offset.y * height)),
+    x: clampNumber(x - offset.x * width, 0, 1 - width),
+    y: clampNumber(y - offset.y * height, 0, 1 - height),
     width,
     height,
   };
@@ -67,7 +68,7 @@ export function panCrop({ x, y, width, height }: Crop, offset: Point): Crop {
 export function zoomCrop(crop: Crop, scale: number, focus: Point): Crop {
   'worklet';
   const coverage = Math.max(crop.width, crop.height);
-  const allowedScale = Math.max(coverage, Math.min(coverage * MAX_CROP_ZOOM, scale));
+  const allowedScale = clampNumber(scale, coverage, coverage * MAX_CROP_ZOOM);
   return panCrop(
     { ...crop, width: crop.width / allowedScale, height: crop.height / allowedScale },
     { x: focus.x * (1 - allowedScale), y: focus.y * (1 - allowedScale) },

@@ -1,4 +1,5 @@
 import type { Crop, Point, Size } from '../catalogue/schemas/primitives';
+import { clampNumber } from '../clampNumber';
 
 const WHOLE_IMAGE: Crop = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -7,8 +8,8 @@ function getPixelRange(
   lengthFraction: number,
   pixelCount: number,
 ): [start: number, length: number] {
-  const length = Math.min(pixelCount, Math.max(1, Math.round(lengthFraction * pixelCount)));
-  return [Math.min(pixelCount - length, Math.max(0, Math.round(startFraction * pixelCount))), length];
+  const length = clampNumber(Math.round(lengthFraction * pixelCount), 1, pixelCount);
+  return [clampNumber(Math.round(startFraction * pixelCount), 0, pixelCount - length), length];
 }
 
 /** Converts `crop` to a non-empty rectangle of whole pixels inside the image. */
