@@ -9,7 +9,6 @@ import { findLessonRecord } from '@/lib/progress/lessonRecordRepository';
 
 import { createContentLoader } from '../../dev/node/contentLoader';
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
-import { loadSkia } from '../../dev/node/loadSkia';
 import {
   colorPage,
   compositionPage,
@@ -150,9 +149,6 @@ describe('composition tools', () => {
 });
 
 describe('Keep', () => {
-  // CanvasKit loads in real time, which a wait on fake timers does not cover.
-  beforeAll(() => loadSkia());
-
   /** Presses Keep and reports the layout of the offscreen copy, which it returns. */
   async function pressKeep() {
     await pressButton('Keep as a photo');
