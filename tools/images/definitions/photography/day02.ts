@@ -1,0 +1,63 @@
+import { createSpindleChair } from '../../props/chairs';
+import { createOrange } from '../../props/fruit';
+import { createLeaf } from '../../props/leaves';
+import { createBeachHut } from '../../props/seaside';
+import { createTree } from '../../props/trees';
+import { createMug, createVessel } from '../../props/vessels';
+import { createDrapedCloth } from '../../scene/cloth';
+import { defineScene } from '../../scene/defineScene';
+import { createIndoorSky } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createFabric, createFoliage, createGlaze, createPaint, createStoneware } from '../../scene/materials';
+import { createGroup, parsePoints, placeNode } from '../../scene/primitives';
+import type { Scene } from '../../scene/types';
+import { createBeach, createStreet, createSunnyScene } from './settings';
+
+const HUT_COLORS = ['#3f7fae', '#e9b23c', '#d2573c'];
+
+function createTreeShadowScene(): Scene {
+  const nodes = [
+    createStreet('#e9b49a'),
+    placeNode(createSpindleChair(createPaint('#1f4f66')), [0.55, -0.4, 0], -18),
+    placeNode(createTree(['#3f6a2c', '#8aa63e'], { seed: 5, leafCount: 34, leafLength: 0.11 }), [-3.3, -2.3, 0], 40),
+  ];
+  return createSunnyScene(nodes, { position: [0, -6.5, 1.2], target: [0, 0, 1.25], focalLength: 72 }, [-1, -0.95, 0.4]);
+}
+
+function createHutScene(focalLength: number): Scene {
+  const huts = HUT_COLORS.map((color, index) => placeNode(createBeachHut(color), [(index - 1) * 2.4, 0, 0]));
+  return createSunnyScene(
+    [createBeach(24), ...huts],
+    { position: [0, -13, 1.4], target: [0, 0, 1.9], focalLength },
+    [-0.7, -1, 0.8],
+  );
+}
+
+function createOrangePlateScene(): Scene {
+  const oranges = parsePoints('0,0 0.076,0.012 0.025,0.075 -0.055,0.055 -0.073,-0.025 -0.01,-0.078 0.062,-0.064').map(
+    ([x, y], index) => placeNode(createOrange(), [x, y, 0.011], index * 50),
+  );
+  const plate = createGroup([
+    placeNode(createVessel('plate', createStoneware('#efe8d8')), [0, 0, 0], 0, 1.45),
+    ...oranges,
+  ]);
+  return {
+    nodes: [
+      createDrapedCloth([1.2, 1.2], createFabric('#35566b', 0.3), { wrinkleHeight: 0.004 }),
+      placeNode(plate, [0.16, 0.17, 0.003]),
+      placeNode(createOrange(), [-0.03, -0.09, 0.003]),
+      placeNode(createLeaf(0.075, 0.032, createFoliage('#4d7a30')), [-0.03, -0.09, 0.068], 55),
+      placeNode(createMug(createGlaze('#efe8d8'), '#9a5516'), [-0.215, -0.215, 0.003], -15),
+      createSun({ direction: [-1, 0.6, 0.9], strength: 1.3, angularSize: 4 }),
+    ],
+    sky: createIndoorSky(0.45),
+    camera: { position: [0, 0, 1.2], target: [0, 0, 0] },
+  };
+}
+
+export default [
+  defineScene('photography_02_shadow', createTreeShadowScene),
+  defineScene('photography_02_whole', () => createHutScene(43)),
+  defineScene('photography_02_cut', () => createHutScene(82)),
+  defineScene('photography_02_oranges', createOrangePlateScene),
+];

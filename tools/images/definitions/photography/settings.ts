@@ -1,0 +1,104 @@
+import { mapRange } from '../../mapRange';
+import { createPaintedSky, createRidge, createWater } from '../../props/landscape';
+import { createPaving } from '../../props/street';
+import { createTabletop, createWall } from '../../props/surfaces';
+import { createVessel } from '../../props/vessels';
+import { mixColors } from '../../scene/colors';
+import { createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
+import { createClearSky, createSoftLight } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createMatte, createPlaster } from '../../scene/materials';
+import { createGroup, createMesh, createPlane, parsePath, placeNode } from '../../scene/primitives';
+import { TILES } from '../../scene/tiles';
+import { getPolarPoint } from '../../scene/transforms';
+import type { Camera, Color, GroupNode, Material, MeshNode, Point3, Scene, SceneNode } from '../../scene/types';
+
+/** An outdoor scene under a clear sky. sunDirection points towards the sun. */
+export function createSunnyScene(nodes: SceneNode[], camera: Camera, sunDirection: Point3 = [-1, -0.8, 0.8]): Scene {
+  const sun = createSun({ direction: sunDirection, strength: 1.35, color: '#ffefd6' });
+  return { nodes: [...nodes, sun], camera, sky: createClearSky(0.5) };
+}
+
+/** A plastered wall at y = 0 with a pavement in front of it. */
+export function createStreet(wallColor: Color, wallHeight = 7): GroupNode {
+  return createGroup([
+    createWall(createPlaster(wallColor, 0.0012), 0, [20, wallHeight]),
+    placeNode(createPaving('#d3c7b2', [12, 7.2]), [0, -3.5, 0]),
+  ]);
+}
+
+/** Sand at z = 0 that meets the sea at y = shoreDistance. */
+export function createBeach(shoreDistance: number): GroupNode {
+  const sand = { ...createPlaster('#d8bf98'), pattern: { tile: TILES.stone, size: 3, bumpDepth: 0.022 } };
+  return createGroup([
+    createPlane([600, 200], sand, { position: [0, shoreDistance - 100, 0] }),
+    createSurf(shoreDistance, shoreDistance * 0.12, '#f6f6f0', -0.01),
+    createSurf(shoreDistance, shoreDistance * 0.9, '#63b5b2', -0.02),
+    placeNode(createSea(), [0, 0, -0.05]),
+  ]);
+}
+
+function createSurf(y: number, depth: number, color: Color, z: number): MeshNode {
+  const geometry = createSurfaceGeometry(
+    (u, v) => [(u - 0.5) * 300, y + v * depth * (1 + sampleNoise(u * 70)), z],
+    [900, 1],
+  );
+  return createMesh(geometry, createMatte(color));
+}
+
+/** Open sea at z = 0 under a summer sky. */
+export function createSea(): GroupNode {
+  return createGroup([
+    createWater('#1d7a96', 0.09),
+    createPaintedSky(['#e2ecec', '#9cc8e6', '#5f9fd8'], { cloudColor: '#f4f4f0', seed: 3 }),
+  ]);
+}
+
+interface LakePalette {
+  /** From the horizon upwards. The first is also the colour of the mist. */
+  skyColors: Color[];
+  hillColor: Color;
+  waterColor: Color;
+}
+
+export const MORNING_LAKE: LakePalette = {
+  skyColors: ['#fbe9d2', '#e6e4da', '#b5cdd6'],
+  hillColor: '#3f6670',
+  waterColor: '#4d7f84',
+};
+
+/** Calm water at z = 0 with three ranges of hills behind it. */
+export function createLake({ skyColors, hillColor, waterColor }: LakePalette): GroupNode {
+  const [mistColor] = skyColors;
+  const ridges = parsePath('-330,700,62 420,1100,125 -150,1700,235', 1).map(([x, y, height], index) => {
+    const color = mixColors(hillColor, mistColor, 0.12 + index * 0.28);
+    return placeNode(createRidge([y * 1.3, height], color, mixColors(color, mistColor, 0.5), index + 2), [x, y, 0]);
+  });
+  return createGroup([createWater(waterColor), createPaintedSky(skyColors), ...ridges]);
+}
+
+/** A table top at z = 0 that reaches a wall at y = wallDistance. */
+export function createTableAgainstWall(top: Material, wallColor: Color, wallDistance = 0.35): GroupNode {
+  return createGroup([
+    createTabletop(top, [4, 2 * wallDistance + 1.6]),
+    createWall(createPlaster(wallColor), wallDistance),
+  ]);
+}
+
+/** A wide bowl heaped with five of fruit, 17 cm tall. */
+export function createHeapedBowl(fruit: SceneNode, glaze: Material): GroupNode {
+  return createGroup([
+    placeNode(createVessel('bowl', glaze), [0, 0, 0], 0, [1.6, 1.6, 1.25]),
+    ...mapRange(4, (index) => placeNode(fruit, [...getPolarPoint(0.056, index * 90 + 30), 0.044], index * 90 + 105)),
+    placeNode(fruit, [0, 0, 0.088], 15),
+  ]);
+}
+
+/** An outdoor scene in soft, low light. */
+export function createMorningScene(nodes: SceneNode[], camera: Camera): Scene {
+  return {
+    nodes: [...nodes, createSoftLight([-1, -0.8, 0.5], 0.9)],
+    sky: { color: '#dfe8ec', strength: 0.65 },
+    camera,
+  };
+}
