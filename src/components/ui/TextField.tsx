@@ -93,6 +93,7 @@ export function TextField({
         style={[
           textStyle,
           { color: colors.text },
+          !props.multiline && styles.singleLine,
           isBorderless ? styles.borderless : [surfaceStyle, styles.input, props.multiline && styles.multiline],
           style,
         ]}
@@ -111,6 +112,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
     paddingBottom: spacing.gutter,
   },
+  // With a lineHeight, iOS draws a single line off centre and cuts long text off at a word break.
+  singleLine: { lineHeight: undefined },
   multiline: { minHeight: 136, maxHeight: 280, textAlignVertical: 'top', overflow: 'scroll' },
   borderless: { minHeight: sizes.touchTarget, padding: 0 },
 });
