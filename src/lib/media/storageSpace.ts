@@ -4,7 +4,8 @@ import { AppError } from '../errors';
 
 /** Room for one photo with its renders, and for the database's write-ahead log. */
 const RESERVED_BYTES = 30 * 1024 * 1024;
-const DISK_FULL_MESSAGE = /ENOSPC|no space left|enough space|out of space|disk is full/i;
+/** iOS reports only a localised description, so the pattern covers both app languages. */
+const DISK_FULL_MESSAGE = /ENOSPC|no space left|enough space|out of space|disk is full|空间不足|足够的?空间/i;
 
 export class LowStorageError extends AppError {
   constructor(message: string, options?: ErrorOptions) {

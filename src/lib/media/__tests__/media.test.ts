@@ -3,6 +3,7 @@ import { seedDraft, seedEntry } from '../../../../dev/seed/journal';
 import { expectFilesToMatchReferences } from '../../../../tests/utils/mediaFiles';
 import { runMediaOperation } from '../mediaOperation';
 import { deleteOrphanedFiles } from '../mediaReferences';
+import { LowStorageError, mapStorageError } from '../storageSpace';
 import { takePicture } from '../takePicture';
 import { deleteTemporaryFiles } from '../temporaryFiles';
 
@@ -26,6 +27,10 @@ test.each([
   await fileStore.writeBytes(path, new Uint8Array(1));
   await deleteTemporaryFiles(services);
   expect(await fileStore.getFileSize(path)).toBe(expectedSize);
+});
+
+test('mapStorageError recognises a full disk that is reported in Chinese', () => {
+  expect(mapStorageError(new Error('宗卷“Data”空间不足。'))).toBeInstanceOf(LowStorageError);
 });
 
 test('a concurrent clean-up cannot delete a file before its operation ends', async () => {
