@@ -1,0 +1,79 @@
+import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { LEVELS } from '../../illustration/fashion/body';
+import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
+import { createKnit } from '../../illustration/fashion/fabric';
+import { defineFashionPlate, drawFashionPlate, getFigurePlacement } from '../../illustration/fashion/fashionPlate';
+import type { Figure } from '../../illustration/fashion/figure';
+import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
+import { PEOPLE } from '../../illustration/fashion/people';
+import { createBoots, createLoafers, createSocks } from '../../illustration/fashion/shoes';
+import { createJumper, createShirt, createTShirt } from '../../illustration/fashion/tops';
+import { drawFilledShapes, fillPath } from '../../illustration/filledShape';
+import { createRectanglePath } from '../../illustration/pathData';
+import { LESSON_IMAGE_SIZE } from '../../imageDefinition';
+import { CLOTH, WALLS } from './palette';
+
+const JUMPER_HEM_Y = 478;
+const SKIRT_HEM_Y = 1020;
+
+const THIRDS_OUTFIT: Figure = {
+  body: PEOPLE.olderWoman,
+  outfit: [
+    createBoots(CLOTH.brown),
+    createSkirt(CLOTH.forest, { hemY: SKIRT_HEM_Y, flare: 50, isPleated: true }),
+    createJumper(createKnit(CLOTH.rust), { hemY: JUMPER_HEM_Y }),
+  ],
+};
+
+function drawMeasuredOutfit(): string {
+  const { feet, scale } = getFigurePlacement(0, 1, LESSON_IMAGE_SIZE);
+  const [top, middle, bottom] = [LEVELS.shoulder - 8, JUMPER_HEM_Y + 4, SKIRT_HEM_Y + 16].map(
+    (level) => feet[1] - (LEVELS.sole - level) * scale * THIRDS_OUTFIT.body.heightScale,
+  );
+  const bars = [
+    fillPath(createRectanglePath(930, top, 30, middle - top - 4), CLOTH.rust),
+    fillPath(createRectanglePath(930, middle + 4, 30, bottom - middle), CLOTH.forest),
+  ];
+  return drawFashionPlate([THIRDS_OUTFIT], { color: WALLS.cream, motif: 'arch' }) + drawFilledShapes(bars);
+}
+
+function createShirtOutfit(isTucked: boolean): Figure {
+  const shirt = createShirt(CLOTH.white, { hemY: isTucked ? 455 : 635, isTucked, sleeveLength: 0.72 });
+  const trousers = createTrousers(CLOTH.navy, { waistY: 445, hasTurnUps: true });
+  return {
+    body: { ...PEOPLE.tallMan, pose: 'standing' },
+    outfit: [createLoafers(CLOTH.brown), ...(isTucked ? [shirt, trousers] : [trousers, shirt])],
+  };
+}
+
+const JACKET_PLATES = Object.entries({ waist: 455, hip: 610, thigh: 750, calf: 930 }).map(([name, hemY]) => {
+  const outfit = [
+    createLoafers(CLOTH.charcoal),
+    createTShirt(CLOTH.charcoal, { hemY: 450, isTucked: true }),
+    createTrousers(CLOTH.charcoal),
+    createChoreJacket(CLOTH.mustard, { hemY, gap: 22, flare: (hemY - 455) * 0.06 }),
+  ];
+  return defineFashionPlate(`clothing_02_${name}`, [{ body: PEOPLE.slimWoman, outfit }], {
+    color: WALLS.blue,
+    motif: 'arch',
+  });
+});
+
+const LONG_COAT_OUTFIT: Figure = {
+  body: PEOPLE.youngAdult,
+  outfit: [
+    createSocks(CLOTH.mustard),
+    createLoafers(CLOTH.brown),
+    createTrousers(CLOTH.cream, { length: 0.88, hasTurnUps: true }),
+    createShirt(CLOTH.sky),
+    createTailoredCoat(CLOTH.moss, { hemY: 800, gap: 0, flare: 16 }),
+  ],
+};
+
+export default [
+  defineIllustration('clothing_02_thirds', () => drawSvg(drawMeasuredOutfit())),
+  defineFashionPlate('clothing_02_untucked', [createShirtOutfit(false)], { color: WALLS.clay, motif: 'arch' }),
+  defineFashionPlate('clothing_02_tucked', [createShirtOutfit(true)], { color: WALLS.clay, motif: 'arch' }),
+  ...JACKET_PLATES,
+  defineFashionPlate('clothing_02_long_coat', [LONG_COAT_OUTFIT], { color: WALLS.stone, motif: 'arch' }),
+];

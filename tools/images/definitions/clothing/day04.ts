@@ -1,0 +1,74 @@
+import { createBeret, createHandbag, createScarf } from '../../illustration/fashion/accessories';
+import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
+import { createFloralPrint, createKnit, createStripes, createTwill } from '../../illustration/fashion/fabric';
+import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
+import type { Figure } from '../../illustration/fashion/figure';
+import { defineFlatLay, type FlatLayItem } from '../../illustration/fashion/flatLay';
+import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
+import { defineOutfitOverlay } from '../../illustration/fashion/outfitOverlay';
+import { PEOPLE } from '../../illustration/fashion/people';
+import { createLoafers, createSocks } from '../../illustration/fashion/shoes';
+import { createJumper, createTShirt } from '../../illustration/fashion/tops';
+import { CLOTH, WALLS } from './palette';
+
+const RUST_ECHOES: FlatLayItem[] = [
+  [createTrousers(createTwill(CLOTH.navy), { hasTurnUps: true }), 790, 520, -3],
+  [createTShirt(createStripes(CLOTH.white, CLOTH.rust, 24), { hemY: 560, sleeveLength: 0.95 }), 310, 370, 3],
+  [createHandbag(CLOTH.rust), 290, 900, -6],
+  [createLoafers(CLOTH.rust), 720, 1140, 10],
+  [createBeret(CLOTH.navy), 410, 1190, 8],
+];
+
+function createBeretOutfit(beretColor: string, bagColor: string, sockColor: string): Figure {
+  return {
+    body: PEOPLE.slimWoman,
+    outfit: [
+      createSocks(sockColor),
+      createLoafers(CLOTH.charcoal),
+      createTrousers(CLOTH.charcoal, { length: 0.84 }),
+      createJumper(CLOTH.white, { hasRollNeck: true }),
+      createTailoredCoat(CLOTH.grey, { hemY: 800, gap: 0, flare: 26 }),
+      createBeret(beretColor),
+      createHandbag(bagColor),
+    ],
+  };
+}
+
+function createScarfAndSocksOutfit(color: string): Figure {
+  return {
+    body: PEOPLE.tallMan,
+    outfit: [
+      createSocks(color),
+      createLoafers(CLOTH.brown),
+      createTrousers(CLOTH.cream, { length: 0.85, hasTurnUps: true }),
+      createTShirt(CLOTH.white),
+      createChoreJacket(CLOTH.charcoal, { hemY: 590, gap: 0 }),
+      createScarf(color),
+      createHandbag(color),
+    ],
+  };
+}
+
+const PRINT_OUTFIT: Figure = {
+  body: PEOPLE.curvyWoman,
+  outfit: [
+    createLoafers(CLOTH.forest),
+    createSkirt(createFloralPrint(CLOTH.forest, CLOTH.cream, CLOTH.mustard, 132), { hemY: 960, flare: 60 }),
+    createJumper(createKnit(CLOTH.mustard), { hemY: 470, ease: 8 }),
+    createHandbag(CLOTH.cream),
+  ],
+};
+
+export default [
+  defineFlatLay('clothing_04_flat_lay', RUST_ECHOES, WALLS.cream, 1.3),
+  defineFashionPlate('clothing_04_single', [createBeretOutfit(CLOTH.red, CLOTH.charcoal, CLOTH.charcoal)], {
+    color: WALLS.cream,
+    motif: 'stonework',
+  }),
+  defineFashionPlate('clothing_04_echoed', [createBeretOutfit(CLOTH.red, CLOTH.red, CLOTH.red)], {
+    color: WALLS.cream,
+    motif: 'stonework',
+  }),
+  defineOutfitOverlay('clothing_04_overlay', createScarfAndSocksOutfit, { color: WALLS.stone, motif: 'stonework' }),
+  defineFashionPlate('clothing_04_print', [PRINT_OUTFIT], { color: WALLS.clay, motif: 'stonework' }),
+];
