@@ -1,3 +1,5 @@
+import './textFields.css';
+
 import { use, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 

@@ -12,6 +12,8 @@ interface Layout {
   isWide: boolean;
   /** The width of a text column, inside the screen margins. */
   textWidth: number;
+  /** The width of an image under study, which on a phone extends past the screen margins. */
+  mediaWidth: number;
   /** The width of a grid, inside the screen margins. */
   gridWidth: number;
   columnCount: number;
@@ -35,6 +37,7 @@ export function useLayout(): Layout {
     isTablet,
     isWide: isTablet && width > height,
     textWidth: Math.min(gridWidth, sizes.maxTextWidth),
+    mediaWidth: width - 2 * (isTablet ? spacing.lg : spacing.sm),
     gridWidth,
     columnCount,
     columnWidth: Math.floor((gridWidth - spacing.gutter * (columnCount - 1)) / columnCount),

@@ -53,7 +53,12 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
           <ScrollContent ref={scrollRef}>
             {!isWide && image}
             <View style={styles.heading}>
-              <Text variant="overline">{joinDetails(t(`cases.${designCase.category}`), t(`cases.${sourceKind}`))}</Text>
+              <Text variant="overline">
+                {joinDetails(
+                  t(`cases.${designCase.category}`),
+                  sourceKind !== 'photograph' && t(`cases.${sourceKind}`),
+                )}
+              </Text>
               <Text role="heading" variant="heading">
                 {designCase.title[language]}
               </Text>

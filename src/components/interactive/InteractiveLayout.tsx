@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { fitSize } from '@/lib/geometry';
 
 import { PageBody } from '../lesson/PageBody';
 import { StepHeading, StepLayout } from '../lesson/StepLayout';
+import { FlexibleMedia } from '../ui/FlexibleMedia';
 import { ScrollContent } from '../ui/ScrollContent';
 
 export interface InteractivePageProps<Kind extends Page['kind']> {
@@ -30,15 +31,13 @@ interface InteractiveLayoutProps extends PropsWithChildren {
   renderCanvas(size: Size): ReactNode;
 }
 
-/** If the page does not fit with a canvas of this height, it scrolls. */
 const MIN_CANVAS_HEIGHT = 220;
 
 /** The prompt, the canvas and the controls (`children`). The canvas takes the height that the others leave. */
 export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {
   const { lesson, page, aspectRatio, isDraggable = false, renderCanvas, children } = props;
   const { t } = useTranslation();
-  const { width, textWidth, isTablet, isWide } = useLayout();
-  const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+  const { mediaWidth, textWidth, isTablet, isWide } = useLayout();
   const heading = { overline: t('interactive.overline'), title: page.title[useLanguage()] };
   const prompt = <PageBody body={page.body} terms={lesson.terms} variant={isTablet ? 'body' : 'note'} />;
 
@@ -51,32 +50,27 @@ export function InteractiveLayout(props: InteractiveLayoutProps): ReactNode {
     );
   }
 
-  const maxWidth = isDraggable || isTablet ? textWidth : width - 2 * spacing.sm;
-  const maxHeight = maxWidth / aspectRatio;
-  const minHeight = Math.min(maxHeight, MIN_CANVAS_HEIGHT);
   return (
     <ScrollContent alwaysBounceVertical={false} columnStyle={isTablet ? styles.tabletColumn : styles.phoneColumn}>
       <View style={styles.introduction}>
         <StepHeading {...heading} />
         {prompt}
       </View>
-      <View
-        onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
-        style={[styles.canvasArea, { width: maxWidth, minHeight, maxHeight }]}
-      >
-        <View style={[StyleSheet.absoluteFill, styles.canvas]}>
-          {renderCanvas(fitSize(aspectRatio, { width: maxWidth, height: measuredHeight ?? minHeight }))}
-        </View>
-      </View>
+      <FlexibleMedia
+        aspectRatio={aspectRatio}
+        maxWidth={isDraggable || isTablet ? textWidth : mediaWidth}
+        minHeight={MIN_CANVAS_HEIGHT}
+        renderMedia={renderCanvas}
+        style={styles.canvas}
+      />
       {children}
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  phoneColumn: { paddingTop: spacing.sm, marginBottom: -spacing.sm, gap: spacing.xs },
+  phoneColumn: { paddingTop: spacing.sm, marginBottom: -spacing.xs, gap: spacing.xs },
   tabletColumn: { justifyContent: 'center' },
   introduction: { gap: spacing.xs },
-  canvasArea: { flexGrow: 1, alignSelf: 'center', marginVertical: spacing.sm },
-  canvas: { alignItems: 'center' },
+  canvas: { marginVertical: spacing.sm },
 });

@@ -6,16 +6,12 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { LearnedTerm } from '@/lib/learning/glossary';
 
 import { EntryStrip } from '../journal/EntryStrip';
-import { StepLayout } from '../lesson/StepLayout';
+import { ImageStepLayout } from '../lesson/ImageStepLayout';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
-import { ZoomableContentImage } from '../ui/ZoomableContentImage';
-
-/** Leaves room below the image for the learner's tagged entries. */
-const IMAGE_SCALE = 0.75;
 
 export function TermDetail({ term, course, lesson }: LearnedTerm): ReactNode {
   const { t } = useTranslation();
@@ -23,16 +19,10 @@ export function TermDetail({ term, course, lesson }: LearnedTerm): ReactNode {
   return (
     <Screen>
       <ScreenHeader />
-      <StepLayout
-        isMediaFirst
-        title={term.name[language]}
-        renderMedia={({ width, height }) => (
-          <ZoomableContentImage imageId={term.imageId} maxSize={{ width, height: height * IMAGE_SCALE }} />
-        )}
-      >
+      <ImageStepLayout imageId={term.imageId} title={term.name[language]}>
         <Text variant="body">{term.definition[language]}</Text>
         <EntryStrip title={t('learning.taggedEntries')} filter={{ tags: Object.values(term.name) }} />
-      </StepLayout>
+      </ImageStepLayout>
       <Footer>
         <Button
           variant="tonal"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { getSelectedOptionIds, selectOption } from '@/lib/progress/lessonRecord'
 
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { Reveal } from '../ui/Reveal';
+import { ScrollTarget } from '../ui/ScrollTarget';
 import { Text } from '../ui/Text';
 
 export function OptionList({ question, editor }: { question: Question; editor: LessonEditor }): ReactNode {
@@ -17,26 +18,34 @@ export function OptionList({ question, editor }: { question: Question; editor: L
   const language = useLanguage();
   const { answers } = editor.value;
   const selectedIds = getSelectedOptionIds(answers, question);
+  const [lastPressedId, setLastPressedId] = useState<string | null>(null);
+
+  function chooseOption(optionId: string): void {
+    setLastPressedId(optionId);
+    editor.updateValue({ answers: selectOption(answers, question, optionId) });
+  }
+
   return (
     <View role={question.multi ? 'group' : 'radiogroup'} style={{ gap: spacing.sm }}>
       {question.options.map(({ id, label, note }) => {
         const isSelected = selectedIds.includes(id);
         return (
-          <ChoiceCard
-            key={id}
-            role={question.multi ? 'checkbox' : 'radio'}
-            label={label[language]}
-            accessibilityHint={isSelected ? `${t('lesson.othersNotice')} ${note[language]}` : undefined}
-            isSelected={isSelected}
-            onPress={() => editor.updateValue({ answers: selectOption(answers, question, id) })}
-          >
-            {isSelected && (
-              <Reveal style={{ gap: spacing.xs }}>
-                <Text variant="overline">{t('lesson.othersNotice')}</Text>
-                <Text variant="note">{note[language]}</Text>
-              </Reveal>
-            )}
-          </ChoiceCard>
+          <ScrollTarget key={id} isActive={id === lastPressedId}>
+            <ChoiceCard
+              role={question.multi ? 'checkbox' : 'radio'}
+              label={label[language]}
+              accessibilityHint={isSelected ? `${t('lesson.othersNotice')} ${note[language]}` : undefined}
+              isSelected={isSelected}
+              onPress={() => chooseOption(id)}
+            >
+              {isSelected && (
+                <Reveal style={{ gap: spacing.xs }}>
+                  <Text variant="overline">{t('lesson.othersNotice')}</Text>
+                  <Text variant="note">{note[language]}</Text>
+                </Reveal>
+              )}
+            </ChoiceCard>
+          </ScrollTarget>
         );
       })}
     </View>

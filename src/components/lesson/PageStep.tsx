@@ -12,8 +12,8 @@ import { CropEditor } from '../interactive/CropEditor';
 import { ImageSequence } from '../interactive/ImageSequence';
 import { TypographyEditor } from '../interactive/TypographyEditor';
 import { Section } from '../ui/Section';
-import { ZoomableContentImage } from '../ui/ZoomableContentImage';
 import { ImagePair } from './ImagePair';
+import { ImageStepLayout } from './ImageStepLayout';
 import { PageBody } from './PageBody';
 import { StepLayout } from './StepLayout';
 import { TermChips } from './TermChips';
@@ -32,14 +32,9 @@ export function PageStep({ lesson, page, editor }: PageStepProps): ReactNode {
   switch (page.kind) {
     case 'image':
       return (
-        <StepLayout
-          isMediaFirst
-          overline={t('lesson.look')}
-          title={title}
-          renderMedia={(maxSize) => <ZoomableContentImage imageId={page.imageId} maxSize={maxSize} />}
-        >
+        <ImageStepLayout imageId={page.imageId} overline={t('lesson.look')} title={title}>
           {body}
-        </StepLayout>
+        </ImageStepLayout>
       );
     case 'comparison':
       return (

@@ -10,13 +10,14 @@ import { OptionList } from './OptionList';
 import { QuestionImages } from './QuestionImages';
 import { StepLayout } from './StepLayout';
 
-/** In one column the image is shorter than on other steps, so that the first options are visible below it. */
-const COLUMN_IMAGE_SCALE = 0.72;
+/** In one column the images are shorter than on other steps, so that the first options are visible below them. */
+const COLUMN_IMAGE_SCALES = { single: 0.62, pair: 0.72 };
 
 export function QuestionStep({ question, editor }: { question: Question; editor: LessonEditor }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const imageScale = useLayout().isWide ? 1 : COLUMN_IMAGE_SCALE;
+  const columnImageScale = COLUMN_IMAGE_SCALES[question.imageRefs.length === 1 ? 'single' : 'pair'];
+  const imageScale = useLayout().isWide ? 1 : columnImageScale;
   return (
     <StepLayout
       overline={question.multi ? t('lesson.chooseAny') : undefined}

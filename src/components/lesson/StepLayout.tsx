@@ -8,20 +8,21 @@ import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 
-interface StepLayoutProps extends PropsWithChildren {
+export interface StepHeadingProps {
   overline?: string;
   title: string;
+}
+
+interface StepLayoutProps extends StepHeadingProps, PropsWithChildren {
   /** Renders the step's images or canvas, no larger than maxSize. */
   renderMedia?(maxSize: Size): ReactNode;
-  /** In one column, puts the media above the title instead of below it. */
-  isMediaFirst?: boolean;
 }
 
 const HEADER_AND_FOOTER_HEIGHT = sizes.headerHeight + sizes.buttonHeight + spacing.lg;
 /** In one column, the media leaves the rest of the visible height for the text. */
 const MEDIA_HEIGHT_FRACTION = 0.72;
 
-export function StepHeading({ overline, title }: Pick<StepLayoutProps, 'overline' | 'title'>): ReactNode {
+export function StepHeading({ overline, title }: StepHeadingProps): ReactNode {
   // A screen reader's focus stays on Continue, so it would not otherwise report the new step.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -37,14 +38,8 @@ export function StepHeading({ overline, title }: Pick<StepLayoutProps, 'overline
 }
 
 /** One step of the player: one column, or the media beside the text on a tablet in landscape. */
-export function StepLayout({
-  overline,
-  title,
-  renderMedia,
-  isMediaFirst = false,
-  children,
-}: StepLayoutProps): ReactNode {
-  const { width, height, isTablet, isWide } = useLayout();
+export function StepLayout({ overline, title, renderMedia, children }: StepLayoutProps): ReactNode {
+  const { width, height, mediaWidth, isTablet, isWide } = useLayout();
   const visibleHeight = height - HEADER_AND_FOOTER_HEIGHT;
   const heading = <StepHeading overline={overline} title={title} />;
 
@@ -64,7 +59,6 @@ export function StepLayout({
     );
   }
 
-  const mediaWidth = width - 2 * (isTablet ? spacing.lg : spacing.sm);
   const media = renderMedia && (
     <View style={[styles.media, { width: mediaWidth }]}>
       {renderMedia({ width: mediaWidth, height: visibleHeight * MEDIA_HEIGHT_FRACTION })}
@@ -72,9 +66,8 @@ export function StepLayout({
   );
   return (
     <ScrollContent columnStyle={[styles.column, isTablet && styles.centeredColumn]}>
-      {isMediaFirst && media}
       {heading}
-      {!isMediaFirst && media}
+      {media}
       {children}
     </ScrollContent>
   );

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -12,6 +13,7 @@ export function Footer({ style, children }: Pick<ViewProps, 'style' | 'children'
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.sm }} style={style}>
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
       <View style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>
         <View style={styles.column}>{children}</View>
       </View>
@@ -20,6 +22,8 @@ export function Footer({ style, children }: Pick<ViewProps, 'style' | 'children'
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  // As tall as the bottom padding of ScrollContent, so it covers nothing at the end of the scroll.
+  fade: { position: 'absolute', top: -spacing.md, left: 0, right: 0, height: spacing.md, pointerEvents: 'none' },
   column: { width: '100%', maxWidth: sizes.maxTextWidth, gap: spacing.sm },
 });

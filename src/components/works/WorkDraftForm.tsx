@@ -59,6 +59,8 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
           </Text>
           <TextField
             isBorderless
+            multiline
+            scrollEnabled={false}
             variant="title"
             label={t('works.titleLabel')}
             placeholder={lesson.title[language]}
@@ -66,7 +68,8 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
             lengthLimit={WORK_LIMITS.titleLength}
             maxFontSizeMultiplier={1.4}
             enterKeyHint="done"
-            onChangeText={(title) => text.updateValue({ title })}
+            submitBehavior="blurAndSubmit"
+            onChangeText={(title) => text.updateValue({ title: title.replace(/[\r\n]+/g, ' ') })}
           />
         </View>
         <DraftImageGrid lesson={lesson} images={work.draft.images} />
