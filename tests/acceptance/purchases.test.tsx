@@ -5,7 +5,7 @@ import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
 import { seedEntry } from '../../dev/seed/journal';
 import { seedAnsweredLesson } from '../../dev/seed/lessons';
 import { playLesson } from '../utils/playLesson';
-import { pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { pressButton, pressControl, renderApp, typeText } from '../utils/renderApp';
 
 function queryPaywall() {
   return screen.queryByRole('heading', { name: 'Keep looking' });
@@ -63,7 +63,7 @@ describe('acceptance 3: an expired membership relocks only new lessons', () => {
     environment = createNodeEnvironment();
     await environment.services.billing.purchase('membership_monthly');
     await seedAnsweredLesson(environment.services, 'colour', 1, { status: 'completed', reflection: 'I like ochre.' });
-    await seedEntry(environment.services, { note: 'An ochre door' });
+    await seedEntry(environment, { note: 'An ochre door' });
     environment.store.expireSubscriptions();
   });
 

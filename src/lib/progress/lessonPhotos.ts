@@ -25,9 +25,11 @@ export function listLessonPhotos(executor: SqlExecutor, lessonId: string): Promi
   return executor.getRows(`${SELECT_PHOTOS} WHERE lesson_id = ? ORDER BY position`, [lessonId]);
 }
 
-/** Returns the photos of every lesson, newest first. */
+/** Returns the photos of every lesson: the most recently used lesson first, and each lesson's photos in order. */
 export function listAllLessonPhotos(executor: SqlExecutor): Promise<LessonPhoto[]> {
-  return executor.getRows(`${SELECT_PHOTOS} ORDER BY created_at DESC, position DESC`);
+  return executor.getRows(
+    `${SELECT_PHOTOS} ORDER BY max(created_at) OVER (PARTITION BY lesson_id) DESC, lesson_id, position`,
+  );
 }
 
 /** Appends all of `sources` or none, creating the lesson's record if necessary. */

@@ -105,7 +105,7 @@ export function createExtrusion(
   { holes = [], ...options }: MeshOptions & { holes?: Point2[][] } = {},
 ): MeshNode {
   const shape = createShape(outline);
-  shape.holes = holes.map(createShape);
+  shape.holes.push(...holes.map(createShape));
   const geometry = new ExtrudeGeometry(shape, { depth, bevelEnabled: false });
   return createMesh(geometry.rotateX(Math.PI / 2).translate(0, depth, 0), material, options);
 }
