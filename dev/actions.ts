@@ -17,6 +17,10 @@ export const DEV_ACTIONS = {
     label: 'General plan: day 1 at its reflection',
     run: ({ services }) => seedAnsweredLesson(services, 'general', 1, { stepId: 'reflection' }),
   },
+  reachSelfCheck: {
+    label: 'General plan: day 4 at its self-check',
+    run: ({ services }) => seedAnsweredLesson(services, 'general', 4, { stepId: 'exercise' }),
+  },
   completeTwoDays: {
     label: 'General plan: two days done',
     run: ({ services }) => seedCompletedDays(services, 'general', 2),
@@ -36,6 +40,13 @@ export const DEV_ACTIONS = {
         await seedCompletedDays(services, course.id, 2);
     },
   },
+  completeEveryCourse: {
+    label: 'Every course finished',
+    async run({ services }) {
+      for (const course of services.catalogue.listCourses())
+        await seedCompletedDays(services, course.id, course.dayCount);
+    },
+  },
   createWork: {
     label: 'General plan: a work with two versions',
     run: (environment) => seedWork(environment),
@@ -48,6 +59,17 @@ export const DEV_ACTIONS = {
     label: 'Publish version 2 of the general plan',
     async run({ services }) {
       services.catalogue = createFixtureCatalogue(loadBundledContent);
+    },
+  },
+  crashCasesTab: {
+    label: 'Make the Cases tab crash',
+    async run({ services }) {
+      services.catalogue = {
+        ...services.catalogue,
+        listCases() {
+          throw new Error('action=crashCasesTab');
+        },
+      };
     },
   },
   fillJournal: { label: 'Journal: six stamps', run: seedJournal },

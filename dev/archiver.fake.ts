@@ -3,12 +3,19 @@ import { unzipSync, zipSync } from 'fflate';
 import type { ArchiveEntry, Archiver } from '@/services/archiver';
 import { CACHE_PATH_PREFIX } from '@/services/fileStore';
 
+import type { Faults } from './faults';
 import type { FakeFileStore } from './fileStore.fake';
 
+const SLOW_BACKUP_DELAY_MS = 5000;
+
 /** Reads and writes real zip files in the fake file store. */
-export function createFakeArchiver(fileStore: FakeFileStore): Archiver {
+export function createFakeArchiver(fileStore: FakeFileStore, faults: Faults): Archiver {
   return {
     async zipDocuments(archivePath, { onProgress }) {
+      if (faults.has('backupSlow')) {
+        onProgress(0.5);
+        await new Promise((resolve) => setTimeout(resolve, SLOW_BACKUP_DELAY_MS));
+      }
       const documents = [...fileStore.files].filter(([path]) => !path.startsWith(CACHE_PATH_PREFIX));
       await fileStore.writeBytes(archivePath, zipSync(Object.fromEntries(documents), { level: 0 }));
       onProgress(1);

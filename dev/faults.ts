@@ -5,6 +5,7 @@ export const FAULT_LABELS = {
   fileWrite: 'File writes fail',
   lowStorage: 'Storage is reported as low',
   diskFull: 'File writes run out of space',
+  backupSlow: 'Backups pause halfway for 5 seconds',
   cameraDenied: 'Camera permission is denied',
   cameraUnavailable: 'Device has no camera',
   captureFailed: 'Captures fail',

@@ -73,7 +73,7 @@ export async function createBrowserMedia(
 
   return {
     fileStore,
-    archiver: createFakeArchiver(fileStore),
+    archiver: createFakeArchiver(fileStore, faults),
     documentPicker: { pickDocument: async () => (await getDocumentAsync({ base64: false })).assets?.[0] ?? null },
     pdfPrinter: createFakePdfPrinter(fileStore),
     camera: createFakeCamera(faults, createCameraScene(getSampleImageUri)),

@@ -68,7 +68,7 @@ export function createNodeMedia(faults: Faults): NodeMediaServices & Pick<DevEnv
   return {
     getSampleImageUri,
     fileStore,
-    archiver: createFakeArchiver(fileStore),
+    archiver: createFakeArchiver(fileStore, faults),
     documentPicker: createFakeDocumentPicker(fileStore),
     pdfPrinter: createFakePdfPrinter(fileStore),
     camera: createFakeCamera(faults, { captureImage: getNextSampleUri }),

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/design/tokens';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
 
 interface Layout {
   /** The window size less the safe area insets. */
@@ -14,6 +15,8 @@ interface Layout {
   textWidth: number;
   /** The width of an image under study, which on a phone extends past the screen margins. */
   mediaWidth: number;
+  /** The space for content in the main pane of a SplitLayout, below a header. */
+  mainPaneSize: Size;
   /** The width of a grid, inside the screen margins. */
   gridWidth: number;
   columnCount: number;
@@ -38,6 +41,7 @@ export function useLayout(): Layout {
     isWide: isTablet && width > height,
     textWidth: Math.min(gridWidth, sizes.maxTextWidth),
     mediaWidth: width - 2 * (isTablet ? spacing.lg : spacing.sm),
+    mainPaneSize: { width: width - sizes.sidePaneWidth - spacing.xl, height: height - sizes.headerHeight - spacing.md },
     gridWidth,
     columnCount,
     columnWidth: Math.floor((gridWidth - spacing.gutter * (columnCount - 1)) / columnCount),

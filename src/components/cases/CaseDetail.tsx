@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { sizes, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import type { DesignCase } from '@/lib/catalogue/schemas/designCase';
@@ -18,6 +18,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
+import { SplitLayout } from '../ui/SplitLayout';
 import { Text } from '../ui/Text';
 import { CaseBreakdown } from './CaseBreakdown';
 import { CaseImage } from './CaseImage';
@@ -30,7 +31,7 @@ const IMAGE_HEIGHT_FRACTION = 0.48;
 export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width, height, isWide } = useLayout();
+  const { height, mainPaneSize, mediaWidth, isWide } = useLayout();
   const { sourceKind, credit } = useServices().catalogue.getImage(designCase.imageId);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -40,67 +41,55 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  const maxImageSize = isWide
-    ? { width: width - sizes.sidePaneWidth - spacing.xxl, height: height - sizes.headerHeight - spacing.lg }
-    : { width: width - 2 * spacing.sm, height: height * IMAGE_HEIGHT_FRACTION };
+  const maxImageSize = isWide ? mainPaneSize : { width: mediaWidth, height: height * IMAGE_HEIGHT_FRACTION };
   const image = <CaseImage designCase={designCase} selectedIndex={selectedIndex} maxSize={maxImageSize} />;
   return (
     <Screen>
       <ScreenHeader />
-      <View style={styles.row}>
-        {isWide && <View style={styles.imagePane}>{image}</View>}
-        <View style={isWide ? styles.sidePane : styles.pane}>
-          <ScrollContent ref={scrollRef}>
-            {!isWide && image}
-            <View style={styles.heading}>
-              <Text variant="overline">
-                {joinDetails(
-                  t(`cases.${designCase.category}`),
-                  sourceKind !== 'photograph' && t(`cases.${sourceKind}`),
-                )}
-              </Text>
-              <Text role="heading" variant="heading">
-                {designCase.title[language]}
-              </Text>
-            </View>
-            <View style={styles.details}>
-              {designCase.details.map((detail, index) => (
-                <DetailRow
-                  key={index}
-                  imageId={designCase.imageId}
-                  detail={detail}
-                  isSelected={index === selectedIndex}
-                  onPress={() => toggleDetail(index)}
-                />
-              ))}
-              <Text variant="caption">{t('cases.locateHint')}</Text>
-            </View>
-            <CaseBreakdown breakdown={designCase.breakdown} />
-            <Section title={t('cases.tryNearby')}>
-              <Text variant="body">{designCase.tryPrompt[language]}</Text>
-            </Section>
-            <CaseStamps caseId={designCase.id} />
-            <RelatedLessonLink designCase={designCase} />
-            <Text variant="caption">{t('cases.credit', { sourceKind: t(`cases.${sourceKind}`), credit })}</Text>
-          </ScrollContent>
-          <Footer>
-            <Button
-              icon="camera"
-              label={t('cases.saveToJournal')}
-              onPress={() => router.navigate({ pathname: '/capture', params: { caseId: designCase.id } })}
-            />
-          </Footer>
-        </View>
-      </View>
+      <SplitLayout mainPane={image}>
+        <ScrollContent ref={scrollRef}>
+          {!isWide && image}
+          <View style={styles.heading}>
+            <Text variant="overline">
+              {joinDetails(t(`cases.${designCase.category}`), sourceKind !== 'photograph' && t(`cases.${sourceKind}`))}
+            </Text>
+            <Text role="heading" variant="heading">
+              {designCase.title[language]}
+            </Text>
+          </View>
+          <View style={styles.details}>
+            {designCase.details.map((detail, index) => (
+              <DetailRow
+                key={index}
+                imageId={designCase.imageId}
+                detail={detail}
+                isSelected={index === selectedIndex}
+                onPress={() => toggleDetail(index)}
+              />
+            ))}
+            <Text variant="caption">{t('cases.locateHint')}</Text>
+          </View>
+          <CaseBreakdown breakdown={designCase.breakdown} />
+          <Section title={t('cases.tryNearby')}>
+            <Text variant="body">{designCase.tryPrompt[language]}</Text>
+          </Section>
+          <CaseStamps caseId={designCase.id} />
+          <RelatedLessonLink designCase={designCase} />
+          <Text variant="caption">{t('cases.credit', { sourceKind: t(`cases.${sourceKind}`), credit })}</Text>
+        </ScrollContent>
+        <Footer>
+          <Button
+            icon="camera"
+            label={t('cases.saveToJournal')}
+            onPress={() => router.navigate({ pathname: '/capture', params: { caseId: designCase.id } })}
+          />
+        </Footer>
+      </SplitLayout>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
-  imagePane: { flex: 1, justifyContent: 'center', paddingBottom: spacing.xxl },
-  sidePane: { width: sizes.sidePaneWidth },
   heading: { gap: spacing.xs },
   details: { gap: spacing.sm },
 });

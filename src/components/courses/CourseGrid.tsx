@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/design/tokens';
 import { getCourseHref } from '@/hooks/navigation';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
 import type { Course } from '@/lib/catalogue/schemas/course';
 import { getCourseStatus, listAvailableVersions, type LearnerState } from '@/lib/progress/courseStatus';
 import { useServices } from '@/services/ServicesContext';
@@ -18,8 +19,10 @@ export function CourseGrid({ courses, learnerState }: { courses: Course[]; learn
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();
+  const { columnCount, columnWidth } = useLayout();
+  const width = Math.min(courses.length, columnCount) * (columnWidth + spacing.gutter) - spacing.gutter;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { width }]}>
       {courses.map(({ id }) => {
         const [course] = listAvailableVersions(catalogue, id, learnerState.progressList);
         return (

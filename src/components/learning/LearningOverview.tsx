@@ -25,11 +25,11 @@ export function LearningOverview({
   works: Work[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { textWidth } = useLayout();
+  const { gridWidth } = useLayout();
   const [sectionName, setSectionName] = useState<SectionName>('preferences');
   return (
     <>
-      <View style={{ alignSelf: 'center', width: textWidth, gap: spacing.sm, paddingBottom: spacing.xs }}>
+      <View style={{ alignSelf: 'center', width: gridWidth, gap: spacing.sm, paddingBottom: spacing.xs }}>
         <Text role="heading" variant="title">
           {t('learning.title')}
         </Text>

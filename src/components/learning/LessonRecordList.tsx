@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -15,37 +16,48 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { EmptySection } from './EmptySection';
 
+function RecordRow({ lesson, record }: RecordedLesson): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <ListRow
+      caption={joinDetails(
+        t('courses.day', { day: lesson.day }),
+        record.completedAt ? formatDate(record.completedAt, language, 'short') : t('lesson.inProgress'),
+      )}
+      title={lesson.title[language]}
+      leading={<ContentThumbnail imageId={lesson.coverImageId} />}
+      trailing={<Icon name="chevron-right" size={18} color="textSecondary" />}
+      onPress={() => router.navigate(`/lesson/${lesson.id}/record`)}
+    />
+  );
+}
+
 export function LessonRecordList({ recordedLessons }: { recordedLessons: RecordedLesson[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const items = sortByCourseAndDay(recordedLessons);
+  const sortedLessons = sortByCourseAndDay(recordedLessons);
   return (
     <ColumnList
-      items={items}
-      getKey={({ lesson }) => lesson.id}
+      items={[...new Set(sortedLessons.map(({ course }) => course))]}
+      itemGap={spacing.lg}
+      getKey={({ id, version }) => `${id}-${version}`}
       emptyState={<EmptySection sectionName="records" />}
-      renderItem={({ course, lesson, record }, index) => (
-        <>
-          {items[index - 1]?.course !== course && (
-            <Text role="heading" variant="overline" style={index > 0 && { marginTop: spacing.lg }}>
-              {joinDetails(
-                course.title[language],
-                t('courses.version', { version: course.version }),
-                course.legacy && t('courses.legacy'),
-              )}
-            </Text>
-          )}
-          <ListRow
-            caption={joinDetails(
-              t('courses.day', { day: lesson.day }),
-              record.completedAt ? formatDate(record.completedAt, language, 'short') : t('lesson.inProgress'),
+      renderItem={(course) => (
+        <View>
+          <Text role="heading" variant="overline">
+            {joinDetails(
+              course.title[language],
+              t('courses.version', { version: course.version }),
+              course.legacy && t('courses.legacy'),
             )}
-            title={lesson.title[language]}
-            leading={<ContentThumbnail imageId={lesson.coverImageId} />}
-            trailing={<Icon name="chevron-right" size={18} color="textSecondary" />}
-            onPress={() => router.navigate(`/lesson/${lesson.id}/record`)}
-          />
-        </>
+          </Text>
+          {sortedLessons
+            .filter((item) => item.course === course)
+            .map((item) => (
+              <RecordRow key={item.lesson.id} {...item} />
+            ))}
+        </View>
       )}
     />
   );

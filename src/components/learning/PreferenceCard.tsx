@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useLayout } from '@/hooks/useLayout';
 import type { AxisSummary } from '@/lib/learning/preferences';
 
 import { Card } from '../ui/Card';
+import { useListColumns } from '../ui/ColumnList';
 import { ContentImageRow } from '../ui/ContentImageRow';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ const MAX_IMAGE_COUNT = 6;
 export function PreferenceCard({ summary }: { summary: AxisSummary }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const contentWidth = useLayout().textWidth - 2 * (spacing.md + sizes.borderWidth);
+  const contentWidth = useListColumns().columnWidth - 2 * (spacing.md + sizes.borderWidth);
   const { axis, tendency, imageIds, quotedLesson } = summary;
   const axisName = t(`axisNames.${axis}`);
   return (
@@ -30,7 +30,11 @@ export function PreferenceCard({ summary }: { summary: AxisSummary }): ReactNode
           {formatTendency(summary, t)}
         </Text>
       </View>
-      <ContentImageRow imageIds={imageIds.slice(0, MAX_IMAGE_COUNT)} width={contentWidth} />
+      <ContentImageRow
+        imageIds={imageIds.slice(0, MAX_IMAGE_COUNT)}
+        width={contentWidth}
+        hasEmptyCells={tendency === null}
+      />
       {quotedLesson && (
         <View style={styles.quote}>
           <Text variant="note" numberOfLines={5}>{`“${quotedLesson.record.reflection?.trim()}”`}</Text>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
 import type { LearnedTerm } from '@/lib/learning/glossary';
 
 import { EntryStrip } from '../journal/EntryStrip';
@@ -16,6 +17,7 @@ import { Text } from '../ui/Text';
 export function TermDetail({ term, course, lesson }: LearnedTerm): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isWide } = useLayout();
   return (
     <Screen>
       <ScreenHeader />
@@ -23,7 +25,7 @@ export function TermDetail({ term, course, lesson }: LearnedTerm): ReactNode {
         <Text variant="body">{term.definition[language]}</Text>
         <EntryStrip title={t('learning.taggedEntries')} filter={{ tags: Object.values(term.name) }} />
       </ImageStepLayout>
-      <Footer>
+      <Footer isInSidePane={isWide}>
         <Button
           variant="tonal"
           label={t('learning.openTermDay', { day: lesson.day, course: course.title[language] })}

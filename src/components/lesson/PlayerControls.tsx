@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
 
 import { Button } from '../ui/Button';
@@ -32,7 +32,7 @@ export function PlayerControls({
   const { isWide } = useLayout();
   const isLastStep = stepIndex === stepCount - 1;
   return (
-    <Footer style={isWide && styles.sidePane}>
+    <Footer isInSidePane={isWide}>
       {children}
       <View style={styles.row}>
         {stepIndex > 0 && (
@@ -56,7 +56,6 @@ export function PlayerControls({
 }
 
 const styles = StyleSheet.create({
-  sidePane: { alignSelf: 'flex-end', width: sizes.sidePaneWidth },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   primary: { flexGrow: 1 },
 });

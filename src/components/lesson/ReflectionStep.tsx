@@ -3,19 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
 
 import { ContentImageRow } from '../ui/ContentImageRow';
+import { ZoomableContentImage } from '../ui/ZoomableContentImage';
 import { ReflectionField, type ReflectionFieldProps } from './ReflectionField';
 import { StepLayout } from './StepLayout';
 
 export function ReflectionStep(props: ReflectionFieldProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { textWidth } = useLayout();
+  const { textWidth, isWide } = useLayout();
   const { prompt, imageIds } = props.reflection;
+
+  function renderImages(maxSize: Size): ReactNode {
+    if (!isWide) return <ContentImageRow imageIds={imageIds} width={textWidth} />;
+    if (imageIds.length === 1) return <ZoomableContentImage imageId={imageIds[0]} maxSize={maxSize} />;
+    return <ContentImageRow imageIds={imageIds} width={maxSize.width} columnCount={imageIds.length} />;
+  }
+
   return (
-    <StepLayout overline={t('lesson.reflectionOverline')} title={prompt[language]}>
-      {imageIds.length > 0 && <ContentImageRow imageIds={imageIds} width={textWidth} />}
+    <StepLayout
+      overline={t('lesson.reflectionOverline')}
+      title={prompt[language]}
+      renderMedia={imageIds.length > 0 ? renderImages : undefined}
+    >
       <ReflectionField {...props} />
     </StepLayout>
   );

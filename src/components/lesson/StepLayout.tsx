@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/useLayout';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 
 import { ScrollContent } from '../ui/ScrollContent';
+import { SplitLayout } from '../ui/SplitLayout';
 import { Text } from '../ui/Text';
 
 export interface StepHeadingProps {
@@ -39,23 +40,18 @@ export function StepHeading({ overline, title }: StepHeadingProps): ReactNode {
 
 /** One step of the player: one column, or the media beside the text on a tablet in landscape. */
 export function StepLayout({ overline, title, renderMedia, children }: StepLayoutProps): ReactNode {
-  const { width, height, mediaWidth, isTablet, isWide } = useLayout();
+  const { height, mainPaneSize, mediaWidth, isTablet, isWide } = useLayout();
   const visibleHeight = height - HEADER_AND_FOOTER_HEIGHT;
   const heading = <StepHeading overline={overline} title={title} />;
 
   if (isWide && renderMedia) {
     return (
-      <View style={styles.row}>
-        <View style={styles.mediaPane}>
-          {renderMedia({ width: width - sizes.sidePaneWidth - spacing.xl, height: visibleHeight - spacing.md })}
-        </View>
-        <View style={styles.sidePane}>
-          <ScrollContent columnStyle={styles.centeredColumn}>
-            {heading}
-            {children}
-          </ScrollContent>
-        </View>
-      </View>
+      <SplitLayout mainPane={renderMedia({ width: mainPaneSize.width, height: visibleHeight - spacing.md })}>
+        <ScrollContent columnStyle={styles.centeredColumn}>
+          {heading}
+          {children}
+        </ScrollContent>
+      </SplitLayout>
     );
   }
 
@@ -75,9 +71,6 @@ export function StepLayout({ overline, title, renderMedia, children }: StepLayou
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  row: { flex: 1, flexDirection: 'row' },
-  mediaPane: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.lg },
-  sidePane: { width: sizes.sidePaneWidth },
   column: { paddingTop: spacing.sm },
   centeredColumn: { justifyContent: 'center' },
   media: { alignSelf: 'center', alignItems: 'center' },

@@ -40,33 +40,38 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
   const previewItems = items.slice(firstIndex, firstIndex + PREVIEW_COUNT);
   const { titleKey, messageKey } = TEXT_KEYS[getAudience(props)];
   return (
-    <>
-      <View style={styles.stamps}>
-        <StampFan imageIds={previewItems.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
+    <View style={styles.introduction}>
+      <StampFan imageIds={previewItems.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
+      <View style={styles.captions}>
+        {previewItems.map(({ id, title }) => (
+          <Text
+            key={id}
+            variant="tab"
+            color="textSecondary"
+            align="center"
+            style={[styles.caption, { width: stampWidth }]}
+          >
+            {title[language]}
+          </Text>
+        ))}
       </View>
-      <View style={styles.group}>
-        <Text role="heading" variant="title" align="center">
-          {t(titleKey)}
-        </Text>
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {t(messageKey)}
-        </Text>
-      </View>
-      <View style={styles.group}>
-        <Text variant="overline" align="center">
-          {course
-            ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))
-            : t('courses.resultCount', { count: items.length })}
-        </Text>
-        <Text variant="note" align="center">
-          {joinDetails(...previewItems.map(({ title }) => title[language]))}
-        </Text>
-      </View>
-    </>
+      <Text variant="overline" align="center">
+        {course
+          ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))
+          : t('courses.resultCount', { count: items.length })}
+      </Text>
+      <Text role="heading" variant="title" align="center">
+        {t(titleKey)}
+      </Text>
+      <Text variant="bodySmall" color="textSecondary" align="center">
+        {t(messageKey)}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stamps: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
-  group: { gap: spacing.xs },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingTop: spacing.lg },
+  captions: { flexDirection: 'row', justifyContent: 'center', marginTop: spacing.sm, marginBottom: spacing.md },
+  caption: { paddingHorizontal: spacing.xs },
 });

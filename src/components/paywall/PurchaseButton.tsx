@@ -17,13 +17,13 @@ interface PurchaseButtonProps {
 export function PurchaseButton({ productId, price, ...props }: PurchaseButtonProps): ReactNode {
   const { t } = useTranslation();
   const plan = findPlan(productId);
-  if (!plan) return <Button label={price ? t('paywall.buyFor', { price }) : t('paywall.buy')} {...props} />;
+  const courseLabel = price ? t('paywall.buyFor', { price }) : t('paywall.buy');
   return (
     <>
-      <Button label={t('paywall.subscribe')} {...props} />
+      <Button label={plan ? t('paywall.subscribe') : courseLabel} {...props} />
       {price !== undefined && (
         <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
-          {t(`paywall.${plan.name}Renewal`, { price })}
+          {t(plan ? `paywall.${plan.name}Renewal` : 'paywall.singlePayment', { price })}
         </Text>
       )}
     </>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/design/tokens';
@@ -10,12 +10,20 @@ interface ColumnListProps<Item> {
   items: readonly Item[];
   itemGap?: number;
   header?: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactNode;
   getKey(item: Item): string;
-  renderItem(item: Item, index: number): ReactNode;
+  renderItem(item: Item): ReactNode;
 }
 
-/** The virtualised counterpart of ScrollContent: a centred text column that reaches the bottom of the screen. */
+const COLUMN_GAP = spacing.md;
+
+export function useListColumns(): { columnCount: number; columnWidth: number } {
+  const { gridWidth, isTablet } = useLayout();
+  const columnCount = isTablet ? 2 : 1;
+  return { columnCount, columnWidth: (gridWidth + COLUMN_GAP) / columnCount - COLUMN_GAP };
+}
+
+/** A virtualised list that reaches the bottom of the screen: one column on a phone, two on a tablet. */
 export function ColumnList<Item>({
   items,
   itemGap = 0,
@@ -24,19 +32,29 @@ export function ColumnList<Item>({
   getKey,
   renderItem,
 }: ColumnListProps<Item>): ReactNode {
-  const { width, textWidth } = useLayout();
+  const { width, gridWidth } = useLayout();
+  const { columnCount } = useListColumns();
   const insets = useSafeAreaInsets();
   return (
     <FlashList
       data={items}
+      numColumns={columnCount}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={{ paddingBottom: itemGap }}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={<View style={{ paddingVertical: spacing.xs }}>{header}</View>}
-      ListEmptyComponent={emptyState}
+      renderItem={({ item }) => <View style={[styles.cell, { paddingBottom: itemGap }]}>{renderItem(item)}</View>}
+      ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
+      ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: (width - textWidth) / 2, paddingBottom: insets.bottom + spacing.md }}
+      contentContainerStyle={{
+        paddingHorizontal: (width - gridWidth - COLUMN_GAP) / 2,
+        paddingBottom: insets.bottom + spacing.md,
+      }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: COLUMN_GAP / 2 },
+  header: { paddingVertical: spacing.xs },
+});

@@ -59,7 +59,7 @@ export function Touchable({
         scale.set(withTiming(1, { duration: durations.pressOut }));
         onPressOut?.(event);
       }}
-      style={[style, disabled && { opacity: opacities.disabled }, scaleStyle]}
+      style={[style, disabled && !props['aria-busy'] && { opacity: opacities.disabled }, scaleStyle]}
       {...props}
     />
   );

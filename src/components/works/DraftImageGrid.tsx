@@ -5,9 +5,10 @@ import Sortable from 'react-native-sortables';
 
 import { spacing } from '@/design/tokens';
 import { playHaptic } from '@/hooks/haptics';
-import { useLayout } from '@/hooks/useLayout';
 import { useAddDraftImages, useMoveDraftImage, useRemoveDraftImage } from '@/hooks/useWorks';
 import type { Lesson } from '@/lib/catalogue/schemas/lesson';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
+import { fitSize } from '@/lib/geometry';
 import type { PickedPhoto } from '@/lib/media/storedPhoto';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { WORK_LIMITS } from '@/lib/works/work';
@@ -20,8 +21,16 @@ import { Text } from '../ui/Text';
 import { DraftImageTile } from './DraftImageTile';
 
 const COLUMN_COUNT = 3;
+const TILE_ASPECT_RATIO = 4 / 5;
 
-export function DraftImageGrid({ lesson, images }: { lesson: Lesson; images: PickedPhoto[] }): ReactNode {
+interface DraftImageGridProps {
+  lesson: Lesson;
+  images: PickedPhoto[];
+  /** A full grid fits in this size. */
+  maxSize: Size;
+}
+
+export function DraftImageGrid({ lesson, images, maxSize }: DraftImageGridProps): ReactNode {
   const { t } = useTranslation();
   const addImages = useAddDraftImages(lesson);
   const { mutate: removeImage } = useRemoveDraftImage(lesson);
@@ -31,8 +40,9 @@ export function DraftImageGrid({ lesson, images }: { lesson: Lesson; images: Pic
   const [viewedPath, setViewedPath] = useState<string | null>(null);
   const viewedIndex = images.findIndex(({ path }) => path === viewedPath);
 
-  const width = (useLayout().textWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT;
-  const size = { width, height: width * 1.25 };
+  const gridWidth = fitSize(TILE_ASPECT_RATIO, maxSize).width;
+  const width = (gridWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT;
+  const size = { width, height: width / TILE_ASPECT_RATIO };
   const remainingCount = WORK_LIMITS.imageCount - images.length;
   // The Add tile lies over the first free cell, outside the grid, so that it takes no part in a drag.
   const addTilePosition = {
@@ -46,7 +56,7 @@ export function DraftImageGrid({ lesson, images }: { lesson: Lesson; images: Pic
   }
 
   return (
-    <View style={{ gap: spacing.sm, zIndex: 1 }}>
+    <View style={{ width: gridWidth, gap: spacing.sm, zIndex: 1 }}>
       <View style={remainingCount > 0 && { minHeight: addTilePosition.top + size.height }}>
         <Sortable.Grid
           key={failedMoveCount}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
 import { useWorkText } from '@/hooks/useWorks';
 import { WORK_LIMITS, type Work } from '@/lib/works/work';
 
@@ -15,6 +16,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
+import { SplitLayout } from '../ui/SplitLayout';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { DraftImageGrid } from './DraftImageGrid';
@@ -30,6 +32,7 @@ interface WorkDraftFormProps extends WorkScreenProps {
 export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: WorkDraftFormProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { mainPaneSize, textWidth, isWide } = useLayout();
   const text = useWorkText(lesson, work);
   const editedWork = { ...work, title: text.value.title, draft: { ...work.draft, caption: text.value.caption } };
 
@@ -37,6 +40,8 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
     if (await text.flushChanges()) action(editedWork);
   }
 
+  const maxGridSize = isWide ? mainPaneSize : { width: textWidth, height: Infinity };
+  const imageGrid = <DraftImageGrid lesson={lesson} images={work.draft.images} maxSize={maxGridSize} />;
   return (
     <Screen>
       <ScreenHeader>
@@ -52,42 +57,44 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
           onPress={() => runAfterFlush(onExport)}
         />
       </ScreenHeader>
-      <ScrollContent>
-        <View>
-          <Text role="heading" variant="overline">
-            {formatWorkStatus(editedWork, t)}
-          </Text>
-          <TextField
-            isBorderless
-            multiline
-            scrollEnabled={false}
-            variant="title"
-            label={t('works.titleLabel')}
-            placeholder={lesson.title[language]}
-            defaultValue={text.value.title}
-            lengthLimit={WORK_LIMITS.titleLength}
-            maxFontSizeMultiplier={1.4}
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
-            onChangeText={(title) => text.updateValue({ title: title.replace(/[\r\n]+/g, ' ') })}
-          />
-        </View>
-        <DraftImageGrid lesson={lesson} images={work.draft.images} />
-        <Section title={t('works.captionLabel')}>
-          <TextField
-            multiline
-            label={t('works.captionLabel')}
-            placeholder={t('works.captionPlaceholder')}
-            defaultValue={text.value.caption}
-            lengthLimit={WORK_LIMITS.captionLength}
-            onChangeText={(caption) => text.updateValue({ caption })}
-          />
-        </Section>
-      </ScrollContent>
-      <Footer>
-        <SaveErrorBanner autosave={text} />
-        <Button label={t('works.saveVersion')} isLoading={isSaving} onPress={() => runAfterFlush(onSave)} />
-      </Footer>
+      <SplitLayout mainPane={imageGrid}>
+        <ScrollContent>
+          <View>
+            <Text role="heading" variant="overline">
+              {formatWorkStatus(editedWork, t)}
+            </Text>
+            <TextField
+              isBorderless
+              multiline
+              scrollEnabled={false}
+              variant="title"
+              label={t('works.titleLabel')}
+              placeholder={lesson.title[language]}
+              defaultValue={text.value.title}
+              lengthLimit={WORK_LIMITS.titleLength}
+              maxFontSizeMultiplier={1.4}
+              enterKeyHint="done"
+              submitBehavior="blurAndSubmit"
+              onChangeText={(title) => text.updateValue({ title: title.replace(/[\r\n]+/g, ' ') })}
+            />
+          </View>
+          {!isWide && imageGrid}
+          <Section title={t('works.captionLabel')}>
+            <TextField
+              multiline
+              label={t('works.captionLabel')}
+              placeholder={t('works.captionPlaceholder')}
+              defaultValue={text.value.caption}
+              lengthLimit={WORK_LIMITS.captionLength}
+              onChangeText={(caption) => text.updateValue({ caption })}
+            />
+          </Section>
+        </ScrollContent>
+        <Footer>
+          <SaveErrorBanner autosave={text} />
+          <Button label={t('works.saveVersion')} isLoading={isSaving} onPress={() => runAfterFlush(onSave)} />
+        </Footer>
+      </SplitLayout>
     </Screen>
   );
 }

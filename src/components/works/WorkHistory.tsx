@@ -33,11 +33,11 @@ export function WorkHistory({ lesson }: WorkScreenProps): ReactNode {
             emptyState={
               <MessageView icon="clock" title={t('works.historyEmptyTitle')} message={t('works.historyEmptyMessage')} />
             }
-            renderItem={(version, index) => (
+            renderItem={(version) => (
               <WorkCard
                 overline={joinDetails(
                   formatDate(version.createdAt, language, 'dateAndTime'),
-                  index === 0 && t('works.current'),
+                  version === versions[0] && t('works.current'),
                 )}
                 title={t('works.version', { number: version.number })}
                 content={version}

@@ -1,6 +1,6 @@
 import type { Course, CourseTheme } from './schemas/course';
 
-const GROUP_IDS = ['groupSeeing', 'groupDesign', 'groupLife'] as const;
+const GROUP_IDS = ['groupDesign', 'groupSeeing', 'groupLife'] as const;
 
 interface CourseGroup {
   id: (typeof GROUP_IDS)[number];

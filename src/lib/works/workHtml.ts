@@ -20,6 +20,7 @@ const STYLE_SHEET = `
   section + section { break-before: page; }
   figure { flex: 1; position: relative; }
   img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+  section:first-child img { object-position: left bottom; }
   h1 { font-size: 30px; font-weight: 400; line-height: 1.25; }
   header p, footer { color: #666; font: 11px/1.5 -apple-system, Roboto, sans-serif; letter-spacing: 0.04em; }
   header p { margin-top: 8px; }

@@ -36,4 +36,25 @@ export default [
   },
   { name: 'not-found', path: '/nowhere', run: (_app, captureScreen) => captureScreen('screen') },
   { name: 'database-error', faults: ['databaseOpen'], run: (_app, captureScreen) => captureScreen('screen') },
+  {
+    name: 'crash',
+    path: '/cases',
+    actions: ['crashCasesTab'],
+    async run(app, captureScreen) {
+      await captureScreen('screen');
+      app.errors = app.errors.filter((message) => !message.includes('action=crashCasesTab'));
+    },
+  },
+  {
+    name: 'dev-menu',
+    async run(app, captureScreen) {
+      // BrowserRoot shows its bar only if navigator.webdriver is false.
+      await app.page.addInitScript(() => Object.defineProperty(navigator, 'webdriver', { value: false }));
+      await app.page.reload();
+      await app.pressButton('Dev menu');
+      await captureScreen('open');
+      await app.pressButton('General plan: two days done');
+      await captureScreen('seeded');
+    },
+  },
 ] satisfies Scenario[];

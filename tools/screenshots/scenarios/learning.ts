@@ -10,10 +10,16 @@ const captureSections: Scenario['run'] = async (app, captureScreen) => {
 export default [
   { name: 'learning-empty', path: '/learning', run: captureSections },
   {
+    name: 'learning-first-choices',
+    path: '/learning',
+    actions: ['completeFreeDays'],
+    run: (_app, captureScreen) => captureScreen('preferences'),
+  },
+  {
     name: 'learning',
     hasVariants: true,
     path: '/learning',
-    actions: ['completeGeneralPlan', 'createWork', 'fillJournal'],
+    actions: ['completeEveryCourse', 'createWork', 'fillJournal'],
     async run(app, captureScreen) {
       await captureSections(app, captureScreen);
       await app.openPath('/term/hard-light');

@@ -23,6 +23,15 @@ export default [
     },
   },
   {
+    name: 'player-self-check',
+    path: '/lesson/general-v1-day-4',
+    actions: ['becomeMember', 'reachSelfCheck'],
+    async run(app, captureScreen) {
+      await app.page.getByRole('checkbox').first().click();
+      await captureScreen('one-checked');
+    },
+  },
+  {
     name: 'player-errors',
     path: '/lesson/general-v1-day-1',
     actions: ['reachReflection'],

@@ -39,4 +39,19 @@ export default [
       await captureScreen('credits');
     },
   },
+  {
+    name: 'backup',
+    path: '/journal',
+    actions: ['fillLongJournal'],
+    faults: ['backupSlow'],
+    async run(app, captureScreen) {
+      await captureScreen('reminder');
+      await app.pressButton(app.t('backup.reminderAction'));
+      await app.pressButton(new RegExp(app.t('backup.backUpNow')));
+      await app.setFault('diskFull', true);
+      await captureScreen('progress');
+      await app.page.getByText(app.t('backup.notCreated')).waitFor();
+      await captureScreen('disk-full');
+    },
+  },
 ] satisfies Scenario[];

@@ -25,6 +25,10 @@ export const learning = {
     zh: '几张自己的图，加一段说明，就是一件作品。第一件在通识课第 3 天的结尾等你。',
   },
   choicesSoFar: { en: 'Your choices so far', zh: '你目前的选择' },
+  tendencyHint: {
+    en: 'After three choices of a kind, you will see which way you lean.',
+    zh: '同一类选满三次，就能看出你的偏好。',
+  },
   quoteSource: { en: 'You, on day {{day}} of {{course}}', zh: '你写于《{{course}}》第 {{day}} 天' },
   sharePreference: { en: 'Share: {{axis}}', zh: '分享：{{axis}}' },
   shareCard: { en: 'Share this card', zh: '分享这张卡片' },

@@ -20,6 +20,10 @@ export const paywall = {
     en: 'Renews at {{price}} a month until you cancel in your store account.',
     zh: '每月按 {{price}} 自动续订，可随时在商店账户中取消。',
   },
+  singlePayment: {
+    en: 'One payment of {{price}} through your store account. Nothing renews.',
+    zh: '通过商店账户一次性支付 {{price}}，不会续费。',
+  },
   course: { en: 'Just this course', zh: '只买这门课' },
   courseDescription: { en: 'Pay once, keep every version', zh: '一次付费，所有版本永久保留' },
   subscribe: { en: 'Subscribe', zh: '订阅' },
