@@ -1,0 +1,118 @@
+import { mapRange } from '../../mapRange';
+import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createBicycle } from '../../props/bicycle';
+import { createSailingBoat } from '../../props/boats';
+import { createTiledCoping } from '../../props/chineseGarden';
+import { createLemon } from '../../props/fruit';
+import { createBoulder } from '../../props/landscape';
+import { createBeachHut, createDeckchair, createParasol } from '../../props/seaside';
+import {
+  createClimber,
+  createPaving,
+  createPottedGeranium,
+  createShutteredWindow,
+  createStreetDoor,
+} from '../../props/street';
+import { createWall } from '../../props/surfaces';
+import { createTree } from '../../props/trees';
+import { createHoop } from '../../scene/assemblies';
+import { defineScene } from '../../scene/defineScene';
+import { createClearSky } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createMatte, createPlaster, createStone } from '../../scene/materials';
+import { createBox, createPlane, parsePath, placeNode } from '../../scene/primitives';
+import { getPolarPoint } from '../../scene/transforms';
+import type { Camera, Point2, Point3, Scene } from '../../scene/types';
+import { createFrontalCamera } from './frontalCamera';
+
+function createMoonGate(): Scene {
+  const opening = mapRange(72, (index): Point2 => {
+    const [x, z] = getPolarPoint(1.2, index * 5);
+    return [x, z + 1.14];
+  });
+  return {
+    nodes: [
+      createPaving('#b5b0a4', [12, 14]),
+      createPiercedWall([10, 0.3, 3.1], [opening], createPlaster('#efece4', 0)),
+      createHoop(1.22, 0.06, createStone('#6c6f72'), { position: [0, 0, 1.135], rotation: [90, 90, 0] }),
+      placeNode(createTiledCoping(8), [0, 0.15, 3.05]),
+      createWall(createPlaster('#f1ead8', 0), 5.5, [14, 3.6]),
+      placeNode(createTree(['#c9381c', '#f08a2c'], { seed: 2, leafLength: 0.11 }), [0.55, 3.4, 0], 0, 0.62),
+      placeNode(createBoulder([0.36, 0.3, 0.6], '#8a8c88', 2), [-0.6, 2.8, 0.25]),
+      createSun({ direction: [-1, -0.22, 0.9], strength: 2.1 }),
+    ],
+    sky: { ...createClearSky(0.85), backdrop: ['#dfe9ea', '#9cc0dc'] },
+    camera: createFrontalCamera([-0.65, 3.75]),
+  };
+}
+
+function createBeach(camera: Camera): Scene {
+  const huts = ['#4f86a0', '#e6b84c', '#7fa58a', '#d9785a'].map((color, index) =>
+    placeNode(createBeachHut(color), [-3.6 - index * 2.4, 3, 0]),
+  );
+  return {
+    nodes: [
+      createBox([80, 50, 0.1], createPlaster('#ecd9b2', 0.02), { position: [0, -17, -0.1] }),
+      createPlane([6000, 6000], createMatte('#4a93a6'), { position: [0, 0, -0.05] }),
+      placeNode(createDeckchair('#d9482a'), [0, 0, 0], 25),
+      ...huts,
+      ...parsePath('-2.6,-0.4,0 -3.9,-2.6,0 -5.2,-1,0 -2,-4.6,0', 1).map((position, index) =>
+        placeNode(createDeckchair(index % 2 ? '#2f5f8f' : '#e0a530'), position, 30 - index * 14),
+      ),
+      placeNode(createParasol('#2f5f8f'), [-4.5, -1.6, 0]),
+      placeNode(createParasol('#d9482a'), [-2.9, -4, 0]),
+      createSun({ direction: [0.8, -0.8, 1], strength: 1.35 }),
+    ],
+    sky: createClearSky(),
+    camera,
+  };
+}
+
+function createBeachView(focalLength: number, target: Point3): Scene {
+  return createBeach({ position: [0, -20, 4], target, focalLength });
+}
+
+function createHouseFront(): Scene {
+  const shutteredWindow = createShutteredWindow('#4f8578');
+  return {
+    nodes: [
+      createPaving('#cfc4ae', [10, 10]),
+      createWall(createPlaster('#efd3a0', 0.004), 0, [10, 7]),
+      placeNode(createStreetDoor('#2f5a80'), [-1.1, 0, 0]),
+      ...parsePath('-1.1,0,3.5 1.2,0,3.5 1.2,0,1.4', 1).map((position) => placeNode(shutteredWindow, position)),
+      placeNode(createBicycle('#b8382a'), [1.25, -0.4, 0]),
+      placeNode(createPottedGeranium('#e0402e'), [-0.08, -0.4, 0]),
+      createClimber('-2.1,-0.1,0 -2.05,-0.05,1.2 -2.1,-0.05,2 -1.9,-0.05,2.6 -1.3,-0.05,2.85 -0.7,-0.05,2.85', [
+        '#c92a72',
+        '#ee6aa0',
+      ]),
+      createSun({ direction: [-1, -0.75, 0.85], strength: 1.6 }),
+    ],
+    sky: createClearSky(),
+    camera: createFrontalCamera([-0.7, 5.5]),
+  };
+}
+
+function createSeaWindow(): Scene {
+  const opening = createArchOutline(0.95, 1.45).map(([x, z]): Point2 => [x, z + 0.85]);
+  return {
+    nodes: [
+      createPiercedWall([8, 0.6, 5], [opening], createPlaster('#f0dcc0')),
+      createBox([1.15, 0.7, 0.05], createStone('#c9764c'), { position: [0, 0.24, 0.81] }),
+      createPlane([9000, 9000], createMatte('#256a8a'), { position: [0, 4502, -12] }),
+      placeNode(createSailingBoat('#ffffff', '#ffffff'), [-21, 150, -12], -50, 1.5),
+      placeNode(createLemon(), [-0.2, 0.06, 0.86], 20, 1.4),
+      createSun({ direction: [1, 0.5, 1], strength: 1.8 }),
+    ],
+    sky: { ...createClearSky(1), color: '#f0ece6', backdrop: ['#cfe6f2', '#1f7fd9'] },
+    camera: { position: [0.75, -4.2, 1.6], target: [0, 0, 1.52], focalLength: 66 },
+  };
+}
+
+export default [
+  defineScene('general_13_moon_gate', createMoonGate),
+  defineScene('general_13_wide_beach', () => createBeachView(78, [-2.6, 0, 1.2])),
+  defineScene('general_13_one_chair', () => createBeachView(170, [0.1, 0, 1.1])),
+  defineScene('general_13_house', createHouseFront, { size: [1440, 1800] }),
+  defineScene('general_13_window', createSeaWindow),
+];

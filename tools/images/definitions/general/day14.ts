@@ -1,0 +1,81 @@
+import { mapRange } from '../../mapRange';
+import { createRowingBoat } from '../../props/boats';
+import { createPaintedSky, createRidge } from '../../props/landscape';
+import { createJetty, createParasol } from '../../props/seaside';
+import { createPaving, createPottedGeranium, createStreetDoor } from '../../props/street';
+import { createWall } from '../../props/surfaces';
+import { createHoop } from '../../scene/assemblies';
+import { createGradient, mixColors } from '../../scene/colors';
+import { defineScene } from '../../scene/defineScene';
+import { createSurfaceGeometry, paintGeometry, sampleNoise } from '../../scene/geometry';
+import { createClearSky } from '../../scene/lightRigs';
+import { createSun } from '../../scene/lights';
+import { createMatte, createPaint, createPlaster } from '../../scene/materials';
+import { createCylinder, createGroup, createMesh, placeNode } from '../../scene/primitives';
+import type { Scene } from '../../scene/types';
+import { createFrontalCamera } from './frontalCamera';
+import { createStillWater } from './stillWater';
+
+function createParasolRows(): Scene {
+  const parasol = createParasol('#d9512e');
+  const shore = createSurfaceGeometry((u, v) => [(u - 0.5) * 20, (v - 0.5) * 25, 0], [260, 520]);
+  const getSeaColor = createGradient('#a9d6c4', '#4fb0b0', '#26869f', '#1c6488');
+  const geometry = paintGeometry(shore, ([x, y]) => {
+    const depth = y + 0.5 + x * 0.16 + 0.9 * sampleNoise(x * 0.25) + 0.22 * sampleNoise(x * 1.3, y * 1.3);
+    if (depth < 0) return mixColors('#ecd9b2', '#c9b48c', Math.exp(depth * 1.3));
+    const foam =
+      Math.exp(-((depth / 0.35) ** 2)) + 0.6 * Math.exp(-(((depth - 1.6 - sampleNoise(x * 0.4, 5.5)) / 0.14) ** 2));
+    return mixColors(getSeaColor(depth / 14), '#ffffff', Math.min(1, foam));
+  });
+  return {
+    nodes: [
+      createMesh(geometry, { ...createMatte('#ffffff'), hasVertexColors: true }),
+      ...mapRange(8, (index) => placeNode(parasol, [(index % 4) * 3.2 - 7.4, -4.6 - Math.floor(index / 4) * 3.7, 0])),
+      placeNode(createRowingBoat('#f4efe4'), [5.6, 7.6, 0.15], 35, 0.8),
+      createSun({ direction: [-0.5, 0.3, 1], strength: 1.05 }),
+    ],
+    sky: createClearSky(0.45),
+    camera: { position: [0, 0, 60], target: [0, 0, 0], orthographicSize: 24 },
+  };
+}
+
+function createDoorway(doorX: number, potXs: number[], windowXs: number[]): Scene {
+  const pot = createPottedGeranium('#f4efe4');
+  const roundWindow = createGroup(
+    [createCylinder(0.24, 0.01, createPaint('#1f2a30', 0.15)), createHoop(0.26, 0.04, createMatte('#f2ede2'))],
+    { rotation: [90, 0, 0] },
+  );
+  return {
+    nodes: [
+      createPaving('#d6ccb8', [10, 10]),
+      createWall(createPlaster('#5f8fb8', 0.004), 0, [10, 6]),
+      placeNode(createStreetDoor('#e0a838'), [doorX, 0, 0]),
+      ...potXs.map((x) => placeNode(pot, [x, -0.4, 0], 0, 1.2)),
+      ...windowXs.map((x) => placeNode(roundWindow, [x, 0, 3.05])),
+      createSun({ direction: [-0.2, -0.8, 1], strength: 1.35, angularSize: 3 }),
+    ],
+    sky: createClearSky(),
+    camera: createFrontalCamera([-0.6, 4.2]),
+  };
+}
+
+function createNightJetty(): Scene {
+  return {
+    nodes: [
+      createStillWater('#9aa6b8', 0.006),
+      createPaintedSky(['#f6c48c', '#b98a8c', '#48547c', '#1f2c50'], { extent: 0.35 }),
+      placeNode(createRidge([700, 50], '#3a4060', '#6a6080', 5), [-230, 900, 0]),
+      placeNode(createJetty(26), [0, -7, 0]),
+      placeNode(createRowingBoat('#e9e2d2'), [3.3, 15, 0], 60),
+    ],
+    sky: { color: '#8e9cd0', strength: 0.5 },
+    camera: { position: [0, -8, 2.6], target: [0, 20, 0.6], focalLength: 45 },
+  };
+}
+
+export default [
+  defineScene('general_14_parasols', createParasolRows, { size: [1440, 1800] }),
+  defineScene('general_14_offset_door', () => createDoorway(-0.8, [0.7, 1.3], [1])),
+  defineScene('general_14_centred_door', () => createDoorway(0, [-1.2, 1.2], [0])),
+  defineScene('general_14_jetty', createNightJetty),
+];
