@@ -6,6 +6,7 @@ import { createApple } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createDrapedCloth } from '../../scene/cloth';
+import { darkenColor } from '../../scene/colors';
 import { deformGeometry } from '../../scene/geometry';
 import { createGlaze, createPrint } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
@@ -14,17 +15,19 @@ import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';
 
-const THREADS_PER_STRIPE = 12;
-const THREAD_WIDTH = 12;
+const THREADS_PER_STRIPE = 14;
+const THREAD_WIDTH = 20;
 const REPEAT_SIZE = 2 * THREADS_PER_STRIPE * THREAD_WIDTH;
 
 /** One repeat of a plain weave whose warp and weft have the same two stripes. */
 function drawGinghamRepeat(): string {
   const crossings = mapRange(2 * THREADS_PER_STRIPE, (row) =>
     mapRange(2 * THREADS_PER_STRIPE, (column) => {
-      const visibleThreadIndex = (row + column) % 2 === 0 ? column : row;
-      const color = visibleThreadIndex < THREADS_PER_STRIPE ? '#b5302a' : '#f4ebdd';
-      return `<rect x="${column * THREAD_WIDTH}" y="${row * THREAD_WIDTH}" width="${THREAD_WIDTH}" height="${THREAD_WIDTH}" fill="${color}"/>`;
+      const isWarp = (row + column) % 2 === 0;
+      const color = (isWarp ? column : row) < THREADS_PER_STRIPE ? '#c03830' : '#f4ebdd';
+      return `<g transform="scale(${THREAD_WIDTH}) translate(${column + 0.5} ${row + 0.5}) rotate(${isWarp ? 90 : 0})">
+        <rect x="-.5" y="-.5" width="1" height="1" fill="${darkenColor(color, 0.2)}"/>
+        <rect x="-.5" y="-.37" width="1" height=".74" rx=".3" fill="${color}"/></g>`;
     }),
   );
   return drawSvg(crossings.flat(), [REPEAT_SIZE, REPEAT_SIZE]);
