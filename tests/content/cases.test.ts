@@ -1,6 +1,6 @@
-import { caseFileSchema } from '@/lib/catalogue/schemas/designCase';
+import { CASE_CATEGORIES, caseFileSchema } from '@/lib/catalogue/schemas/designCase';
 
-import { caseFiles, countWords, imageFiles } from './contentFiles';
+import { caseFiles, countWords, findDuplicates, imageFiles } from './contentFiles';
 
 const imageRecords = new Map(imageFiles);
 
@@ -19,4 +19,13 @@ describe.each(caseFiles)('case %s', (_id, designCase) => {
     const sideLengths = designCase.details.flatMap(({ crop }) => [crop.width * width, crop.height * height]);
     expect(Math.round(Math.min(...sideLengths))).toBeGreaterThanOrEqual(300);
   });
+});
+
+test.each(CASE_CATEGORIES)('the %s category has ten cases', (category) => {
+  expect(caseFiles.filter(([, designCase]) => designCase.category === category)).toHaveLength(10);
+});
+
+test('no two cases have the same related lesson', () => {
+  const lessonKeys = caseFiles.map(([, { relatedLesson }]) => `${relatedLesson.courseId} ${relatedLesson.day}`);
+  expect(findDuplicates(lessonKeys)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-export interface FrontPageCopy {
+interface FrontPageCopy {
   masthead: string;
   dateline: string[];
   headline: string;
