@@ -9,6 +9,13 @@ export function drawViewport([x, y, width, height]: Bounds, view: Bounds, layers
   return `<svg ${frame} viewBox="${view.join(' ')}" preserveAspectRatio="xMidYMid slice">${layers.join('')}</svg>`;
 }
 
+/** Draws a viewport with an outline, which separates white content such as snow from the gutter. */
+export function drawComicPanel(frame: Bounds, view: Bounds, layers: string[]): string {
+  const [x, y, width, height] = frame;
+  const outline = `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="none" stroke="${PAPER.ink}" stroke-width="1.4"/>`;
+  return drawViewport(frame, view, layers) + outline;
+}
+
 const MARGIN = 12;
 const GUTTER = 10;
 
@@ -27,7 +34,7 @@ export function createPanelFrames(columnCount: number, rowCount: number): Bounds
 /** Draws a page of equal panels. Each shows the part of its scene that `view` covers. */
 export function drawComicPage(columnCount: number, view: Bounds, scenes: string[][]): string[] {
   const frames = createPanelFrames(columnCount, scenes.length / columnCount);
-  return [drawBlankPage(), ...scenes.map((layers, index) => drawViewport(frames[index], view, layers))];
+  return [drawBlankPage(), ...scenes.map((layers, index) => drawComicPanel(frames[index], view, layers))];
 }
 
 export function drawBlankPage(): string {

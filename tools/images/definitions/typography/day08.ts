@@ -89,7 +89,7 @@ function drawNewsletter(t: Translate, columnCount: number): string {
 function drawTrailSign(t: Translate): string {
   const directions = t(
     'From the gate, follow the stream until the path divides at a fallen oak. Take the upper fork and climb through the beech wood to the white cottage, where you can fill your bottle at the tap by the wall. Keep the fence on your left as far as the second stile, then cross the open field towards the mast. The way down begins behind the bench and is slippery after rain. Turn right at the lane and you will be back at this sign in time for tea.',
-    '从山门出发，沿小溪一直走，到一棵倒下的老树旁，路分成两条。走上面那条，穿过竹林，就能看到一座白房子，墙边的水龙头可以接水。接着让篱笆保持在左手边，走到第二个路口，再穿过草坡，朝信号塔的方向去。下山的路从长椅后面开始，雨后很滑，请放慢脚步。到了村道向右转，不多久就会回到这块牌子跟前，正好赶上喝茶。',
+    '从山门出发，沿小溪一直走，到一棵倒下的老树旁，路分成两条。走上面那条，穿过竹林，就能看到一座白房子，墙边的水龙头可以接水。然后贴着左手边的篱笆，一直走到第二个路口，再穿过草坡，朝信号塔的方向去。下山的路从长椅后面开始，雨后很滑，请放慢脚步。到了村道向右转，不多久就会回到这块牌子跟前，正好赶上喝茶。',
   );
   return drawStillLife(
     drawPlasterSurface(INK.sky),

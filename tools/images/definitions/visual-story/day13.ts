@@ -10,7 +10,7 @@ import {
   createLeafFigure,
   createSplash,
 } from '../../cutPaper/nature';
-import { createPanelFrames, drawBlankPage, drawComicPage, drawViewport } from '../../cutPaper/panels';
+import { createPanelFrames, drawBlankPage, drawComicPage, drawComicPanel } from '../../cutPaper/panels';
 import { cutLeaf, cutPath, cutStrip, PAPER } from '../../cutPaper/pieces';
 import { mapRange } from '../../mapRange';
 
@@ -71,7 +71,7 @@ function drawArrival(): string[] {
   const steps = createPanelFrames(3, 4)
     .slice(0, 3)
     .map((frame, index) =>
-      drawViewport(
+      drawComicPanel(
         frame,
         [0, 90, 360, 340],
         [
@@ -92,7 +92,7 @@ function drawArrival(): string[] {
     drawCutPath('M-10 366Q60 352 116 374L136 460L-10 460', PAPER.grass),
     placeFigure(createBird({ mood: 'happy', hasRaisedWings: true }), 70, 368, 0.6),
   ];
-  return [drawBlankPage(), ...steps, drawViewport([12, 121, 336, 317], [0, 100, 360, 340], sea)];
+  return [drawBlankPage(), ...steps, drawComicPanel([12, 121, 336, 317], [0, 100, 360, 340], sea)];
 }
 
 export default [
