@@ -1,4 +1,5 @@
-/* A multiline TextInput grows with its text on a phone. */
+/* On a phone, a multiline TextInput grows with its text and has no focus ring. */
 textarea {
   field-sizing: content;
+  outline: none;
 }

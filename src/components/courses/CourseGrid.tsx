@@ -20,7 +20,10 @@ export function CourseGrid({ courses, learnerState }: { courses: Course[]; learn
   const language = useLanguage();
   const { catalogue } = useServices();
   const { columnCount, columnWidth } = useLayout();
-  const width = Math.min(courses.length, columnCount) * (columnWidth + spacing.gutter) - spacing.gutter;
+  // In two columns, an odd last course fills the spare cell with its description.
+  const spanningCourse = columnCount === 2 && courses.length % 2 === 1 ? courses.at(-1) : undefined;
+  const cellCount = courses.length + (spanningCourse ? 1 : 0);
+  const width = Math.min(cellCount, columnCount) * (columnWidth + spacing.gutter) - spacing.gutter;
   return (
     <View style={[styles.grid, { width }]}>
       {courses.map(({ id }) => {
@@ -31,6 +34,7 @@ export function CourseGrid({ courses, learnerState }: { courses: Course[]; learn
             imageId={course.coverImageId}
             title={course.title[language]}
             caption={formatCourseStatus(course, getCourseStatus(course, learnerState), t)}
+            description={id === spanningCourse?.id ? course.description[language] : undefined}
             onPress={() => router.navigate(getCourseHref(course))}
           />
         );

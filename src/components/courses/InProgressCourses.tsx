@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/design/tokens';
 import { getDayHref } from '@/hooks/navigation';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
 import {
   getDayStatus,
   listInProgressCourses,
@@ -37,6 +38,7 @@ function InProgressItem({
 }: InProgressItemProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isTablet } = useLayout();
   const { day, coverImageId } = currentLesson;
   const title = currentLesson.title[language];
   const caption = joinDetails(
@@ -66,7 +68,7 @@ function InProgressItem({
       <FeaturedCardLayout imageId={coverImageId} phoneAspectRatio={8 / 5}>
         <Text variant="overline">{caption}</Text>
         <View style={styles.titleRow}>
-          <Text variant="heading" style={styles.title}>
+          <Text variant={isTablet ? 'title' : 'heading'} style={styles.title}>
             {title}
           </Text>
           {icon}

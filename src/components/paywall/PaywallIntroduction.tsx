@@ -14,8 +14,7 @@ import { Text } from '../ui/Text';
 import type { PaywallProps } from './Paywall';
 
 const PREVIEW_COUNT = 3;
-const MAX_STAMP_WIDTH = 112;
-const STAMP_WIDTH_PER_SCREEN_HEIGHT = 0.125;
+const STAMP_WIDTH_PER_SCREEN_HEIGHT = 0.135;
 
 const TEXT_KEYS = {
   owner: { titleKey: 'paywall.ownedTitle', messageKey: 'paywall.ownedMessage' },
@@ -34,7 +33,8 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();
-  const stampWidth = Math.min(MAX_STAMP_WIDTH, useLayout().height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
+  const { height, textWidth } = useLayout();
+  const stampWidth = Math.min(textWidth / PREVIEW_COUNT, height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
   const items = course ? catalogue.listLessons(course) : catalogue.listCourses();
   const firstIndex = Math.min(firstPreviewDay - 1, items.length - PREVIEW_COUNT);
   const previewItems = items.slice(firstIndex, firstIndex + PREVIEW_COUNT);

@@ -31,7 +31,10 @@ export function ContentImageRow({
         <ZoomableContentImage key={imageId} imageId={imageId} maxSize={cellSize} />
       ))}
       {Array.from({ length: emptyCellCount }, (_, index) => (
-        <View key={index} style={[styles.emptyCell, cellSize, { borderColor: colors.border }]} />
+        <View
+          key={index}
+          style={[styles.emptyCell, cellSize, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        />
       ))}
     </View>
   );

@@ -19,10 +19,10 @@ export function ScreenHeader({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** A large serif title, with `children` as actions on its right. */
+/** A large serif title, with `children` as actions on its right, or below it if large text leaves no room. */
 export function ScreenTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.titleBar]}>
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
@@ -36,7 +36,7 @@ export function ModalHeader({ title, onClose = goBack }: { title: string; onClos
   const { t } = useTranslation();
   return (
     <View style={[styles.row, styles.modalBar]}>
-      <Text role="heading" variant="heading" style={[styles.title, styles.modalTitle]}>
+      <Text role="heading" variant="heading" style={styles.modalTitle}>
         {title}
       </Text>
       <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
     paddingBottom: spacing.sm,
   },
-  modalTitle: { paddingVertical: spacing.sm },
+  modalTitle: { flex: 1, paddingVertical: spacing.sm },
   back: { marginRight: 'auto' },
-  title: { flex: 1 },
+  titleBar: { flexWrap: 'wrap', alignContent: 'center' },
+  title: { flexGrow: 1, paddingRight: spacing.sm },
 });

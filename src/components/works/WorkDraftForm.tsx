@@ -57,7 +57,7 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
           onPress={() => runAfterFlush(onExport)}
         />
       </ScreenHeader>
-      <SplitLayout mainPane={imageGrid}>
+      <SplitLayout mainPane={<View style={{ flex: 1 }}>{imageGrid}</View>}>
         <ScrollContent>
           <View>
             <Text role="heading" variant="overline">

@@ -1,8 +1,8 @@
 export const backup = {
   section: { en: 'Backup', zh: '备份' },
   explanation: {
-    en: 'Linger has no cloud. A backup file holds your journal, records and works, and moves them to a new phone.',
-    zh: '留意没有云端。备份文件里有你的手账、学习记录和作品，换手机时也靠它带走。',
+    en: 'Linger has no cloud. A backup file holds your journal, records and works, and moves them to a new device.',
+    zh: '留意没有云端。备份文件里有你的手账、学习记录和作品，换设备时也靠它带走。',
   },
   backUpNow: { en: 'Backup now', zh: '立即备份' },
   estimatedSize: { en: 'About {{size}}', zh: '约 {{size}}' },
@@ -20,16 +20,16 @@ export const backup = {
   keepOpen: { en: 'Keep Linger open until this finishes.', zh: '完成之前，请不要离开留意。' },
   confirmSavedTitle: { en: 'Did you save the file?', zh: '文件存好了吗？' },
   confirmSavedMessage: {
-    en: 'It counts as a backup once it is somewhere safe, ideally off this phone.',
-    zh: '存到安全的地方才算备份完成，最好是在这台手机之外。',
+    en: 'It counts as a backup once it is somewhere safe, ideally off this device.',
+    zh: '存到安全的地方才算备份完成，最好是在这台设备之外。',
   },
   missingFiles_one: {
-    en: '{{count}} image file was already missing from the phone. Everything else is included.',
-    zh: '有 {{count}} 个图片文件在手机上已经丢失，其余内容都已包含。',
+    en: '{{count}} image file was already missing from this device. Everything else is included.',
+    zh: '有 {{count}} 个图片文件在这台设备上已经丢失，其余内容都已包含。',
   },
   missingFiles_other: {
-    en: '{{count}} image files were already missing from the phone. Everything else is included.',
-    zh: '有 {{count}} 个图片文件在手机上已经丢失，其余内容都已包含。',
+    en: '{{count}} image files were already missing from this device. Everything else is included.',
+    zh: '有 {{count}} 个图片文件在这台设备上已经丢失，其余内容都已包含。',
   },
   saved: { en: 'Yes, I saved it', zh: '存好了' },
   shareAgain: { en: 'Share it again', zh: '再分享一次' },

@@ -14,6 +14,6 @@ export const cases = {
   hideBreakdown: { en: 'Hide breakdown', zh: '收起解析' },
   tryNearby: { en: 'Try it nearby', zh: '在身边试试' },
   relatedLesson: { en: 'Learn the idea', zh: '学学其中的道理' },
-  relatedCase: { en: 'See it in a real design', zh: '在真实的设计里看看' },
+  relatedCase: { en: 'See it in a design', zh: '在设计案例里看看' },
   saveToJournal: { en: 'Save to journal', zh: '存入手账' },
 } as const;
