@@ -1,4 +1,4 @@
-import './textFields.css';
+import './nativeBehavior.css';
 
 import { use, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';

@@ -36,6 +36,7 @@ export function Glossary({ recordedLessons }: { recordedLessons: RecordedLesson[
           title={term.name[language]}
           description={term.definition[language]}
           leading={<ContentThumbnail imageId={term.imageId} />}
+          style={{ flexGrow: 1 }}
           onPress={() => router.navigate(`/term/${term.id}`)}
         />
       )}

@@ -56,7 +56,7 @@ export function PreferenceCard({ summary }: { summary: AxisSummary }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.gutter },
+  card: { flexGrow: 1, gap: spacing.gutter },
   heading: { gap: spacing.xs, paddingRight: spacing.xl },
   quote: { gap: spacing.xs },
   share: { position: 'absolute', top: spacing.xs, right: spacing.xs },

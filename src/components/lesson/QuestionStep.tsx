@@ -11,13 +11,17 @@ import { QuestionImages } from './QuestionImages';
 import { StepLayout } from './StepLayout';
 
 /** In one column the images are shorter than on other steps, so that the first options are visible below them. */
-const COLUMN_IMAGE_SCALES = { single: 0.62, pair: 0.72 };
+function useImageScale(imageCount: number): number {
+  const { isTablet, isWide } = useLayout();
+  if (isWide) return 1;
+  if (isTablet) return 0.8;
+  return imageCount === 1 ? 0.62 : 0.72;
+}
 
 export function QuestionStep({ question, editor }: { question: Question; editor: LessonEditor }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const columnImageScale = COLUMN_IMAGE_SCALES[question.imageRefs.length === 1 ? 'single' : 'pair'];
-  const imageScale = useLayout().isWide ? 1 : columnImageScale;
+  const imageScale = useImageScale(question.imageRefs.length);
   return (
     <StepLayout
       overline={question.multi ? t('lesson.chooseAny') : undefined}

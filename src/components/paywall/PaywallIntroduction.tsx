@@ -6,6 +6,8 @@ import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { hasEntitlement, MEMBERSHIP_ID } from '@/lib/billing/entitlement';
+import type { Course } from '@/lib/catalogue/schemas/course';
+import type { Lesson } from '@/lib/catalogue/schemas/lesson';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 
@@ -15,6 +17,8 @@ import type { PaywallProps } from './Paywall';
 
 const PREVIEW_COUNT = 3;
 const STAMP_WIDTH_PER_SCREEN_HEIGHT = 0.135;
+/** A shorter screen needs the space for the products. */
+const MIN_SCREEN_HEIGHT_FOR_PREVIEW = 600;
 
 const TEXT_KEYS = {
   owner: { titleKey: 'paywall.ownedTitle', messageKey: 'paywall.ownedMessage' },
@@ -27,23 +31,16 @@ function getAudience({ course, entitlements }: PaywallProps): keyof typeof TEXT_
   return hasEntitlement(entitlements, MEMBERSHIP_ID) ? 'member' : 'visitor';
 }
 
-/** The title, with three days of the course as a preview, or three courses if there is no current course. */
-export function PaywallIntroduction(props: PaywallProps): ReactNode {
-  const { course, firstPreviewDay } = props;
-  const { t } = useTranslation();
+function PreviewStamps({ items }: { items: (Course | Lesson)[] }): ReactNode {
   const language = useLanguage();
-  const { catalogue } = useServices();
   const { height, textWidth } = useLayout();
   const stampWidth = Math.min(textWidth / PREVIEW_COUNT, height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
-  const items = course ? catalogue.listLessons(course) : catalogue.listCourses();
-  const firstIndex = Math.min(firstPreviewDay - 1, items.length - PREVIEW_COUNT);
-  const previewItems = items.slice(firstIndex, firstIndex + PREVIEW_COUNT);
-  const { titleKey, messageKey } = TEXT_KEYS[getAudience(props)];
   return (
-    <View style={styles.introduction}>
-      <StampFan imageIds={previewItems.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
+    <>
+      {' '}
+      <StampFan imageIds={items.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
       <View style={styles.captions}>
-        {previewItems.map(({ id, title }) => (
+        {items.map(({ id, title }) => (
           <Text
             key={id}
             variant="tab"
@@ -55,6 +52,24 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
           </Text>
         ))}
       </View>
+    </>
+  );
+}
+
+/** The title, with three days of the course as a preview, or three courses if there is no current course. */
+export function PaywallIntroduction(props: PaywallProps): ReactNode {
+  const { course, firstPreviewDay } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { catalogue } = useServices();
+  const { height } = useLayout();
+  const items = course ? catalogue.listLessons(course) : catalogue.listCourses();
+  const firstIndex = Math.min(firstPreviewDay - 1, items.length - PREVIEW_COUNT);
+  const previewItems = items.slice(firstIndex, firstIndex + PREVIEW_COUNT);
+  const { titleKey, messageKey } = TEXT_KEYS[getAudience(props)];
+  return (
+    <View style={styles.introduction}>
+      {height >= MIN_SCREEN_HEIGHT_FOR_PREVIEW && <PreviewStamps items={previewItems} />}
       <Text variant="overline" align="center">
         {course
           ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))

@@ -40,7 +40,9 @@ export function ColumnList<Item>({
       data={items}
       numColumns={columnCount}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View style={[styles.cell, { paddingBottom: itemGap }]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { flexGrow: 1, paddingBottom: itemGap }]}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
       ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -28,7 +28,7 @@ export function CoverTile({ imageId, title, caption, description, onPress }: Cov
         <Text variant="label">{title}</Text>
         <Text variant="caption">{caption}</Text>
         {hasDescription && (
-          <Text variant="note" color="textSecondary" numberOfLines={7} style={styles.description}>
+          <Text variant="caption" color="text" numberOfLines={9} style={styles.description}>
             {description}
           </Text>
         )}
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   image: { ...roundCorners('lg'), aspectRatio: 4 / 5 },
-  description: { marginTop: spacing.xs },
+  description: { marginTop: spacing.sm },
 });

@@ -3,3 +3,8 @@ textarea {
   field-sizing: content;
   outline: none;
 }
+
+/* The browser's own image drag would cancel a gesture that starts on an image. */
+img {
+  pointer-events: none;
+}
