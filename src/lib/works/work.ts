@@ -40,7 +40,7 @@ export function getWorkTitle(title: string, lesson: Lesson, language: Language):
   return title.trim() || lesson.title[language];
 }
 
-export function isSameContent(a: WorkContent, b: WorkContent): boolean {
+function isSameContent(a: WorkContent, b: WorkContent): boolean {
   return a.caption.trim() === b.caption.trim() && isEqual(a.images, b.images);
 }
 

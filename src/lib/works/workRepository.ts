@@ -21,11 +21,7 @@ export async function findWorkRow(executor: SqlExecutor, lessonId: string): Prom
 }
 
 /** A versionId of null selects the draft. */
-export function listWorkImages(
-  executor: SqlExecutor,
-  workId: string,
-  versionId: string | null,
-): Promise<PickedPhoto[]> {
+function listWorkImages(executor: SqlExecutor, workId: string, versionId: string | null): Promise<PickedPhoto[]> {
   return executor.getRows(
     `SELECT path, thumbnail_path AS thumbnailPath, width, height, journal_entry_id AS journalEntryId
      FROM work_images WHERE work_id = ? AND version_id IS ? ORDER BY position`,

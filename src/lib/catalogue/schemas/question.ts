@@ -33,7 +33,6 @@ const optionSchema = z.strictObject({
   /** Set on the options that stand for a pole of the question's `preferenceAxis`. */
   preference: z.strictObject({ pole: z.enum(Object.values(POLES_BY_AXIS).flat()), imageId: imageIdSchema }).optional(),
 });
-export type QuestionOption = z.infer<typeof optionSchema>;
 
 export const questionSchema = z.strictObject({
   id: contentIdSchema,
