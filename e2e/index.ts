@@ -2,4 +2,5 @@
 import './interactivePages.flow';
 import './lesson.flow';
 import './journal.flow';
+import './workEditor.flow';
 import './workPdf.flow';
