@@ -61,13 +61,13 @@ export const DEV_ACTIONS = {
       services.catalogue = createFixtureCatalogue(loadBundledContent);
     },
   },
-  crashCasesTab: {
-    label: 'Make the Cases tab crash',
+  crashApp: {
+    label: 'Crash on the next image',
     async run({ services }) {
       services.catalogue = {
         ...services.catalogue,
-        listCases() {
-          throw new Error('action=crashCasesTab');
+        getImageSource() {
+          throw new Error('action=crashApp');
         },
       };
     },

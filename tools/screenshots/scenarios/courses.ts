@@ -38,11 +38,11 @@ export default [
   { name: 'database-error', faults: ['databaseOpen'], run: (_app, captureScreen) => captureScreen('screen') },
   {
     name: 'crash',
-    path: '/cases',
-    actions: ['crashCasesTab'],
+
+    actions: ['crashApp'],
     async run(app, captureScreen) {
       await captureScreen('screen');
-      app.errors = app.errors.filter((message) => !message.includes('action=crashCasesTab'));
+      app.errors = app.errors.filter((message) => !message.includes('action=crashApp'));
     },
   },
   {
@@ -54,6 +54,7 @@ export default [
       await app.pressButton('Dev menu');
       await captureScreen('open');
       await app.pressButton('General plan: two days done');
+      await app.page.getByRole('progressbar', { name: app.t('courses.daysCompleted') }).waitFor();
       await captureScreen('seeded');
     },
   },
