@@ -39,7 +39,7 @@ export function CoverTile({ imageId, title, caption, description, onPress }: Cov
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.gutter },
   image: { ...roundCorners('lg'), aspectRatio: 4 / 5 },
   description: { marginTop: spacing.sm },
 });
