@@ -13,7 +13,7 @@ function createStoolScene(): Scene {
       createFloorBackdrop('#51695c', '#a08264', 0.32),
       placeNode(createStool(createWood('#ecd0a0', 0.4)), [0, 0, 0], 100),
     ],
-    { target: [0, 0, 0.235], frameSize: 0.72, elevation: 32 },
+    { target: [0, 0, 0.235], frameSize: 0.72, elevation: 32, exposure: 0.35 },
   );
 }
 

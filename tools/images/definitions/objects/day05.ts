@@ -35,7 +35,7 @@ function getPetalRelief([x, y, z]: Point3): number {
   const phase = MathUtils.pingpong((Math.atan2(y, x) / Math.PI + 1) * PETAL_COUNT, 1);
   const [frontRow, backRow] = [phase, 1 - phase].map((distance) => {
     const fraction = distance / halfWidth;
-    return Math.max(0, 1 - 0.5 * fraction) * (1 - MathUtils.smoothstep(fraction, 0.82, 1));
+    return Math.max(0, 1 - 0.5 * fraction) * (1 - MathUtils.smoothstep(fraction, 0.7, 1));
   });
   return Math.max(frontRow, 0.6 * backRow * MathUtils.smoothstep(phase, halfWidth, halfWidth + 0.25));
 }
@@ -43,7 +43,7 @@ function getPetalRelief([x, y, z]: Point3): number {
 function createLotusBowl(): MeshNode {
   const profile = parsePoints('0,0 25,0 27,8 31,11 52,26 66,48 72,68 73,77 70,76 62,48 46,28 0,15', 0.001);
   const getGlazeColor = createGradient('#62836c', '#93ae96', '#bdceb8');
-  const blank = paintGeometry(createLatheGeometry(smoothProfile(profile, 14), PETAL_COUNT * 22), (vertex, [, v]) =>
+  const blank = paintGeometry(createLatheGeometry(smoothProfile(profile, 18), PETAL_COUNT * 44), (vertex, [, v]) =>
     getGlazeColor(v > 0.56 ? 0.6 : getPetalRelief(vertex)),
   );
   const geometry = deformGeometry(blank, ([x, y, z]) => {

@@ -88,7 +88,7 @@ export function createDumplingPinwheel(): GroupNode {
 }
 
 /** A heap that rests on z = 0. */
-export function createPorkHeap(count: number, heapRadius: number): GroupNode {
+export function createPorkHeap(count: number, heapRadius: number, { maxTilt = 16, seed = 1 } = {}): GroupNode {
   const pork = createBraisedPork();
   const garnishedPork = createGroup([pork, createSlicedRings(SPRING_ONION_COLORS, 2, 0.009, [0, 0, 0.016])]);
   return createHeap([pork, garnishedPork], {
@@ -96,7 +96,8 @@ export function createPorkHeap(count: number, heapRadius: number): GroupNode {
     pieceRadius: 0.0158,
     heapRadius,
     getFloorHeight: () => -0.001,
-    maxTilt: 16,
+    maxTilt,
+    seed,
   });
 }
 
