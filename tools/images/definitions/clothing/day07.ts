@@ -58,6 +58,11 @@ const REVIEW_OUTFIT: Figure = {
   ],
 };
 
+/** Lets the garment below show through the open front of a cut-out. */
+function removeLining(garment: Garment): Garment {
+  return (...parameters) => ({ ...garment(...parameters), back: [] });
+}
+
 export default [
   defineFlatLay('clothing_07_wardrobe', WARDROBE, WALLS.blue, 0.88),
   defineFashionPlate('clothing_07_three', THREE_OUTFITS, { color: WALLS.clay, motif: 'moonGate' }),
@@ -73,8 +78,8 @@ export default [
   defineGarmentCutout('clothing_07_shirt', SHIRT, [420, 480]),
   defineGarmentCutout('clothing_07_striped_top', STRIPED_TOP, [420, 420]),
   defineGarmentCutout('clothing_07_jumper', JUMPER, [420, 480]),
-  defineGarmentCutout('clothing_07_jacket', JACKET, [420, 480]),
-  defineGarmentCutout('clothing_07_coat', COAT, [420, 780]),
+  defineGarmentCutout('clothing_07_jacket', removeLining(JACKET), [420, 480]),
+  defineGarmentCutout('clothing_07_coat', removeLining(COAT), [420, 780]),
   defineGarmentCutout('clothing_07_trousers', TROUSERS, [360, 720]),
   defineGarmentCutout('clothing_07_skirt', SKIRT, [390, 600]),
   defineGarmentCutout('clothing_07_loafers', LOAFERS, [180, 210]),
