@@ -16,7 +16,7 @@ import { CELADON, CHOPSTICKS, createTableScene, STONEWARE } from './tableScene';
 
 const LIGHT_DIRECTIONS: Record<string, Point3> = { front: [0, -1, 0.95], side: [-1, 0, 0.42], back: [-0.3, 1, 0.48] };
 
-function createOrangeScene(): Scene {
+function createOrangeScene(light: 'sun' | 'soft'): Scene {
   return createTableScene(
     LIMESTONE,
     [
@@ -29,9 +29,10 @@ function createOrangeScene(): Scene {
       target: [0.008, 0.005, 0.02],
       frameSize: 0.3,
       elevation: 46,
-      light: 'sun',
+      light,
       lightDirection: [-1, 0.65, 0.6],
-      skyStrength: 0.3,
+      skyStrength: light === 'sun' ? 0.3 : 1.1,
+      exposure: light === 'sun' ? 0 : -0.55,
     },
   );
 }
@@ -73,7 +74,8 @@ function createSupperScene(): Scene {
 }
 
 export default [
-  defineScene('table_06_oranges', createOrangeScene),
+  defineScene('table_06_oranges', () => createOrangeScene('sun')),
+  defineScene('table_06_oranges_soft', () => createOrangeScene('soft')),
   ...Object.entries(LIGHT_DIRECTIONS).map(([name, direction]) =>
     defineScene(`table_06_${name}`, () => createToastScene(direction)),
   ),
