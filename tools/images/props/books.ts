@@ -7,7 +7,7 @@ import type { Color, GroupNode, Point3 } from '../scene/types';
 const BOARD_THICKNESS = 0.0025;
 
 /** A centred clothbound book that lies on z = 0, with its spine along X and towards the viewer. */
-export function createBook([length, width, thickness]: Point3, color: Color): GroupNode {
+function createBook([length, width, thickness]: Point3, color: Color): GroupNode {
   const cloth = createMatte(color);
   const pagesSize: Point3 = [length - 0.007, width - 0.006, thickness - 2 * BOARD_THICKNESS];
   const band = createBox([0.003, 0.001, thickness * 0.8], createMatte('#e3cf9c'));

@@ -11,11 +11,12 @@ import { createPaintedSky, createRidge } from '../../props/landscape';
 import { createWall } from '../../props/surfaces';
 import { createMug, createTeapot, createVessel } from '../../props/vessels';
 import { repeatNode } from '../../scene/assemblies';
+import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
 import { createGlaze, createPaint, createPlaster, createStoneware } from '../../scene/materials';
 import { createBox, placeNode } from '../../scene/primitives';
-import type { Scene, SceneNode } from '../../scene/types';
+import type { Color, Scene, SceneNode } from '../../scene/types';
 import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createFrontalCamera } from './frontalCamera';
@@ -23,12 +24,12 @@ import { createStillWater } from './stillWater';
 
 const CREAM = createStoneware('#ece4d4');
 
-function createMistyLake(): Scene {
+function createLake(skyColors: Color[], hillColor: Color): Scene {
   return {
     nodes: [
       createStillWater('#f1f4f1', 0.004),
-      createPaintedSky(['#f4f0e4', '#e9ece6', '#cfdcde'], { extent: 0.4 }),
-      placeNode(createRidge([330, 44], '#a9babb', '#efede2', 3), [-120, 900, 0]),
+      createPaintedSky(skyColors, { extent: 0.4 }),
+      placeNode(createRidge([330, 44], hillColor, darkenColor(skyColors[0], 0.01), 3), [-120, 900, 0]),
       placeNode(createRowingBoat('#a83c28'), [3.2, 0, 0], 155, 1.15),
       createSoftLight(),
     ],
@@ -99,7 +100,8 @@ function drawSnowPoster(language: Language): string {
 }
 
 export default [
-  defineScene('general_09_lake', createMistyLake),
+  defineScene('general_09_lake', () => createLake(['#f4f0e4', '#e9ece6', '#cfdcde'], '#a9babb')),
+  defineScene('general_09_night_lake', () => createLake(['#414c56', '#28323c', '#161d26'], '#11171d')),
   defineScene('general_09_full_shelves', () => createShelves(createShelfCollection())),
   defineScene('general_09_one_jar', () => createShelves([])),
   defineIllustration('general_09_poster', drawSnowPoster, { localized: true }),

@@ -11,7 +11,7 @@ import { createBox, createGroup, placeNode } from '../../scene/primitives';
 import type { Color, GroupNode, Point3, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createArcade(): Scene {
+function createArcade(isSunny: boolean): Scene {
   const plaster = createPlaster('#ecc9a0', 0);
   const openings = mapRange(11, (index) => createArchOutline(1.5, 3, (index - 5) * 2.1));
   const rib = createPiercedWall([3.4, 0.4, 4.8], [createArchOutline(2.7, 4.1)], plaster);
@@ -22,7 +22,7 @@ function createArcade(): Scene {
       createBox([0.2, 30, 4.8], plaster, { position: [1.6, 10, 0] }),
       placeNode(repeatNode(rib, 10, [0, 2.1, 0]), [0, 2.95, 0]),
       createWall(createMatte('#3f7088'), 22.4, [3, 4.8]),
-      createSun({ direction: [-1, -0.1, 0.85], strength: 2.2 }),
+      createSun({ direction: [-1, -0.1, 0.85], strength: isSunny ? 2.2 : 1.2, angularSize: isSunny ? 0.6 : 110 }),
     ],
     sky: { color: '#e4ebff', strength: 1.25 },
     camera: { position: [0.25, -2.2, 1.6], target: [0.1, 10, 1.6], focalLength: 36 },
@@ -79,7 +79,8 @@ function drawBirdsOnWires(): string {
 }
 
 export default [
-  defineScene('general_11_arcade', createArcade),
+  defineScene('general_11_arcade', () => createArcade(true)),
+  defineScene('general_11_overcast_arcade', () => createArcade(false)),
   defineScene('general_11_even_cups', () => createCupRows(false)),
   defineScene('general_11_red_cup', () => createCupRows(true)),
   defineIllustration('general_11_birds', drawBirdsOnWires),

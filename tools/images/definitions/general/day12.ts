@@ -6,12 +6,13 @@ import { createPear } from '../../props/fruit';
 import { createBoulder } from '../../props/landscape';
 import { createTabletop } from '../../props/surfaces';
 import { createFilledTeacup } from '../../props/vessels';
+import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
-import type { Scene, SceneNode } from '../../scene/types';
+import { createSphere, placeNode } from '../../scene/primitives';
+import type { Color, MeshNode, Point3, Scene, SceneNode } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createFrontalCamera } from './frontalCamera';
@@ -29,11 +30,15 @@ function createTallArch(): Scene {
   };
 }
 
-function createRockScene(companions: SceneNode[]): Scene {
+function createPebble(radii: Point3, color: Color): MeshNode {
+  return createSphere(1, createPaint(darkenColor(color, 0.08), 0.3), { scale: radii });
+}
+
+function createRockScene(companions: SceneNode[], createRock = createBoulder): Scene {
   const rocks = [
-    placeNode(createBoulder([0.06, 0.05, 0.15], '#77807c', 2), [-0.03, 0.06, 0.03]),
-    placeNode(createBoulder([0.05, 0.04, 0.075], '#77807c', 4), [0.035, 0.06, 0.01]),
-    placeNode(createBoulder([0.04, 0.035, 0.035], '#77807c', 6), [-0.08, 0.03, 0.005]),
+    placeNode(createRock([0.06, 0.05, 0.15], '#77807c', 2), [-0.03, 0.06, 0.03]),
+    placeNode(createRock([0.05, 0.04, 0.075], '#77807c', 4), [0.035, 0.06, 0.01]),
+    placeNode(createRock([0.04, 0.035, 0.035], '#77807c', 6), [-0.08, 0.03, 0.005]),
   ];
   const nodes = [createPlasterBackdrop('#e9e4d4', createPaint('#a9c2bd', 0.16), 0.6), ...rocks, ...companions];
   const scene = createStillLifeScene(nodes, { target: [0, 0, 0.085], frameSize: 0.37, elevation: 9, skyStrength: 0.6 });
@@ -64,5 +69,6 @@ export default [
     createRockScene([placeNode(createFilledTeacup(createGlaze('#c9553a')), [0.07, -0.08, 0])]),
   ),
   defineScene('general_12_rock_with_boats', () => createRockScene(createMiniatureBoats())),
+  defineScene('general_12_pebbles_with_boats', () => createRockScene(createMiniatureBoats(), createPebble)),
   defineScene('general_12_pear', createGiantPear),
 ];

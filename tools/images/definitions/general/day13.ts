@@ -15,26 +15,31 @@ import {
 } from '../../props/street';
 import { createWall } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
-import { createHoop } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPlaster, createStone } from '../../scene/materials';
-import { createBox, createPlane, parsePath, placeNode } from '../../scene/primitives';
+import { createBox, createExtrusion, createPlane, parsePath, placeNode } from '../../scene/primitives';
 import { getPolarPoint } from '../../scene/transforms';
 import type { Camera, Point2, Point3, Scene } from '../../scene/types';
 import { createFrontalCamera } from './frontalCamera';
 
-function createMoonGate(): Scene {
-  const opening = mapRange(72, (index): Point2 => {
-    const [x, z] = getPolarPoint(1.2, index * 5);
-    return [x, z + 1.14];
-  });
+/** The opening is a regular polygon, which reads as a circle when sideCount is high. */
+function createGardenGate(sideCount: number, radius: number): Scene {
+  function createOutline(outlineRadius: number): Point2[] {
+    return mapRange(sideCount, (index) => {
+      const [x, z] = getPolarPoint(outlineRadius, (index * 360) / sideCount);
+      return [x, z + 1.1];
+    });
+  }
   return {
     nodes: [
       createPaving('#b5b0a4', [12, 14]),
-      createPiercedWall([10, 0.3, 3.1], [opening], createPlaster('#efece4', 0)),
-      createHoop(1.22, 0.06, createStone('#6c6f72'), { position: [0, 0, 1.135], rotation: [90, 90, 0] }),
+      createPiercedWall([10, 0.3, 3.1], [createOutline(radius)], createPlaster('#efece4', 0)),
+      createExtrusion(createOutline(radius + 0.08), 0.36, createStone('#6c6f72'), {
+        holes: [createOutline(radius - 0.04)],
+        position: [0, -0.03, 0],
+      }),
       placeNode(createTiledCoping(8), [0, 0.15, 3.05]),
       createWall(createPlaster('#f1ead8', 0), 5.5, [14, 3.6]),
       placeNode(createTree(['#c9381c', '#f08a2c'], { seed: 2, leafLength: 0.11 }), [0.55, 3.4, 0], 0, 0.62),
@@ -110,7 +115,8 @@ function createSeaWindow(): Scene {
 }
 
 export default [
-  defineScene('general_13_moon_gate', createMoonGate),
+  defineScene('general_13_moon_gate', () => createGardenGate(72, 1.2)),
+  defineScene('general_13_hexagonal_gate', () => createGardenGate(6, 1.33)),
   defineScene('general_13_wide_beach', () => createBeachView(78, [-2.6, 0, 1.2])),
   defineScene('general_13_one_chair', () => createBeachView(170, [0.1, 0, 1.1])),
   defineScene('general_13_house', createHouseFront, { size: [1440, 1800] }),

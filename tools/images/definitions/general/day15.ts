@@ -3,10 +3,10 @@ import { createJug } from '../../props/jugs';
 import { createRoundTable } from '../../props/tables';
 import { createMug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
+import { createIndoorSky, createSoftLight, createWindowLight } from '../../scene/lightRigs';
 import { createGlaze, createMatte, createPaint } from '../../scene/materials';
 import { createBox, placeNode } from '../../scene/primitives';
-import type { Color, Scene } from '../../scene/types';
+import type { Color, GroupNode, Scene, SceneNode } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -27,7 +27,19 @@ function createBottleGroup([wall, table, bottle, jug, tin, vase, bowl]: Color[])
   return createStillLifeScene(nodes, { target: [0.01, 0, 0.13], frameSize: 0.48, skyStrength: 0.5 });
 }
 
-function createAbandonedTable(): Scene {
+function createAfternoonSun(): GroupNode {
+  return createWindowLight({
+    direction: [-1, -0.7, 0.45],
+    target: [0.1, 0, 0.8],
+    size: [1.7, 1.5],
+    distance: 2.6,
+    barWidth: 0.04,
+    strength: 1.7,
+    color: '#ffe0b0',
+  });
+}
+
+function createTableForTwo(light: SceneNode): Scene {
   const chair = createSpindleChair(OAK);
   return {
     nodes: [
@@ -37,15 +49,7 @@ function createAbandonedTable(): Scene {
       placeNode(chair, [0.88, -0.15, 0], -25),
       placeNode(createMug(createGlaze('#2f5590')), [-0.2, -0.05, 0.72], 180, 1.15),
       placeNode(createMug(createGlaze('#d9482a')), [0.22, -0.12, 0.72], 0, 1.15),
-      createWindowLight({
-        direction: [-1, -0.7, 0.45],
-        target: [0.1, 0, 0.8],
-        size: [1.7, 1.5],
-        distance: 2.6,
-        barWidth: 0.04,
-        strength: 1.7,
-        color: '#ffe0b0',
-      }),
+      light,
     ],
     sky: createIndoorSky(0.72),
     camera: { position: [0.2, -5, 2], target: [0.2, 0, 0.78], focalLength: 68 },
@@ -55,5 +59,6 @@ function createAbandonedTable(): Scene {
 export default [
   defineScene('general_15_muted', () => createBottleGroup(MUTED_COLORS)),
   defineScene('general_15_vivid', () => createBottleGroup(VIVID_COLORS)),
-  defineScene('general_15_two_chairs', createAbandonedTable),
+  defineScene('general_15_two_chairs', () => createTableForTwo(createAfternoonSun())),
+  defineScene('general_15_soft_chairs', () => createTableForTwo(createSoftLight([-1, -0.7, 0.45], 0.8))),
 ];

@@ -4,12 +4,12 @@ import { createApple, createLemon, createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
-import { repeatRadially } from '../../scene/assemblies';
+import { mirrorNodes, repeatRadially } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createMatte, createPaint } from '../../scene/materials';
 import { createCylinder, createGroup, createLathe, parsePath, placeNode } from '../../scene/primitives';
 import { getPolarPoint, offsetPoint } from '../../scene/transforms';
-import type { Color, GroupNode, Point2, Point3, Scene } from '../../scene/types';
+import type { Color, GroupNode, Point2, Point3, Scene, SceneNode } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const BUTTON_COLORS = ['#c9502e', '#2f5584', '#e2b040'];
@@ -40,11 +40,11 @@ function createSewingButton(color: Color): GroupNode {
   ]);
 }
 
-function createButtonScene(isClustered: boolean): Scene {
+function arrangeButtons(isClustered: boolean): SceneNode[] {
   const random = createRandom(12);
   const buttons = BUTTON_COLORS.map(createSewingButton);
   const clusterCenters = parsePath('-55,112,0 68,5,0 -48,-112,0');
-  const nodes = mapRange(20, (index) => {
+  return mapRange(20, (index) => {
     const member = Math.floor(index / 3);
     const position: Point3 = isClustered
       ? offsetPoint(clusterCenters[index % 3], [
@@ -58,7 +58,17 @@ function createButtonScene(isClustered: boolean): Scene {
         ];
     return placeNode(buttons[(index + member) % 3], position, random(0, 90));
   });
-  return createStillLifeScene([createTabletop(createFabric('#e6dcc6')), ...nodes], {
+}
+
+function arrangeMirroredButtons(): SceneNode[] {
+  const [red, blue, yellow] = BUTTON_COLORS.map(createSewingButton);
+  const ring = repeatRadially(createGroup([placeNode(red, [0, 0.041, 0]), placeNode(blue, [0, -0.041, 0])]), 3);
+  const rosette = createGroup([ring, yellow]);
+  return [placeNode(ring, [0, 0.085, 0]), mirrorNodes([placeNode(rosette, [0.082, -0.068, 0])])];
+}
+
+function createButtonScene(buttons: SceneNode[]): Scene {
+  return createStillLifeScene([createTabletop(createFabric('#e6dcc6')), ...buttons], {
     target: [0, 0, 0],
     frameSize: 0.41,
     elevation: 90,
@@ -88,7 +98,8 @@ function drawGeese(): string {
 
 export default [
   defineScene('general_16_plates', createCitrusPlates),
-  defineScene('general_16_scattered', () => createButtonScene(false)),
-  defineScene('general_16_clustered', () => createButtonScene(true)),
+  defineScene('general_16_scattered', () => createButtonScene(arrangeButtons(false))),
+  defineScene('general_16_clustered', () => createButtonScene(arrangeButtons(true))),
+  defineScene('general_16_mirrored', () => createButtonScene(arrangeMirroredButtons())),
   defineIllustration('general_16_geese', drawGeese),
 ];

@@ -52,10 +52,8 @@ function createPotteryShelves(colors: Color[]): Scene {
   });
 }
 
-function createHutRow(): Scene {
-  const huts = ['#d9654a', '#e9bd52', '#5f9a94', '#3f6c9c'].map((color, index) =>
-    placeNode(createBeachHut(color), [(index - 1.5) * 2.42, 0, 0]),
-  );
+function createHutRow(colors: Color[]): Scene {
+  const huts = colors.map((color, index) => placeNode(createBeachHut(color), [(index - 1.5) * 2.42, 0, 0]));
   return {
     nodes: [
       createBox([60, 40, 0.1], createPlaster('#ecd9b2', 0.03), { position: [0, -14, -0.1] }),
@@ -88,7 +86,8 @@ function drawTileWall(): string {
 }
 
 export default [
-  defineScene('general_17_huts', createHutRow),
+  defineScene('general_17_huts', () => createHutRow(['#d9654a', '#e9bd52', '#5f9a94', '#3f6c9c'])),
+  defineScene('general_17_faded_huts', () => createHutRow(['#a88a80', '#c9bfa2', '#879692', '#6c7886'])),
   defineScene('general_17_one_glaze', () => createPotteryShelves(['#7fa392'])),
   defineScene('general_17_six_glazes', () =>
     createPotteryShelves(['#7fa392', '#c9452a', '#2c5494', '#e0a830', '#2e2c2c', '#d9938a']),

@@ -59,8 +59,7 @@ function createNightCorner(): Scene {
   return createReadingCorner(light, { color: '#c4b8c0', strength: 0.2, brightDirection: [1, -0.3, 0.3] }, 1.3);
 }
 
-function createFoggyPavilion(): Scene {
-  const fogColor = '#ccd6d6';
+function createFoggyPavilion(fogColor: Color): Scene {
   return {
     nodes: [
       createStillWater('#d5dedb', 0.003),
@@ -84,5 +83,6 @@ export default [
   ),
   defineScene('general_18_sunset', () => createSunlitCorner(0.16, '#ffb45e', { color: '#f0d8c8', strength: 0.48 })),
   defineScene('general_18_night', createNightCorner),
-  defineScene('general_18_pavilion', createFoggyPavilion),
+  defineScene('general_18_pavilion', () => createFoggyPavilion('#ccd6d6')),
+  defineScene('general_18_golden_pavilion', () => createFoggyPavilion('#f7cf9f')),
 ];
