@@ -56,7 +56,7 @@ export default [
   defineTopCutout('table_04_cutout_basil', () => placeNode(createBasilLeaf(), [0, -0.019, 0]), [120, 180], 0.045, 0),
   defineScene(
     'table_07_tabletop',
-    () => createTableScene(createWood('#8f6c4a', 0.8), [], { ...TOP_VIEW, frameSize: 0.72 }),
+    () => createTableScene(createWood('#d9b88c', 0.8), [], { ...TOP_VIEW, frameSize: 0.72 }),
     { size: [540, 600] },
   ),
   defineTopCutout('table_07_cutout_pork', createPorkBowl, [330, 330], 0.2, 0.04),

@@ -12,7 +12,7 @@ const FINISHES = {
   moist: { ...FOOD, roughness: 0.36, specular: 0.35, pattern: { tile: TILES.plaster, size: 0.1, bumpDepth: 0.0003 } },
   wet: { ...FOOD, roughness: 0.16, specular: 0.4, pattern: { tile: TILES.plaster, size: 0.14, bumpDepth: 0.0006 } },
 } satisfies Record<string, Material>;
-export type Finish = keyof typeof FINISHES;
+type Finish = keyof typeof FINISHES;
 
 /** Returns noise in about [-1, 1] whose features are featureSize metres wide. */
 export function sampleNoiseAt([x, y, z]: Point3, featureSize: number): number {
