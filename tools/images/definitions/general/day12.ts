@@ -11,17 +11,34 @@ import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createSphere, placeNode } from '../../scene/primitives';
-import type { Color, MeshNode, Point3, Scene, SceneNode } from '../../scene/types';
+import { placeNode } from '../../scene/primitives';
+import { sampleTileNoise } from '../../scene/tiles';
+import type { Material, Scene, SceneNode, Tile } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createFrontalCamera } from './frontalCamera';
 
-function createTallArch(): Scene {
+const ARCH_COLOR = '#c8603c';
+
+function sampleBrickwork(u: number, v: number): ReturnType<Tile> {
+  const row = v * 14;
+  const column = u * 6 + (Math.floor(row) % 2) / 2;
+  const isMortar = row % 1 < 0.13 || column % 1 < 0.055;
+  const brickShade = sampleTileNoise(Math.floor(column) / 6, Math.floor(row) / 14, 6, 14);
+  return isMortar ? [1, 0] : [0.3 * brickShade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
+}
+
+const BRICKWORK: Material = {
+  ...createMatte(darkenColor(ARCH_COLOR, 0.1)),
+  secondColor: '#e0a884',
+  pattern: { tile: sampleBrickwork, size: 3.6, bumpDepth: 0.03 },
+};
+
+function createTallArch(wall: Material): Scene {
   return {
     nodes: [
       createTabletop(createMatte('#e6d3b4'), [80, 70]),
-      createPiercedWall([30, 1.6, 16], [createArchOutline(3.6, 9, -0.6)], createPlaster('#c8603c', 0)),
+      createPiercedWall([30, 1.6, 16], [createArchOutline(3.6, 9, -0.6)], wall),
       placeNode(createBicycle('#f3efe6'), [2.9, -0.5, 0], 180),
       createSun({ direction: [-1, -0.8, 0.9], strength: 1.5 }),
     ],
@@ -30,15 +47,11 @@ function createTallArch(): Scene {
   };
 }
 
-function createPebble(radii: Point3, color: Color): MeshNode {
-  return createSphere(1, createPaint(darkenColor(color, 0.08), 0.3), { scale: radii });
-}
-
-function createRockScene(companions: SceneNode[], createRock = createBoulder): Scene {
+function createRockScene(companions: SceneNode[]): Scene {
   const rocks = [
-    placeNode(createRock([0.06, 0.05, 0.15], '#77807c', 2), [-0.03, 0.06, 0.03]),
-    placeNode(createRock([0.05, 0.04, 0.075], '#77807c', 4), [0.035, 0.06, 0.01]),
-    placeNode(createRock([0.04, 0.035, 0.035], '#77807c', 6), [-0.08, 0.03, 0.005]),
+    placeNode(createBoulder([0.06, 0.05, 0.15], '#77807c', 2), [-0.03, 0.06, 0.03]),
+    placeNode(createBoulder([0.05, 0.04, 0.075], '#77807c', 4), [0.035, 0.06, 0.01]),
+    placeNode(createBoulder([0.04, 0.035, 0.035], '#77807c', 6), [-0.08, 0.03, 0.005]),
   ];
   const nodes = [createPlasterBackdrop('#e9e4d4', createPaint('#a9c2bd', 0.16), 0.6), ...rocks, ...companions];
   const scene = createStillLifeScene(nodes, { target: [0, 0, 0.085], frameSize: 0.37, elevation: 9, skyStrength: 0.6 });
@@ -64,11 +77,11 @@ function createGiantPear(): Scene {
 }
 
 export default [
-  defineScene('general_12_arch', createTallArch),
+  defineScene('general_12_arch', () => createTallArch(createPlaster(ARCH_COLOR, 0))),
+  defineScene('general_12_brick_arch', () => createTallArch(BRICKWORK)),
   defineScene('general_12_rock_with_cup', () =>
     createRockScene([placeNode(createFilledTeacup(createGlaze('#c9553a')), [0.07, -0.08, 0])]),
   ),
   defineScene('general_12_rock_with_boats', () => createRockScene(createMiniatureBoats())),
-  defineScene('general_12_pebbles_with_boats', () => createRockScene(createMiniatureBoats(), createPebble)),
   defineScene('general_12_pear', createGiantPear),
 ];

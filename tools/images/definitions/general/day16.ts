@@ -63,7 +63,10 @@ function arrangeButtons(isClustered: boolean): SceneNode[] {
 function arrangeMirroredButtons(): SceneNode[] {
   const [red, blue, yellow] = BUTTON_COLORS.map(createSewingButton);
   const ring = repeatRadially(createGroup([placeNode(red, [0, 0.041, 0]), placeNode(blue, [0, -0.041, 0])]), 3);
-  const rosette = createGroup([ring, yellow]);
+  const petals = [yellow, red, yellow, blue, yellow, red].map((button, index) =>
+    placeNode(button, [...getPolarPoint(0.041, 90 + index * 60), 0]),
+  );
+  const rosette = createGroup([blue, ...petals]);
   return [placeNode(ring, [0, 0.085, 0]), mirrorNodes([placeNode(rosette, [0.082, -0.068, 0])])];
 }
 
