@@ -46,7 +46,7 @@ function createYellowBowls(): Scene {
       0,
     ]),
   );
-  return createStillLifeScene([createPanelledBackdrop('#a9aaa6', ASH, 0.16), ...stacks], {
+  return createStillLifeScene([createPanelledBackdrop('#a9aaa6', ASH, 0.16, { hasGrooves: true }), ...stacks], {
     target: [0, 0, 0.1],
     frameSize: 0.48,
     elevation: 18,
