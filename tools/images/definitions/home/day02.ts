@@ -111,7 +111,7 @@ function createCounterScene(state: CounterState): Scene {
 
 function createHallScene(): Scene {
   const hat = createLathe('180,0 150,6 95,12 86,22 80,75 55,96 0,100', createFabric('#dcbc7c', 0.5), {
-    position: [0, -0.035, 1.47],
+    position: [0, -0.035, 1.52],
     rotation: [90, 0, 0],
   });
   const nodes = [

@@ -26,6 +26,8 @@ import {
 } from './settings';
 
 const CUTOUT_PIXELS_PER_METRE = 900;
+// The alpha channel is not denoised, so a smooth outline needs more samples.
+const CUTOUT_SAMPLE_COUNT = 24;
 
 function createSmallLamp(): GroupNode {
   return createBedsideLamp(createGlaze('#b8552f'));
@@ -82,10 +84,17 @@ function createElevationScene(nodes: SceneNode[], centerHeight: number, orthogra
 /** size is the frame in metres. The object stands on its bottom edge. */
 function defineCutout(id: string, createObject: () => SceneNode, [width, height]: Point2): ImageDefinition {
   const size = [Math.round(width * CUTOUT_PIXELS_PER_METRE), Math.round(height * CUTOUT_PIXELS_PER_METRE)] as const;
-  return defineScene(id, () => createElevationScene([createObject()], height / 2, Math.max(width, height)), {
-    size,
-    transparent: true,
-  });
+  return defineScene(
+    id,
+    () => ({
+      ...createElevationScene([createObject()], height / 2, Math.max(width, height)),
+      sampleCount: CUTOUT_SAMPLE_COUNT,
+    }),
+    {
+      size,
+      transparent: true,
+    },
+  );
 }
 
 function createEmptySideboardScene(): Scene {

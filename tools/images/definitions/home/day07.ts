@@ -79,12 +79,12 @@ function createUnarrangedScene(strayThings: SceneNode[]): Scene {
 function createArrangedCorner(lampStrength: number): SceneNode[] {
   return [
     createCorner(),
-    placeNode(createChair(), [0.27, -0.85, 0], -42),
-    placeNode(createFloorLamp(lampStrength), [0.68, -0.27, 0]),
-    placeNode(createRoundTable(0.2, 0.48, WALNUT), [-0.38, -0.6, 0]),
-    placeNode(createBookStack(BOOK_COLORS.slice(1, 4)), [-0.38, -0.6, 0.48], -15),
-    placeNode(createPottedPlant(), [-0.38, -0.6, 0.57], 0, 1.3),
-    createWallPrint('arches', 0.38, [0.08, 1.28]),
+    placeNode(createChair(), [0.1, -0.72, 0], -38),
+    placeNode(createFloorLamp(lampStrength), [0.69, -0.82, 0]),
+    placeNode(createRoundTable(0.2, 0.48, WALNUT), [-0.5, -0.5, 0]),
+    placeNode(createBookStack(BOOK_COLORS.slice(1, 4)), [-0.5, -0.5, 0.48], -15),
+    placeNode(createPottedPlant(), [-0.5, -0.5, 0.57], 0, 1.3),
+    createWallPrint('arches', 0.38, [0.36, 1.28]),
   ];
 }
 

@@ -46,7 +46,7 @@ export function createSunlitScene(nodes: SceneNode[], camera: Camera, sunTarget:
     color: '#ffedd2',
     angularSize: 0.8,
   });
-  return { nodes: [...nodes, sunlight], camera, sky: createIndoorSky(0.68) };
+  return { nodes: [...nodes, sunlight], camera, sky: createIndoorSky(0.88) };
 }
 
 /** A room after dark, lit by the lamps among nodes. */

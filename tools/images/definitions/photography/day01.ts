@@ -56,7 +56,7 @@ export default [
     createBreakfastScene({ position: [0, -1.25, 1.35], target: [0, 0.1, 0.08], focalLength: 66 }),
   ),
   defineScene('photography_01_lemons', () =>
-    createBreakfastScene({ position: [0, -0.39, 0.55], target: [0.005, 0, 0.05], focalLength: 66 }),
+    createBreakfastScene({ position: [0, -0.39, 0.55], target: [0, 0, 0.05], focalLength: 66, shift: [0, -0.04] }),
   ),
   defineScene('photography_01_parasol', createParasolScene),
 ];

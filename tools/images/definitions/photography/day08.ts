@@ -16,6 +16,8 @@ import { createGroup, createTube, placeNode } from '../../scene/primitives';
 import type { Color, GroupNode, Point3, Scene } from '../../scene/types';
 import { createLake } from './settings';
 
+const SIDE_DIRECTION: Point3 = [-1, -0.18, 0.46];
+
 function createBacklitLeafScene(): Scene {
   const random = createRandom(3);
   const bark = createMatte('#2c2016');
@@ -59,14 +61,14 @@ function createBacklitLeafScene(): Scene {
   };
 }
 
-function createJugScene(direction: Point3): Scene {
+function createJugScene(direction: Point3, angularSize = 2.5): Scene {
   return {
     nodes: [
       createTabletop(createPlaster('#6f909a', 0.0015), [5, 5]),
       placeNode(createJug(createStoneware('#f0e4cc')), [0.035, 0.05, 0]),
       placeNode(createPear(), [-0.09, -0.02, 0]),
       placeNode(createPear('#c8702c', '#a8401e'), [-0.01, -0.11, 0], 120, 0.92),
-      createSun({ direction, strength: 1.7, angularSize: 2.5 }),
+      createSun({ direction, strength: 1.7, angularSize }),
     ],
     sky: { color: '#f0ece6', strength: 0.34 },
     camera: { position: [0, -1, 0.5], target: [0.01, 0, 0.06], focalLength: 94 },
@@ -95,7 +97,8 @@ function createPavilionScene(): Scene {
 export default [
   defineScene('photography_08_leaves', createBacklitLeafScene),
   defineScene('photography_08_front', () => createJugScene([0.03, -1, 0.46])),
-  defineScene('photography_08_side', () => createJugScene([-1, -0.18, 0.46])),
+  defineScene('photography_08_side', () => createJugScene(SIDE_DIRECTION)),
+  defineScene('photography_08_cloud', () => createJugScene(SIDE_DIRECTION, 80)),
   defineScene('photography_08_back', () => createJugScene([-0.2, 1, 0.46])),
   defineScene('photography_08_pavilion', createPavilionScene),
 ];
