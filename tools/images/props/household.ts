@@ -47,15 +47,13 @@ export function createLeafyStems(length: number, color: Color, seed = 1): GroupN
       0,
       fraction * length * lengthRatio,
     ]);
-    const leaves = points
-      .slice(10)
-      .map((position, index) =>
-        createGroup([leaf], {
-          position,
-          rotation: [random(50, 100), lean * 70 + (index % 2 ? 1 : -1) * random(30, 65), random(-40, 40)],
-          scale: random(0.75, 1.15),
-        }),
-      );
+    const leaves = points.slice(10).map((position, index) =>
+      createGroup([leaf], {
+        position,
+        rotation: [random(50, 100), lean * 70 + (index % 2 ? 1 : -1) * random(30, 65), random(-40, 40)],
+        scale: random(0.75, 1.15),
+      }),
+    );
     return createGroup([createTube(points, [0.003, 0.0012], createMatte('#4f3f2a')), ...leaves]);
   });
   return createGroup(stems);

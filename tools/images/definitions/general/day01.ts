@@ -9,7 +9,14 @@ import { repeatRadially } from '../../scene/assemblies';
 import { createDrapedCloth } from '../../scene/cloth';
 import { defineScene } from '../../scene/defineScene';
 import { sampleNoise } from '../../scene/geometry';
-import { createFabric, createFoliage, createGlaze, createMatte, createMetal, createStoneware } from '../../scene/materials';
+import {
+  createFabric,
+  createFoliage,
+  createGlaze,
+  createMatte,
+  createMetal,
+  createStoneware,
+} from '../../scene/materials';
 import { createGroup, createSphere, createTube, parsePath, placeNode } from '../../scene/primitives';
 import { getPolarPoint } from '../../scene/transforms';
 import type { GroupNode, Point3, Scene } from '../../scene/types';
