@@ -21,6 +21,13 @@ test.each(['Take a photo', 'Photo library'])('%s adds a photo to the exercise', 
   expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
 });
 
+test('the stamp camera adds its stamp to the exercise', async () => {
+  await openRecordWithPhoto(1);
+  for (const name of ['Add photos', /^Stamp camera/, 'Continue', 'Take photo', 'Save to journal', 'Save'])
+    await pressButton(name);
+  expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
+});
+
 test('a journal entry can be added to the exercise', async () => {
   const environment = createNodeEnvironment();
   await seedEntry(environment, { note: 'A branch' });

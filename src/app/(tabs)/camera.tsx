@@ -1,1 +1,7 @@
-export { StampCamera as default } from '@/components/camera/StampCamera';
+import type { ReactNode } from 'react';
+
+import { StampCamera } from '@/components/camera/StampCamera';
+
+export default function CameraScreen(): ReactNode {
+  return <StampCamera origin="tab" />;
+}

@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,8 +24,11 @@ import { CameraAccessGate } from './CameraAccessGate';
 import { StampReview } from './StampReview';
 import { Viewfinder, type ViewfinderSettings } from './Viewfinder';
 
-/** The Camera tab or, with sourceCase, the camera that opens above a case. */
-export function StampCamera({ sourceCase }: { sourceCase?: DesignCase }): ReactNode {
+/** What opened the camera. It decides where a saved stamp leads. */
+export type CameraOrigin = 'tab' | 'case' | 'picker';
+
+export function StampCamera({ origin, sourceCase }: { origin: CameraOrigin; sourceCase?: DesignCase }): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const { photoLibrary } = useServices();
@@ -37,6 +41,7 @@ export function StampCamera({ sourceCase }: { sourceCase?: DesignCase }): ReactN
     effect: 'original',
     facing: 'back',
   });
+  const isTab = origin === 'tab';
   const initialValues = {
     effect: settings.effect,
     sourceCaseId: sourceCase?.id ?? null,
@@ -53,18 +58,19 @@ export function StampCamera({ sourceCase }: { sourceCase?: DesignCase }): ReactN
   }
 
   function openEditor(entryId: string): void {
-    if (sourceCase) router.replace(`/entry/${entryId}/edit`);
-    else router.navigate(`/entry/${entryId}/edit?origin=camera`);
+    const editorHref = `/entry/${entryId}/edit?origin=${origin}` as const;
+    if (isTab) router.navigate(editorHref);
+    else router.replace(editorHref);
   }
 
   return (
     <ColorSchemeContext value="dark">
       {isFocused && <StatusBar style="light" />}
       <Screen>
-        {sourceCase && <ModalHeader title={sourceCase.title[language]} />}
+        {!isTab && <ModalHeader title={sourceCase?.title[language] ?? t('media.stampCamera')} />}
         <View style={styles.notices}>
           {error && <Banner isError message={getErrorMessage(error)} onRetry={retryStoring} />}
-          {!error && !sourceCase && !draft && <DraftBanner drafts={earlierDrafts} />}
+          {!error && isTab && !draft && <DraftBanner drafts={earlierDrafts} />}
         </View>
         {draft ? (
           <StampReview draft={draft} onSave={() => openEditor(draft.id)} />
@@ -82,7 +88,7 @@ export function StampCamera({ sourceCase }: { sourceCase?: DesignCase }): ReactN
             )}
           </CameraAccessGate>
         )}
-        {sourceCase && <View style={{ height: insets.bottom }} />}
+        {!isTab && <View style={{ height: insets.bottom }} />}
       </Screen>
     </ColorSchemeContext>
   );

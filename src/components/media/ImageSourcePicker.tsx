@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { spacing } from '@/design/tokens';
+import { requestStamp } from '@/lib/state/stampRequest';
 import { showErrorToast } from '@/lib/state/toastStore';
 import { useServices } from '@/services/ServicesContext';
 
@@ -25,6 +27,12 @@ export function ImageSourcePicker(props: PhotoSelectionProps): ReactNode {
     onClose();
     const uris = await photoLibrary.pickImages(maxCount);
     if (uris.length > 0) onPick(uris.map((uri) => ({ kind: 'file', uri })));
+  }
+
+  function openStampCamera(): void {
+    onClose();
+    requestStamp((source) => onPick([source]));
+    router.navigate('/capture');
   }
 
   async function takePhoto(): Promise<void> {
@@ -64,6 +72,12 @@ export function ImageSourcePicker(props: PhotoSelectionProps): ReactNode {
       return (
         <Sheet title={t('media.addPhotos')} onClose={onClose}>
           <View>
+            <ListRow
+              title={t('media.stampCamera')}
+              description={t('media.stampCameraDescription')}
+              leading={<Icon name="aperture" />}
+              onPress={openStampCamera}
+            />
             <ListRow
               title={t('media.takePhoto')}
               leading={<Icon name="camera" />}

@@ -32,6 +32,8 @@ export const media = {
   },
   add: { en: 'Add', zh: '添加' },
   addPhotos: { en: 'Add photos', zh: '添加照片' },
+  stampCamera: { en: 'Stamp camera', zh: '邮票相机' },
+  stampCameraDescription: { en: 'With effects, and kept in your journal too', zh: '可以加效果，也会存入手账' },
   takePhoto: { en: 'Take a photo', zh: '拍一张' },
   fromLibrary: { en: 'Photo library', zh: '从相册选' },
   fromJournal: { en: 'From your journal', zh: '从手账选' },
