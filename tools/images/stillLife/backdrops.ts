@@ -38,6 +38,13 @@ export function createTiledBackdrop(tileColor: Color, surface: Material, wallY =
   ]);
 }
 
+/** A wall in running bond that faces the viewer from wallY. */
+export function createBrickWall(brickColor: Color, mortarColor: Color, wallY: number): GroupNode {
+  const bricks = mapRange(4, (index) => createStone(darkenColor(brickColor, index * 0.035), 0.3));
+  const tiling = createTiling(bricks, [0.2, 0.062], [10, 18], { groutColor: mortarColor, gap: 0.005, rowOffset: 0.5 });
+  return createGroup([tiling], { position: [0, wallY, 0.434], rotation: [90, 0, 0] });
+}
+
 /** The boards join flush unless hasGrooves is true. */
 export function createPanelledBackdrop(
   panelColor: Color,

@@ -1,7 +1,7 @@
 import { createIndoorSky, createWindowLight } from '../scene/lightRigs';
 import { createAreaLight, createSun } from '../scene/lights';
 import { createVector, getPolarPoint, offsetPoint } from '../scene/transforms';
-import type { Camera, Point3, Scene, SceneNode } from '../scene/types';
+import type { Camera, Color, Point3, Scene, SceneNode } from '../scene/types';
 
 const FOCAL_LENGTH = 90;
 const SENSOR_SIZE = 36;
@@ -21,6 +21,8 @@ export interface StillLifeOptions extends Framing {
   light?: 'soft' | 'sun' | 'window';
   /** Points from the subject towards the light. */
   lightDirection?: Point3;
+  /** Applies to the `soft` light only. */
+  lightColor?: Color;
   skyStrength?: number;
   exposure?: number;
   sampleCount?: number;
@@ -33,10 +35,11 @@ export function createFramedCamera({ target, frameSize, elevation = 12, azimuth 
   return { position, target, focalLength: FOCAL_LENGTH, fStop: 8 / frameSize };
 }
 
-function createKeyLight({ light = 'soft', target, frameSize }: StillLifeOptions, direction: Point3): SceneNode {
+function createKeyLight(options: StillLifeOptions, direction: Point3): SceneNode {
+  const { light = 'soft', lightColor = '#fff8ee', target, frameSize } = options;
   if (light === 'soft') {
     const position = offsetPoint(target, direction, (4 * frameSize) / createVector(direction).length());
-    return createAreaLight({ position, target, size: 1.6 * frameSize, strength: 1.45, color: '#fff8ee' });
+    return createAreaLight({ position, target, size: 1.6 * frameSize, strength: 1.45, color: lightColor });
   }
   const sunOptions = { direction, strength: 1.45, color: '#fff2de', angularSize: 1.2 };
   if (light === 'sun') return createSun(sunOptions);

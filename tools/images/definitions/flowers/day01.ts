@@ -4,20 +4,16 @@ import { createPoppy } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createGlass, createGlaze, createStoneware } from '../../scene/materials';
+import { placeNode } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import {
-  createPlasterBackdrop,
-  createShelfBackdrop,
-  createTiledBackdrop,
-  LIMESTONE,
-  OAK,
-} from '../../stillLife/backdrops';
+import { createShelfBackdrop, createTiledBackdrop, LIMESTONE, OAK } from '../../stillLife/backdrops';
+import { createWallNiche } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createTulipScene(): Scene {
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#e2d9c8', OAK, 0.1),
+      placeNode(createWallNiche(), [0.068, 0, 0]),
       createVessel('budVase', createGlaze('#35527c')),
       createTulip({ path: '0,0,60 0,0,140 12,0,230 48,-6,305 92,-14,345' }, '#e0402c', [0.24, 0.3], -62),
     ],
@@ -26,8 +22,9 @@ function createTulipScene(): Scene {
       frameSize: 0.56,
       elevation: 7,
       light: 'sun',
-      lightDirection: [-0.8, -1, 0.5],
+      lightDirection: [-0.58, -1, 0.42],
       skyStrength: 0.5,
+      exposure: -0.15,
     },
   );
 }

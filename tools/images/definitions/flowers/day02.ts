@@ -10,7 +10,8 @@ import { defineScene } from '../../scene/defineScene';
 import { createGlaze, createStoneware } from '../../scene/materials';
 import { createGroup, createLathe, placeNode } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
-import { createCurtainBackdrop, createPanelledBackdrop, LIMESTONE, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createCurtainBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
+import { createPottingBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const STEM_LENGTHS = { short: 0.062, medium: 0.15, long: 0.25 };
@@ -34,11 +35,7 @@ function createMouthScene(): Scene {
     '10,0,50 57,-14,124 88,-24,158 114,-32,172',
   ]);
   return createStillLifeScene(
-    [
-      createPanelledBackdrop('#5d7890', OAK, 0.22, { hasGrooves: true }),
-      placeNode(narrowVase, [-0.165, 0.06, 0]),
-      placeNode(wideVase, [0.085, -0.03, 0], 0, 0.96),
-    ],
+    [createPottingBench(), placeNode(narrowVase, [-0.165, 0.06, 0]), placeNode(wideVase, [0.085, -0.03, 0], 0, 0.96)],
     { target: [0.002, 0, 0.24], frameSize: 0.74, elevation: 15 },
   );
 }

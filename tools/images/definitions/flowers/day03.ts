@@ -8,6 +8,7 @@ import { placeNode } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 import { ASH, createPlasterBackdrop, createScreenBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
+import { createTokonoma } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CALLA_PATHS = {
@@ -26,7 +27,7 @@ const CALLA_PATHS = {
 function createMagnoliaScene(): Scene {
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#6c7f80', ASH, 0.22),
+      createTokonoma(),
       createIkebanaDish(createGlaze('#2a2c30'), -0.04),
       createMagnolia('-40,10,30 -44,10,140 -68,10,250 -66,10,340 -100,5,440 -108,0,510', [0.52, 0.7, 0.84]),
       createMagnolia('-48,0,30 -92,-12,110 -150,-25,160 -195,-40,225 -236,-50,270', [0.62, 0.7]),

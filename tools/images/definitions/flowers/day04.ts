@@ -6,10 +6,12 @@ import type { StemPose } from '../../props/flowers/stem';
 import { createJug } from '../../props/jugs';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { createGlaze, createStoneware } from '../../scene/materials';
+import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { ASH, createPanelledBackdrop, createScreenBackdrop, createShelfBackdrop, OAK } from '../../stillLife/backdrops';
+import { ASH, createScreenBackdrop, createShelfBackdrop, OAK } from '../../stillLife/backdrops';
+import { createWindowsill } from '../../stillLife/indoorSettings';
+import { createHillView } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const COSMOS_COLORS = ['#f2a0c0', '#fdf4f0', '#d8508c'];
@@ -42,6 +44,7 @@ function createPrunedScene(): Scene {
 }
 
 function createCosmosScene(stemCount: number): Scene {
+  const summerView = createHillView(['#dfe6dc', '#a8c0cc', '#7499b8', '#5c82a8'], '#56705a', '#94aeb0');
   const addedPoses = createBunchPoses({
     stemCount: stemCount - COSMOS_POSES.length,
     mouthRadius: 0.027,
@@ -52,7 +55,7 @@ function createCosmosScene(stemCount: number): Scene {
   });
   return createStillLifeScene(
     [
-      createPanelledBackdrop('#4f665e', OAK, 0.24, { hasGrooves: true }),
+      createWindowsill(summerView, createPaint('#4f665e')),
       createJug(createGlaze('#efe8d8', '#e6ddc9')),
       ...[...COSMOS_POSES, ...addedPoses].map((pose, index) => createCosmos(pose, COSMOS_COLORS[index % 3])),
     ],

@@ -4,18 +4,20 @@ import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum, createPoppy } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { createGlaze, createStoneware } from '../../scene/materials';
+import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
 import type { Color, GroupNode, Scene } from '../../scene/types';
-import { createPlasterBackdrop, createTiledBackdrop, LIMESTONE, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createTiledBackdrop, OAK } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
+import { createWindowsill } from '../../stillLife/indoorSettings';
+import { createCourtyardStep, createHillView } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createAutumnScene(): Scene {
   const fallenLeaf = createGroup([createGinkgoLeaf()], { rotation: [-86, 0, 0] });
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#6a5a50', WALNUT, 0.18),
+      createCourtyardStep(),
       placeNode(createVessel('storageJar', createStoneware('#b08c62')), [0, 0, 0], 0, [0.32, 0.32, 0.29]),
       createGinkgo('10,0,60 -16,6,150 -50,10,250 -110,10,335 -150,5,430', 11),
       createGinkgo('-10,0,60 20,10,150 78,16,205 165,16,262', 7),
@@ -31,6 +33,7 @@ function createAutumnScene(): Scene {
       light: 'window',
       lightDirection: [-1, -0.8, 0.45],
       skyStrength: 0.45,
+      exposure: 0.25,
     },
   );
 }
@@ -57,9 +60,10 @@ function createTulipScene(colors: Color[]): Scene {
 }
 
 function createWinterScene(): Scene {
+  const snowView = createHillView(['#c4ccd4', '#b4c0cc', '#a4b4c4'], '#9cadc2', '#f2f4f6');
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#b9c4cc', LIMESTONE, 0.2),
+      placeNode(createWindowsill(snowView, createPaint('#e4e6e4')), [0.02, 0, 0], 0, 1.16),
       createVessel('pearVase', createGlaze('#f3f1ea', '#e6ebe6')),
       createWinterberry('0,0,170 4,0,245 34,0,340 44,0,430 88,0,540', 48),
       createWinterberry('30,0,330 85,-10,372 158,-15,410', 20, 0.3),

@@ -7,14 +7,8 @@ import { defineScene } from '../../scene/defineScene';
 import { createGlass, createGlaze, createStoneware } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
 import type { Scene, SceneNode } from '../../scene/types';
-import {
-  createCurtainBackdrop,
-  createPanelledBackdrop,
-  createPlasterBackdrop,
-  LIMESTONE,
-  OAK,
-  WALNUT,
-} from '../../stillLife/backdrops';
+import { createCurtainBackdrop, createPanelledBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
+import { createDuskTerrace } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 interface Layout {
@@ -66,11 +60,18 @@ function createStemLayers(): SceneNode[][] {
 function createArrangementScene(layerCount: number): Scene {
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#364a64', OAK, 0.22),
+      createDuskTerrace(),
       placeNode(createVessel('moonJar', createStoneware('#efe7d6')), [0, 0, 0], 0, 0.68),
       ...createStemLayers().slice(0, layerCount).flat(),
     ],
-    { target: [0.018, 0, 0.225], frameSize: 0.59, elevation: 8, lightDirection: [-1, -0.7, 0.6] },
+    {
+      target: [0.018, 0, 0.225],
+      frameSize: 0.59,
+      elevation: 8,
+      lightDirection: [-1, -0.8, 0.45],
+      lightColor: '#ffe4c0',
+      skyStrength: 0.26,
+    },
   );
 }
 

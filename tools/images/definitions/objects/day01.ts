@@ -7,7 +7,8 @@ import { smoothProfile } from '../../scene/geometry';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
 import { createLathe, parsePoints, placeNode } from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
-import { createPanelledBackdrop, createPlasterBackdrop, OAK, WALNUT, LIMESTONE } from '../../stillLife/backdrops';
+import { createPanelledBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createPatioBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CUP_PROFILES = {
@@ -23,10 +24,7 @@ const VASE_PROFILES = {
 
 function createJugScene(): Scene {
   return createStillLifeScene(
-    [
-      createPlasterBackdrop('#cfa660', LIMESTONE, 0.11),
-      placeNode(createJug(createGlaze('#2f4f7c')), [-0.08, -0.045, 0], -30),
-    ],
+    [createPatioBench(), placeNode(createJug(createGlaze('#2f4f7c')), [-0.08, -0.045, 0], -30)],
     { target: [0.024, 0, 0.122], frameSize: 0.48, elevation: 7, light: 'sun', lightDirection: [-1, -0.98, 0.16] },
   );
 }

@@ -1,18 +1,16 @@
 import { mapRange } from '../../mapRange';
 import { createStool } from '../../props/stools';
 import { defineScene } from '../../scene/defineScene';
-import { createFabric, createWood } from '../../scene/materials';
+import { createWood } from '../../scene/materials';
 import { createBox, createGroup, placeNode } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
-import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
+import { createFloorBackdrop } from '../../stillLife/backdrops';
+import { createWorkbench, createWorkshopFloor } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createStoolScene(): Scene {
   return createStillLifeScene(
-    [
-      createFloorBackdrop('#51695c', '#a08264', 0.32),
-      placeNode(createStool(createWood('#ecd0a0', 0.4)), [0, 0, 0], 100),
-    ],
+    [createWorkshopFloor(), placeNode(createStool(createWood('#ecd0a0', 0.4)), [0, 0, 0], 100)],
     { target: [0, 0, 0.235], frameSize: 0.72, elevation: 32, exposure: 0.35 },
   );
 }
@@ -58,13 +56,12 @@ function createFingerJointedBox(): GroupNode {
 }
 
 function createBoxScene(): Scene {
-  return createStillLifeScene(
-    [
-      createPlasterBackdrop('#b9694a', createFabric('#ddd3bf'), 0.16),
-      placeNode(createFingerJointedBox(), [0, 0, 0], -38),
-    ],
-    { target: [0, 0, 0.058], frameSize: 0.27, elevation: 22 },
-  );
+  return createStillLifeScene([createWorkbench(), placeNode(createFingerJointedBox(), [0, 0, 0], -38)], {
+    target: [0, 0, 0.058],
+    frameSize: 0.27,
+    elevation: 22,
+    exposure: 0.25,
+  });
 }
 
 export default [

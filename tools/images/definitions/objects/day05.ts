@@ -15,13 +15,8 @@ import { createFabric, createGlaze, createMatte, createPaint } from '../../scene
 import { createLathe, createMesh, parsePoints } from '../../scene/primitives';
 import { getPolarPoint } from '../../scene/transforms';
 import type { MeshNode, Point3, Scene, Texture } from '../../scene/types';
-import {
-  createCurtainBackdrop,
-  createPlasterBackdrop,
-  createShelfBackdrop,
-  OAK,
-  WALNUT,
-} from '../../stillLife/backdrops';
+import { createCurtainBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createBookshelf } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createScrollTexture, createSprigTexture } from './jarPatterns';
 
@@ -66,7 +61,7 @@ function createBowlScene(): Scene {
 function createJarScene(texture: Texture): Scene {
   return createStillLifeScene(
     [
-      createShelfBackdrop('#c9a262', WALNUT),
+      createBookshelf(),
       createLathe('0,0 22,0 42,1 54,20 62,42 66,64 65,86 57,107 41,122 26,128', { ...PORCELAIN, texture }),
       createLathe('30,126 33,127 33,139 30,144 16,148 0,149', PORCELAIN),
     ],
