@@ -73,7 +73,7 @@ export const poleSentences = {
   dark: { en: 'You are drawn to pictures with deep shadows.', zh: '深沉、幽暗的画面更吸引你。' },
   sparse: { en: 'You like things with room around them.', zh: '你喜欢东西周围留有余地。' },
   dense: { en: 'You like having plenty to look at.', zh: '你喜欢满满当当、看不完的画面。' },
-  symmetrical: { en: 'You like it when one side answers the other.', zh: '你喜欢左右相应的端正。' },
+  symmetrical: { en: 'You like it when each side answers the other.', zh: '你喜欢左右相应的端正。' },
   asymmetrical: { en: 'You like things a little off centre.', zh: '你喜欢稍稍偏开中心的布局。' },
   rounded: { en: 'Your eye keeps following the curve.', zh: '你的目光总跟着曲线走。' },
   angular: { en: 'You keep choosing corners and straight lines.', zh: '你总是选直线和棱角。' },
