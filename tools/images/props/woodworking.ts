@@ -20,7 +20,7 @@ export function createWoodShaving(): MeshNode {
 /** 22 cm long. Its edge is at the origin, and it lies along +X. */
 export function createChisel(): GroupNode {
   return createGroup([
-    createBox([0.11, 0.018, 0.003], createMetal('#c4c8cc', 0.4), { position: [0.055, 0, 0.004], rotation: [0, -4, 0] }),
+    createBox([0.11, 0.015, 0.003], createMetal('#c4c8cc', 0.4), { position: [0.055, 0, 0.004], rotation: [0, -4, 0] }),
     createTube('105,0,10 120,0,11', 0.009, createMetal('#d8b060')),
     createTube('120,0,11 170,0,13 220,0,14', [0.009, 0.013, 0.011], createWood('#b8642e', 0.15)),
   ]);

@@ -1,5 +1,4 @@
 import { createArchOutline, createPiercedWall } from '../props/architecture';
-import { createColoredPencil } from '../props/artSupplies';
 import { createBookRow } from '../props/books';
 import { createRidge } from '../props/landscape';
 import { createFloorboards, createTabletop, createWall } from '../props/surfaces';
@@ -28,9 +27,8 @@ export function createWorkbench(): GroupNode {
     createFloorboards('#7c6650', [2, 1.28]),
     createBrickWall('#5f7a6a', '#51695c', 0.64),
     placeNode(createMallet(), [-0.085, 0.52, 0], -14),
-    placeNode(createChisel(), [0, 0.41, 0], -26),
-    placeNode(createColoredPencil('#b8402a'), [0.012, -0.142, 0], 30),
-    scatterShavings('-82,-112 -30,-140 -115,290'),
+    placeNode(createChisel(), [-0.078, -0.136, 0], 1),
+    scatterShavings('-90,-92 95,385 122,345'),
   ]);
 }
 

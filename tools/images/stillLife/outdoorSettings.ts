@@ -34,7 +34,7 @@ export function createPatioBench(): GroupNode {
   return createGroup([
     createWall(createPlaster('#cfa660', 0.0015), 0.11),
     createBox([2, 0.25, 0.022], LIMESTONE, { position: [0, -0.01, -0.022] }),
-    createGroup([createTiling(glazes, [0.04, 0.04], [16, 4], { gap: 0.003 })], {
+    createGroup([createTiling(glazes, [0.04, 0.04], [24, 4], { gap: 0.003 })], {
       position: [0, -0.125, -0.102],
       rotation: [90, 0, 0],
     }),

@@ -9,9 +9,9 @@ import { defineScene } from '../../scene/defineScene';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { ASH, createScreenBackdrop, createShelfBackdrop, OAK } from '../../stillLife/backdrops';
+import { ASH, createScreenBackdrop } from '../../stillLife/backdrops';
 import { createWindowsill } from '../../stillLife/indoorSettings';
-import { createHillView } from '../../stillLife/outdoorSettings';
+import { createHillView, createPatioBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const COSMOS_COLORS = ['#f2a0c0', '#fdf4f0', '#d8508c'];
@@ -66,7 +66,7 @@ function createCosmosScene(stemCount: number): Scene {
 function createClusterScene(): Scene {
   return createStillLifeScene(
     [
-      createShelfBackdrop('#dcc7a4', OAK),
+      placeNode(createPatioBench(), [-0.17, 0.06, 0], 0, 1.15),
       placeNode(createVessel('moonJar', createStoneware('#5c4a40', '#2a1e18')), [0, 0, 0], 0, 0.6),
       createChrysanthemum({ path: '0,0,70 -16,-8,125 -42,-22,150', facing: [-0.6, -0.8, 0.6] }, '#a82c48', [0.7]),
       createChrysanthemum({ path: '0,0,70 8,-14,122 24,-36,138', facing: [0.3, -1, 0.5] }, '#e88c94', [0.7]),

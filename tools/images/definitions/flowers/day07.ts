@@ -7,7 +7,8 @@ import { defineScene } from '../../scene/defineScene';
 import { createGlass, createGlaze, createStoneware } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
 import type { Scene, SceneNode } from '../../scene/types';
-import { createCurtainBackdrop, createPanelledBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
+import { createCurtainBackdrop, LIMESTONE } from '../../stillLife/backdrops';
+import { createWallNiche } from '../../stillLife/indoorSettings';
 import { createDuskTerrace } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -78,13 +79,13 @@ function createArrangementScene(layerCount: number): Scene {
 function createBalanceScene({ eucalyptusPaths, tulipPaths }: Layout): Scene {
   return createStillLifeScene(
     [
-      createPanelledBackdrop('#e6dcc8', WALNUT, 0.22, { hasGrooves: true }),
+      placeNode(createWallNiche(), [0, 0.015, 0], 0, [1.11, 1, 1.015]),
       placeNode(createVessel('moonJar', createGlaze('#3c5a50')), [0, 0, 0], 0, 0.6),
       ...eucalyptusPaths.map((path) => createEucalyptus(path, 10)),
       ...tulipPaths.map((path) => createTulip({ path }, '#dc4660', [])),
       createChrysanthemum({ path: '0,0,70 0,-16,125 0,-34,148', facing: [0, -1, 0.55] }, '#f2b0a8', [0.7, 0.72]),
     ],
-    { target: [0, 0, 0.205], frameSize: 0.57, elevation: 8, lightDirection: [-1, -0.65, 0.6] },
+    { target: [0, 0, 0.205], frameSize: 0.57, elevation: 8, lightDirection: [-0.45, -1, 0.4] },
   );
 }
 

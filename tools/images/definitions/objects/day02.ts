@@ -1,22 +1,18 @@
 import { mapRange } from '../../mapRange';
 import { createKettle } from '../../props/kettles';
+import { createPottedPlant } from '../../props/pottedPlants';
 import { createLiquidSurface, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createMatte, createPaint, createStoneware } from '../../scene/materials';
 import { createGroup, createLathe, createTube, placeNode } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
-import {
-  createPanelledBackdrop,
-  createPlasterBackdrop,
-  createTiledBackdrop,
-  OAK,
-  LIMESTONE,
-} from '../../stillLife/backdrops';
+import { createPlasterBackdrop, createTiledBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPottingBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const HANDLE_PATHS = {
-  ring: '39,0,66 47,0,73 57,0,73 64,0,63 60,0,51 49,0,48 39,0,53',
-  loop: '39,0,76 58,0,80 77,0,71 83,0,48 75,0,24 57,0,14 39,0,14',
+  ring: '35,0,63 47,0,73 57,0,73 64,0,63 60,0,51 49,0,48 35,0,55',
+  loop: '39,0,76 58,0,80 77,0,71 83,0,48 75,0,24 57,0,14 36,0,14',
 };
 
 function createKettleScene(): Scene {
@@ -40,10 +36,13 @@ function createMugScene(handlePath: string): Scene {
     createTube(handlePath, [0.0052, 0.004, 0.004, 0.0052], glaze, { scale: [1, 1.6, 1], position: [0.001, 0, 0] }),
     createLiquidSurface(0.0375, 0.076, '#3a1d0e'),
   ]);
-  return createStillLifeScene([createPanelledBackdrop('#4a6580', LIMESTONE, 0.13), mug], {
+  const bench = placeNode(createPottingBench(), [0, 0, 0], 0, 0.55);
+  const seedling = placeNode(createPottedPlant(), [-0.074, 0.078, 0], 0, 0.45);
+  return createStillLifeScene([bench, seedling, mug], {
     target: [0.017, 0, 0.052],
     frameSize: 0.215,
     elevation: 17,
+    lightDirection: [-1, -0.8, 0.6],
   });
 }
 

@@ -12,11 +12,12 @@ import {
   smoothProfile,
 } from '../../scene/geometry';
 import { createFabric, createGlaze, createMatte, createPaint } from '../../scene/materials';
-import { createLathe, createMesh, parsePoints } from '../../scene/primitives';
+import { createLathe, createMesh, parsePoints, placeNode } from '../../scene/primitives';
 import { getPolarPoint } from '../../scene/transforms';
 import type { MeshNode, Point3, Scene, Texture } from '../../scene/types';
-import { createCurtainBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
-import { createBookshelf } from '../../stillLife/indoorSettings';
+import { createCurtainBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createBookshelf, createWindowsill } from '../../stillLife/indoorSettings';
+import { createHillView } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createScrollTexture, createSprigTexture } from './jarPatterns';
 
@@ -32,7 +33,8 @@ function getPetalRelief([x, y, z]: Point3): number {
     const fraction = distance / halfWidth;
     return Math.max(0, 1 - 0.5 * fraction) * (1 - MathUtils.smoothstep(fraction, 0.7, 1));
   });
-  return Math.max(frontRow, 0.6 * backRow * MathUtils.smoothstep(phase, halfWidth, halfWidth + 0.25));
+  const rimFalloff = 1 - MathUtils.smoothstep(z, 0.066, 0.07);
+  return rimFalloff * Math.max(frontRow, 0.6 * backRow * MathUtils.smoothstep(phase, halfWidth, halfWidth + 0.25));
 }
 
 function createLotusBowl(): MeshNode {
@@ -77,9 +79,10 @@ function createPleatedLampScene(): Scene {
     },
     [PLEAT_COUNT * 2, 1],
   );
+  const eveningView = createHillView(['#e0b070', '#7f9694', '#4a6e84', '#34546e', '#28405c'], '#38503f', '#7c968c');
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#66785a', OAK, 0.22),
+      placeNode(createWindowsill(eveningView, WALNUT), [0, 0, 0], 0, [0.86, 1, 0.86]),
       createLathe('0,0 38,0 44,3 68,40 70,80 48,122 19,148 14,175 14,230 0,232', createGlaze('#a9492c')),
       createMesh(shade, { ...createMatte('#f6ecd6'), translucency: 0.2 }, { smoothAngle: 10 }),
     ],

@@ -10,13 +10,26 @@ import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createStoneware, createWood } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/primitives';
-import type { Camera, Scene } from '../../scene/types';
-import { createBeach, createHeapedBowl, createStreet, createSunnyScene, createTableAgainstWall } from './settings';
+import type { Camera, GroupNode, Scene } from '../../scene/types';
+import { createBeach, createStreet, createSunnyScene, createTableAgainstWall } from './settings';
 
 function createBicycleScene(): Scene {
   const bicycle = createGroup([createBicycle('#c42a1c')], { position: [0.1, -0.4, 0], rotation: [-7, 0, 0] });
   const camera: Camera = { position: [0, -7, 1.1], target: [0.15, 0, 1.3], focalLength: 68 };
   return createSunnyScene([createStreet('#9fc4bb'), bicycle], camera, [-0.9, -0.8, 0.55]);
+}
+
+/** The lemons lie in one layer, because overlapping lemons lose their outlines when seen from above. */
+function createLemonBowl(): GroupNode {
+  const lemon = createLemon();
+  return createGroup([
+    placeNode(createVessel('bowl', createGlaze('#24508f')), [0, 0, 0], 0, [1.6, 1.6, 1.25]),
+    placeNode(lemon, [-0.05, 0.046, 0.033], 38),
+    placeNode(lemon, [0.035, 0.05, 0.028], 4),
+    placeNode(lemon, [0.067, -0.022, 0.034], 252),
+    placeNode(lemon, [0.002, -0.022, 0.017], 100),
+    placeNode(lemon, [-0.058, -0.042, 0.035], 305),
+  ]);
 }
 
 function createBreakfastScene(camera: Camera): Scene {
@@ -26,7 +39,7 @@ function createBreakfastScene(camera: Camera): Scene {
     nodes: [
       createTableAgainstWall(createWood('#b58a5a'), '#e6dccb', 0.5),
       createDrapedCloth([0.54, 0.68], createFabric('#efe9dc'), { rotation: [0, 0, 8], wrinkleHeight: 0.004 }),
-      placeNode(createHeapedBowl(createLemon(), createGlaze('#24508f')), [0, 0, 0.003]),
+      placeNode(createLemonBowl(), [0, 0, 0.003]),
       placeNode(createTeapot(createGlaze('#b8452c')), [-0.27, 0.33, 0], 200, 1.3),
       placeNode(createVessel('bottle', createGlaze('#2f5236')), [0.33, 0.4, 0]),
       placeNode(createPottedGeranium('#e8607a'), [0.08, 0.42, 0], 0, 0.42),
