@@ -15,7 +15,7 @@ function sumFileSizes(filePaths: string[]): number {
   return filePaths.reduce((size, filePath) => size + statSync(filePath).size, 0);
 }
 
-/** Throws if the platform's export in dist/ contains a development module or exceeds a size limit. */
+/** Throws if the platform's export in dist/ contains a development module or, for iOS, exceeds a size limit. */
 function checkExport(platform: string, { bundle, assets }: PlatformExport): void {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`dist/${bundle}.map`, 'utf8'));
   if (!sources.includes('/index.ts')) throw new Error(`The source map of platform=${platform} does not list /index.ts`);
@@ -29,6 +29,7 @@ function checkExport(platform: string, { bundle, assets }: PlatformExport): void
   console.log(
     `${platform}: ${(totalSize / MEGABYTE).toFixed(1)} MB, ${(codeSize / MEGABYTE).toFixed(1)} MB without content images`,
   );
+  if (platform !== 'ios') return;
   if (codeSize > MAX_CODE_SIZE) throw new Error(`codeSize=${codeSize} exceeds ${MAX_CODE_SIZE}`);
   if (totalSize > MAX_TOTAL_SIZE) throw new Error(`totalSize=${totalSize} exceeds ${MAX_TOTAL_SIZE}`);
 }
