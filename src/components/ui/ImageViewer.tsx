@@ -62,5 +62,13 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colorsByScheme.dark.background },
   header: { height: sizes.headerHeight, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   zoomArea: { flex: 1, overflow: 'hidden' },
-  footer: { minHeight: FOOTER_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg, gap: spacing.xs },
+  footer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxTextWidth,
+    minHeight: FOOTER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
+  },
 });

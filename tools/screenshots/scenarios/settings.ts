@@ -9,7 +9,7 @@ async function pickBackupFile(app: AppPage, filePath: string): Promise<void> {
   await fileChooser.setFiles(filePath);
   await app.page
     .getByRole('button', { name: app.t('common.done') })
-    .or(app.page.getByText(app.t('backup.entries')))
+    .or(app.page.getByText(app.t('backup.replaceTitle')))
     .waitFor();
 }
 

@@ -21,8 +21,8 @@ export const learning = {
   },
   worksEmptyTitle: { en: 'Make something of your own', zh: '做一件自己的作品' },
   worksEmptyMessage: {
-    en: 'A work is a few of your images and a caption. Your first is at the end of day 3 of the general plan.',
-    zh: '几张自己的图，加一段说明，就是一件作品。第一件在通识课第 3 天的结尾等你。',
+    en: 'A work is a few of your images and a caption. Your first is at the end of day 3 of Learning to see.',
+    zh: '几张自己的图，加一段说明，就是一件作品。第一件在《学会看》第 3 天的结尾等你。',
   },
   choicesSoFar: { en: 'Your choices so far', zh: '你目前的选择' },
   tendencyHint: {

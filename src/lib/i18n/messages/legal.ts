@@ -2,8 +2,8 @@ export const legal = {
   terms: { en: 'Terms', zh: '使用条款' },
   freeHeading: { en: 'What is free', zh: '免费的部分' },
   freeBody: {
-    en: 'Cases, the stamp camera, the journal and the first three days of the general plan are free, with no time limit.',
-    zh: '案例、邮票相机、手账和通识课的前三天都是免费的，没有时间限制。',
+    en: 'Cases, the stamp camera, the journal and the first three days of Learning to see are free, with no time limit.',
+    zh: '案例、邮票相机、手账和《学会看》的前三天都是免费的，没有时间限制。',
   },
   membershipHeading: { en: 'Membership', zh: '会员' },
   membershipBody: {
