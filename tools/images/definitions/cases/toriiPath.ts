@@ -1,12 +1,12 @@
 import { createTiling, createWall } from '../../props/surfaces';
+import { createTorii } from '../../props/torii';
 import { createLeafCluster } from '../../props/trees';
-import { mirrorNodes, repeatNode } from '../../scene/assemblies';
+import { repeatNode } from '../../scene/assemblies';
 import { createLatheGeometry } from '../../scene/geometry';
 import { createSun } from '../../scene/lights';
-import { createMatte, createPaint, createStone } from '../../scene/materials';
+import { createMatte, createStone } from '../../scene/materials';
 import {
   createBox,
-  createCylinder,
   createGroup,
   createMesh,
   createPlane,
@@ -19,21 +19,6 @@ import { defineCaseScene } from './defineCaseImage';
 
 const GATE_COUNT = 24;
 const GATE_SPACING = 0.62;
-const VERMILION = createPaint('#e25a24', 0.38);
-const BLACK_LACQUER = createPaint('#1a1716', 0.45);
-
-function createTorii(): GroupNode {
-  const post = createGroup([createCylinder(0.095, 2.62, VERMILION), createCylinder(0.104, 0.4, BLACK_LACQUER)], {
-    position: [0.98, 0, -0.02],
-    rotation: [0, -2.5, 0],
-  });
-  return createGroup([
-    mirrorNodes([post]),
-    createBox([2.4, 0.07, 0.15], VERMILION, { position: [0, 0, 2.17] }),
-    createBox([2.7, 0.17, 0.15], VERMILION, { position: [0, 0, 2.56] }),
-    createBox([2.85, 0.22, 0.05], BLACK_LACQUER, { position: [0, 0, 2.71] }),
-  ]);
-}
 
 function createStoneLantern(): GroupNode {
   const profile = parsePoints(

@@ -28,7 +28,8 @@ function createTeapotScene(teapot: SceneNode): Scene {
   return createStillLifeScene(nodes, { target: [0, 0, 0.075], frameSize: 0.36, elevation: 15 });
 }
 
-function createGinkgoLeaf(): GroupNode {
+/** A close-up needs modelled veins, which the branch prop only paints. */
+function createVeinedGinkgoLeaf(): GroupNode {
   const material = createFoliage('#f2c230', '#e0a020');
   const blade = createSurfaceGeometry(
     (u, v) => {
@@ -49,7 +50,7 @@ function createLeafBowl(): Scene {
     createTabletop(createPlaster('#b9b5a8')),
     placeNode(createVessel('bowl', createGlaze('#1c3050')), [0, 0, 0], 0, [1.5, 1.5, 0.9]),
     createLiquidSurface(0.099, 0.047, '#12223c'),
-    placeNode(createGinkgoLeaf(), [0.018, 0, 0.048], -30, 1.15),
+    placeNode(createVeinedGinkgoLeaf(), [0.018, 0, 0.048], -30, 1.15),
   ];
   return createStillLifeScene(nodes, {
     target: [0.008, -0.012, 0.047],

@@ -4,44 +4,22 @@ import { createPaintedSky, createRidge } from '../../props/landscape';
 import { createJetty } from '../../props/seaside';
 import { createPaving } from '../../props/street';
 import { createWall } from '../../props/surfaces';
+import { createTorii } from '../../props/torii';
 import { createCypress, createLeafCluster } from '../../props/trees';
 import { createRandom } from '../../random';
-import { mirrorNodes, repeatNode } from '../../scene/assemblies';
+import { repeatNode } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
-import { createMatte, createPaint, createStone } from '../../scene/materials';
-import {
-  createBox,
-  createCylinder,
-  createGroup,
-  createPlane,
-  createSphere,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
-import type { Camera, GroupNode, Scene } from '../../scene/types';
+import { createMatte, createStone } from '../../scene/materials';
+import { createGroup, createPlane, createSphere, parsePoints, placeNode } from '../../scene/primitives';
+import type { Camera, Scene } from '../../scene/types';
 import { createLake, createMorningScene, createSunnyScene, MORNING_LAKE } from './settings';
-
-function createShrineGate(): GroupNode {
-  const vermilion = createPaint('#e8501e', 0.55);
-  const black = createPaint('#1f1c1c');
-  return createGroup([
-    mirrorNodes([
-      createCylinder(0.12, 2.8, vermilion, { position: [1.1, 0, 0], rotation: [0, -2, 0] }),
-      createCylinder(0.14, 0.4, black, { position: [1.095, 0, 0] }),
-    ]),
-    createBox([2.7, 0.09, 0.17], vermilion, { position: [0, 0, 2.3] }),
-    createBox([0.14, 0.08, 0.34], vermilion, { position: [0, 0, 2.45] }),
-    createBox([3, 0.2, 0.18], vermilion, { position: [0, 0, 2.76] }),
-    createBox([3.2, 0.26, 0.07], black, { position: [0, 0, 2.94] }),
-  ]);
-}
 
 function createGateScene(): Scene {
   const shrub = createLeafCluster(1.5, ['#4f7a2c', '#b5c850'], { leafCount: 2200, leafLength: 0.2 });
   const nodes = [
     createPlane([80, 80], createMatte('#77704f'), { position: [0, 0, -0.02] }),
     placeNode(createPaving('#c5bdb0', [1.5, 22], 0.5), [-0.12, 7, 0]),
-    repeatNode(createShrineGate(), 17, [0, 0.8, 0]),
+    repeatNode(placeNode(createTorii(), [0, 0, 0], 0, 1.12), 17, [0, 0.8, 0]),
     ...parsePoints('-1,0.8 1,0.9 0,2.6 -2.5,2 2.5,2').map(([x, z]) => placeNode(shrub, [x, 18.5, z], x * 70)),
     createWall(createMatte('#5f7a34'), 20, [14, 5]),
   ];
