@@ -15,8 +15,3 @@ export function loadSkia(): Promise<SkiaModule> {
   skiaPromise ??= initializeSkia();
   return skiaPromise;
 }
-
-/** Waits for a load that has already started. It takes real time, which fake timers cannot advance. */
-export async function waitForSkia(): Promise<void> {
-  await skiaPromise;
-}

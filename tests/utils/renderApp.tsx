@@ -5,15 +5,10 @@ import { hideToast } from '@/lib/state/toastStore';
 import { ServicesContext } from '@/services/ServicesContext';
 
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
-import { waitForSkia } from '../../dev/node/loadSkia';
 
 /** Runs the timers and promises of the next `milliseconds`. The default exceeds the double-tap interval. */
 export async function advanceTimers(milliseconds = 400) {
-  await act(async () => {
-    await jest.advanceTimersByTimeAsync(0);
-    await waitForSkia();
-    await jest.advanceTimersByTimeAsync(milliseconds);
-  });
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
   // React commits when `act` ends, and the committed screen can start queries of its own.
   await act(() => jest.advanceTimersByTimeAsync(1));
 }
