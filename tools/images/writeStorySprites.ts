@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createSpriteFile, SPRITE_SOURCES } from './cutPaper/sprites';
+import { createSpriteFile, SPRITE_SOURCES } from './illustration/cutPaper/sprites';
 
 const SPRITE_DIRECTORY = path.resolve(__dirname, '../../content/sprites');
 

@@ -1,10 +1,4 @@
-import {
-  type ImageDefinition,
-  type ImageOptions,
-  type ImageSize,
-  type Language,
-  LESSON_IMAGE_SIZE,
-} from '../imageDefinition';
+import type { ImageDefinition, ImageOptions, Language } from '../imageDefinition';
 import { rasterizeMarkup } from './rasterizeMarkup';
 
 /** Defines an image that Chromium rasterises from the HTML or SVG fragment that drawMarkup returns. */
@@ -16,7 +10,18 @@ export function defineIllustration(
   return { id, ...options, renderImage: (context) => rasterizeMarkup(drawMarkup(context.language), options, context) };
 }
 
-/** Wraps SVG elements in an <svg> whose user units span the given size. */
-export function drawSvg(elements: string | string[], [width, height]: ImageSize = LESSON_IMAGE_SIZE): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${[elements].flat().join('')}</svg>`;
+/** Returns the value for the language that is being rendered. */
+export type Translate = <Value>(en: Value, zh: Value) => Value;
+
+function createTranslate(language: Language): Translate {
+  return (en, zh) => (language === 'en' ? en : zh);
+}
+
+/** Defines an illustration with one file for each language. */
+export function defineLocalizedIllustration(
+  id: string,
+  drawMarkup: (t: Translate) => string,
+  options: ImageOptions,
+): ImageDefinition {
+  return defineIllustration(id, (language) => drawMarkup(createTranslate(language)), { ...options, localized: true });
 }

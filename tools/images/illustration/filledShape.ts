@@ -1,4 +1,4 @@
-import { clampChroma, formatHex, oklch } from 'culori';
+import { shiftLightness } from './oklch';
 
 /** Has the fields of a `color_editor` shape, so that one drawing can serve as an image and as an editor canvas. */
 export interface FilledShape {
@@ -6,17 +6,6 @@ export interface FilledShape {
   fill: string;
   lightnessOffset?: number;
   opacity?: number;
-}
-
-/** Returns the hex colour nearest to the OKLCH coordinates that sRGB can show. */
-export function formatOklch(lightness: number, chroma: number, hue: number): string {
-  return formatHex(clampChroma({ mode: 'oklch', l: lightness, c: chroma, h: hue }, 'oklch'));
-}
-
-export function shiftLightness(color: string, lightnessOffset: number): string {
-  const coordinates = oklch(color);
-  if (!coordinates) throw new Error(`color "${color}" is not a CSS colour.`);
-  return formatOklch(coordinates.l + lightnessOffset, coordinates.c, coordinates.h ?? 0);
 }
 
 export function fillPath(path: string | string[], fill: string, lightnessOffset?: number): FilledShape {

@@ -1,4 +1,4 @@
-import { drawSvg } from '../illustration/defineIllustration';
+import { drawSvg } from '../illustration/svg';
 import { mirrorNodes, repeatNode } from '../scene/assemblies';
 import { createPrint, createWood } from '../scene/materials';
 import { createBox, createGroup, createPlane } from '../scene/primitives';

@@ -1,5 +1,7 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { drawBox, drawText, INK, type Translate } from '../../print/markup';
+import { drawBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { defineCaseLayout } from './defineCaseImage';
 import { drawCupFromAbove, drawReadingGlasses } from './layoutProps';
 import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';

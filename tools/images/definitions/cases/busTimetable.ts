@@ -1,6 +1,8 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawText, INK, type Translate } from '../../print/markup';
 import { defineCaseLayout } from './defineCaseImage';
 import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';
 

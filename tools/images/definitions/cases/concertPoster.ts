@@ -1,9 +1,11 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawText, INK, type Translate } from '../../print/markup';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawDaylight, drawGraphic, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
+import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const POSTER_SIZE = [1200, 1700] as const;
 const WATER_COLOR = '#12284a';
@@ -35,7 +37,7 @@ function drawPoster(t: Translate): string {
       background: '#1d3f70',
       boxShadow: SHEET_SHADOW,
     },
-    drawGraphic(
+    drawSvgBox(
       [
         '<circle cx="810" cy="350" r="215" fill="#ffc93c"/>',
         '<path d="M0 560Q130 480 270 570T560 640L700 670H0ZM960 670Q1090 600 1200 610V670Z" fill="#16325c"/>',

@@ -1,6 +1,5 @@
-import { defineIllustration } from '../../illustration/defineIllustration';
+import { defineLocalizedIllustration, type Translate } from '../../illustration/defineIllustration';
 import type { ImageDefinition, ImageSize } from '../../imageDefinition';
-import type { Translate } from '../../print/markup';
 import { defineScene } from '../../scene/defineScene';
 import type { Scene } from '../../scene/types';
 
@@ -13,9 +12,8 @@ export const DENSE_PATTERN_QUALITY = 60;
 
 /** Defines a layout case, with one file for each language. drawLayers returns markup from back to front. */
 export function defineCaseLayout(id: string, drawLayers: (t: Translate) => string[]): ImageDefinition {
-  return defineIllustration(id, (language) => drawLayers((en, zh) => ({ en, zh })[language]).join(''), {
+  return defineLocalizedIllustration(id, (t) => drawLayers(t).join(''), {
     size: CASE_IMAGE_SIZE,
-    localized: true,
     quality: CASE_QUALITY,
   });
 }

@@ -1,5 +1,7 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { drawBox, drawRow, drawText, INK, type Translate } from '../../print/markup';
+import { drawBox, drawRow, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { defineCaseLayout } from './defineCaseImage';
 import { CHINESE_ENTRIES, type DictionaryEntry, ENGLISH_ENTRIES } from './dictionaryEntries';
 import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';

@@ -1,12 +1,14 @@
 import type { CSSProperties } from 'react';
 
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawBox, drawRow, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawRow, drawText, INK, type Translate } from '../../print/markup';
 import { createRandom, pickItem } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
 import { CHINESE_COPY, ENGLISH_COPY } from './frontPageCopy';
-import { drawDaylight, drawGraphic, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
+import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const MARGIN = 60;
 const COLUMN_WIDTH = 276;
@@ -86,7 +88,7 @@ function drawFrontPage(t: Translate): string {
       ...copy.dateline,
     ),
     drawText(copy.headline, t(78, 88), { ...getGridArea(0, 3, 300), ...headlineStyle, whiteSpace: 'nowrap' }),
-    drawGraphic(drawBridgePicture(), PICTURE_SIZE, getGridArea(0, 3, 426)),
+    drawSvgBox(drawBridgePicture(), PICTURE_SIZE, getGridArea(0, 3, 426)),
     drawText(copy.caption, 19, { ...getGridArea(0, 3, 994), fontFamily: FONTS.grotesque }),
     drawBox(
       { ...getGridArea(0, 3, 1054), columnCount: 3, columnGap: GUTTER },

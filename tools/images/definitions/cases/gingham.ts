@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { drawSvg } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createApple } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';

@@ -1,6 +1,6 @@
-import { shiftLightness } from '../../illustration/filledShape';
-import { drawBox } from '../../print/markup';
-import { BOARD_SHADOW, drawGraphic } from './layoutSurfaces';
+import { shiftLightness } from '../../illustration/oklch';
+import { drawBox, drawSvgBox } from '../../illustration/print/html';
+import { BOARD_SHADOW } from './layoutSurfaces';
 
 /** A cup and saucer seen from above, 520 px wide. */
 export function drawCupFromAbove(left: number, top: number, glazeColor: string, drinkColor: string): string {
@@ -40,7 +40,7 @@ export function drawCupFromAbove(left: number, top: number, glazeColor: string, 
 export function drawReadingGlasses(left: number, top: number, rotation: number): string {
   const wire = `<circle cx="170" cy="140" r="112"/><circle cx="470" cy="140" r="112"/>
     <path d="M280 118Q320 78 360 118M60 112H24L500 58Q590 46 612 -0M580 112H616L140 78Q60 70 34 20" transform="translate(0 6)"/>`;
-  return drawGraphic(
+  return drawSvgBox(
     `<g fill="#ffffff1c"><circle cx="170" cy="140" r="112"/><circle cx="470" cy="140" r="112"/></g>
     <g fill="none" stroke-linecap="round" stroke-linejoin="round"><g stroke="#96692a" stroke-width="10">${wire}</g>
     <g stroke="#f6dc9c" stroke-width="3.5" transform="translate(-1.5 -2)">${wire}</g></g>`,

@@ -1,11 +1,8 @@
-import type { CSSProperties } from 'react';
-
-import { drawSvg } from '../../illustration/defineIllustration';
-import { shiftLightness } from '../../illustration/filledShape';
-import { createLeafPath, getPolarPoint, type Point } from '../../illustration/pathData';
-import type { ImageSize } from '../../imageDefinition';
+import { shiftLightness } from '../../illustration/oklch';
+import { createLeafPath } from '../../illustration/pathData';
+import { getPointAtAngle, type Point } from '../../illustration/points';
+import { drawBox, drawSvgBox } from '../../illustration/print/html';
 import { mapRange } from '../../mapRange';
-import { drawBox } from '../../print/markup';
 import { createRandom } from '../../random';
 import { CASE_IMAGE_SIZE } from './defineCaseImage';
 
@@ -20,15 +17,10 @@ const NOISE_LAYERS = {
   plaster: { '.004 .004': 0.14, '.11 .11': 0.09 },
 };
 
-/** Positions SVG elements whose user units are pixels. */
-export function drawGraphic(elements: string | string[], size: ImageSize, style: CSSProperties = {}): string {
-  return drawBox({ left: 0, top: 0, width: size[0], height: size[1], ...style }, drawSvg(elements, size));
-}
-
 /** Covers the image with color, at an opacity that follows fractal noise of baseFrequency ("x y"). */
 function drawNoise(baseFrequency: string, color: string, opacity: number): string {
   const filterId = `noise${baseFrequency.replace(/\D/g, '')}`;
-  return drawGraphic(
+  return drawSvgBox(
     `<filter id="${filterId}" x="0" y="0" width="1" height="1">
       <feTurbulence type="fractalNoise" baseFrequency="${baseFrequency}" numOctaves="3" seed="4"/>
       <feComponentTransfer><feFuncA type="linear" slope="3" intercept="-1.15"/></feComponentTransfer>
@@ -69,12 +61,16 @@ export function drawDaylight(origin: Point, angle: number): string {
   const random = createRandom(angle);
   const leafPaths = [-32, 0, 30].flatMap((turn) =>
     mapRange(9, (index) => {
-      const base = getPolarPoint(origin, 60 + index * (turn ? 62 : 84), angle + turn + index * 1.5);
-      return createLeafPath(base, random(170, 250), random(46, 64), angle + turn + (-1) ** index * random(28, 55));
+      const base = getPointAtAngle(origin, 60 + index * (turn ? 62 : 84), angle + turn + index * 1.5);
+      return createLeafPath(base, {
+        length: random(170, 250),
+        width: random(46, 64),
+        angle: angle + turn + (-1) ** index * random(28, 55),
+      });
     }),
   );
   return (
-    drawGraphic(`<path d="${leafPaths.join('')}" fill="#1c1a30"/>`, CASE_IMAGE_SIZE, {
+    drawSvgBox(`<path d="${leafPaths.join('')}" fill="#1c1a30"/>`, CASE_IMAGE_SIZE, {
       filter: 'blur(11px)',
       opacity: 0.15,
     }) + drawBox({ inset: 0, background: 'linear-gradient(135deg, #fff1cf1c, #0000 45%, #1c101020)' })

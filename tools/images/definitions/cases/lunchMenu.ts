@@ -1,5 +1,7 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { drawBox, drawText, drawVerticalText, INK, type Translate } from '../../print/markup';
+import { drawBox, drawText, drawVerticalText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { defineCaseLayout } from './defineCaseImage';
 import { BOARD_SHADOW, drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 

@@ -1,4 +1,4 @@
-import { drawSvg } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { createLatheGeometry, smoothProfile } from '../../scene/geometry';
 import { createPaint } from '../../scene/materials';
 import { createGroup, createLathe, createMesh, parsePoints, placeNode } from '../../scene/primitives';

@@ -1,10 +1,13 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { createCurvePath, getPolarPoint, type Point } from '../../illustration/pathData';
+import { createCurvePath } from '../../illustration/pathData';
+import { getPointAtAngle, type Point } from '../../illustration/points';
+import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawText, INK, type Translate } from '../../print/markup';
 import { createRandom, pickItem } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawDaylight, drawGraphic, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
+import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const RADISH_COLOR = '#c62c48';
 const LEAF_HALF_WIDTHS = [4, 26, 12, 44, 28, 66, 64, 72, 54, 34, 0];
@@ -106,7 +109,7 @@ function drawPacket(t: Translate): string {
       top: 346,
       fontFamily: FONTS.display,
     }),
-    drawGraphic(
+    drawSvgBox(
       [
         ROOT_GRADIENT,
         '<rect width="920" height="740" rx="150" fill="#d3dfc0"/>',
@@ -125,7 +128,7 @@ function drawPacket(t: Translate): string {
 function drawLooseSeeds(): string[] {
   const random = createRandom(9);
   return mapRange(44, (index) => {
-    const [x, y] = getPolarPoint([0, 0], 15 * Math.sqrt(index) + random(0, index ** 2 / 26), index * 137.5);
+    const [x, y] = getPointAtAngle([0, 0], 15 * Math.sqrt(index) + random(0, index ** 2 / 26), index * 137.5);
     return drawBox({
       left: 1160 + x * (1.1 + index / 40),
       top: 1835 + y * 0.9,

@@ -1,4 +1,4 @@
-import { drawSvg } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createWall } from '../../props/surfaces';
 import { mirrorNodes, repeatNode } from '../../scene/assemblies';

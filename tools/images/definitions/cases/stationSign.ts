@@ -1,9 +1,11 @@
 import type { CSSProperties } from 'react';
 
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { drawBox, drawText, INK, type Translate } from '../../print/markup';
+import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawBevelledTiles, drawGraphic } from './layoutSurfaces';
+import { BOARD_SHADOW, drawBevelledTiles } from './layoutSurfaces';
 
 const LINE_COLOR = '#c8432b';
 
@@ -52,7 +54,7 @@ function drawBilingualName(t: Translate, [en, zh]: [string, string], fontSize: n
 }
 
 function drawArrow(left: number, top: number, color: string, rotation: number): string {
-  return drawGraphic(
+  return drawSvgBox(
     `<path d="M4 60H106M58 10L108 60L58 110" fill="none" stroke="${color}" stroke-width="17"/>`,
     [124, 120],
     { left, top, rotate: `${rotation}deg` },

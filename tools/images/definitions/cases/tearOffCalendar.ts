@@ -1,10 +1,13 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { createPolygonPath, type Point } from '../../illustration/pathData';
+import { createPolygonPath } from '../../illustration/pathData';
+import type { Point } from '../../illustration/points';
+import { drawBox, drawRow, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawRow, drawText, INK, type Translate } from '../../print/markup';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawDaylight, drawGraphic, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
+import { BOARD_SHADOW, drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const PAGE_WIDTH = 1040;
 const INK_COLOR = '#c9321f';
@@ -16,7 +19,7 @@ function drawTornStub(seed: number): string {
     104 + random(0, 9) + 14 * Math.sin(fraction * 7 + seed * 2) + seed * 6,
   ]);
   const path = createPolygonPath([[0, 0], ...edge, [PAGE_WIDTH, 0]]);
-  return drawGraphic(`<path d="${path}" fill="${INK.white}"/>`, [PAGE_WIDTH, 170], {
+  return drawSvgBox(`<path d="${path}" fill="${INK.white}"/>`, [PAGE_WIDTH, 170], {
     filter: 'drop-shadow(1px 3px 2px #0005)',
   });
 }
@@ -139,7 +142,7 @@ function drawRivet(left: number, top: number): string {
 export default [
   defineCaseLayout('case_tear_off_calendar', (t) => [
     drawNoiseSurface('plaster', '#9dbba8'),
-    drawGraphic('<path d="M650 280L795 122L940 280" fill="none" stroke="#8d2415" stroke-width="7"/>', [1600, 300], {
+    drawSvgBox('<path d="M650 280L795 122L940 280" fill="none" stroke="#8d2415" stroke-width="7"/>', [1600, 300], {
       filter: 'drop-shadow(10px 12px 4px #0005)',
     }),
     drawRivet(777, 112),

@@ -1,10 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawBox, drawRow, drawSvgBox, drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawRow, drawText, INK, type Translate } from '../../print/markup';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
 import { drawCupFromAbove } from './layoutProps';
-import { drawDaylight, drawGraphic, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
+import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const CARD_STYLE = {
   width: 1320,
@@ -17,7 +19,7 @@ const CARD_STYLE = {
 
 function drawSecurityPattern(color: string): string {
   const waves = mapRange(60, (index) => `<path d="M${-index * 9} ${index * 14}q55 -34 110 0${'t110 0'.repeat(17)}"/>`);
-  return drawGraphic(
+  return drawSvgBox(
     `<g fill="none" stroke="${color}" stroke-width="1.4" opacity=".16">${waves.join('')}</g>`,
     [1320, 820],
   );
@@ -29,7 +31,7 @@ function drawBarcode(): string {
     30,
     (index) => `<rect x="${index * 12}" width="${Math.ceil(random(0, 3)) * 3}" height="96" fill="${INK.black}"/>`,
   );
-  return drawGraphic(bars, [360, 96], { left: 890, top: 604 });
+  return drawSvgBox(bars, [360, 96], { left: 890, top: 604 });
 }
 
 function drawSeatField(label: string, value: string, left: number): string {
@@ -57,7 +59,7 @@ function drawTicket(t: Translate): string {
     { ...CARD_STYLE, left: 130, top: 640, rotate: '-4deg', color: INK.black, background: t('#fbf3dc', '#e3f1f5') },
     drawSecurityPattern(accentColor),
     drawText(t('York', '杭州东'), 122, { ...stationStyle, left: 70 }),
-    drawGraphic(
+    drawSvgBox(
       `<path d="M0 40H${arrowWidth - 10}m-32 -30l32 30l-32 30" fill="none" stroke="${accentColor}" stroke-width="11"/>`,
       [arrowWidth, 80],
       { left: t(390, 510), top: 98 },

@@ -1,4 +1,4 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { createTwill } from '../../illustration/fashion/fabric';
 import { drawFlatGarment } from '../../illustration/fashion/flatLay';
 import { createKnotButtonJacket } from '../../illustration/fashion/jackets';
@@ -6,6 +6,7 @@ import { drawLine } from '../../illustration/fashion/panel';
 import { drawFilledShapes, fillPath, tintPath } from '../../illustration/filledShape';
 import { createEllipsePath } from '../../illustration/pathData';
 import { fillPlate } from '../../illustration/plates/definePlate';
+import { drawSvg } from '../../illustration/svg';
 import { CLOTH } from './palette';
 
 function drawJacketOnHanger(): string {

@@ -1,4 +1,4 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
 import { createKnit, createTwill } from '../../illustration/fashion/fabric';
 import { defineFashionPlate, getFigurePlacement } from '../../illustration/fashion/fashionPlate';
@@ -9,6 +9,7 @@ import { createBoots, createLoafers, createTrainers } from '../../illustration/f
 import { createJumper, createTShirt } from '../../illustration/fashion/tops';
 import { drawFilledShapes } from '../../illustration/filledShape';
 import { fillPlate } from '../../illustration/plates/definePlate';
+import { drawSvg } from '../../illustration/svg';
 import { LESSON_IMAGE_SIZE } from '../../imageDefinition';
 import { CLOTH, WALLS } from './palette';
 

@@ -1,4 +1,4 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { LEVELS } from '../../illustration/fashion/body';
 import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
 import { createKnit } from '../../illustration/fashion/fabric';
@@ -10,6 +10,7 @@ import { createBoots, createLoafers, createSocks } from '../../illustration/fash
 import { createJumper, createShirt, createTShirt } from '../../illustration/fashion/tops';
 import { drawFilledShapes, fillPath } from '../../illustration/filledShape';
 import { createRectanglePath } from '../../illustration/pathData';
+import { drawSvg } from '../../illustration/svg';
 import { LESSON_IMAGE_SIZE } from '../../imageDefinition';
 import { CLOTH, WALLS } from './palette';
 

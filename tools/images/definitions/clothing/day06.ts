@@ -1,4 +1,4 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { createBelt, createScarf } from '../../illustration/fashion/accessories';
 import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
 import {
@@ -18,6 +18,7 @@ import { createBoots, createLoafers } from '../../illustration/fashion/shoes';
 import { createJumper, createShirt, createShirtCollar, createTShirt } from '../../illustration/fashion/tops';
 import { createWallAndFloor } from '../../illustration/fashion/walls';
 import { drawFilledShapes } from '../../illustration/filledShape';
+import { drawSvg } from '../../illustration/svg';
 import { LESSON_IMAGE_SIZE } from '../../imageDefinition';
 import { CLOTH, WALLS } from './palette';
 

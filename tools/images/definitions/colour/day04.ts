@@ -1,4 +1,5 @@
-import { type FilledShape, formatOklch } from '../../illustration/filledShape';
+import type { FilledShape } from '../../illustration/filledShape';
+import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
 import { createFrond } from '../../illustration/plates/motifs';
 import { defineSetting } from '../../illustration/settings/defineSetting';

@@ -1,4 +1,5 @@
-import { type FilledShape, formatOklch } from '../../illustration/filledShape';
+import type { FilledShape } from '../../illustration/filledShape';
+import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
 import { createStaggeredDots } from '../../illustration/plates/tilings';
 import { defineSetting } from '../../illustration/settings/defineSetting';

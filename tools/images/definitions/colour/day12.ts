@@ -1,4 +1,5 @@
-import { type FilledShape, fillPath, formatOklch } from '../../illustration/filledShape';
+import { type FilledShape, fillPath } from '../../illustration/filledShape';
+import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
 import { createBands } from '../../illustration/plates/motifs';
 import { createSilkLantern, createTiledCoping } from '../../props/chineseGarden';

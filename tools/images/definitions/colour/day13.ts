@@ -1,11 +1,13 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
-import { drawFilledShapes, type FilledShape, fillPath, formatOklch } from '../../illustration/filledShape';
+import { defineIllustration } from '../../illustration/defineIllustration';
+import { drawFilledShapes, type FilledShape, fillPath } from '../../illustration/filledShape';
 import { FONTS } from '../../illustration/fonts';
+import { formatOklch } from '../../illustration/oklch';
 import { createRectanglePath } from '../../illustration/pathData';
 import { definePlate, fillPlate } from '../../illustration/plates/definePlate';
 import { createCoinPattern } from '../../illustration/plates/tilings';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createPalaceWall } from '../../illustration/settings/palaceWall';
+import { drawSvg } from '../../illustration/svg';
 import type { Language } from '../../imageDefinition';
 import { createInkBrush, createPigmentDish } from '../../props/artSupplies';
 import { createTabletop } from '../../props/surfaces';

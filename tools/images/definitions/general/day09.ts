@@ -1,5 +1,6 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawSvg } from '../../illustration/svg';
 import type { Language } from '../../imageDefinition';
 import { mapRange } from '../../mapRange';
 import { createRowingBoat } from '../../props/boats';

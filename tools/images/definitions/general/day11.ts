@@ -1,4 +1,5 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createArchOutline, createPiercedWall } from '../../props/architecture';
 import { createTabletop, createWall } from '../../props/surfaces';

@@ -1,4 +1,5 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createApple, createLemon, createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';

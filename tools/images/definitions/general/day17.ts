@@ -1,4 +1,5 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createJug } from '../../props/jugs';
 import { createPaintedSky } from '../../props/landscape';

@@ -1,5 +1,5 @@
-import { drawSvg } from '../../illustration/defineIllustration';
 import { createLeafPath } from '../../illustration/pathData';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createBookStack } from '../../props/books';
 import { createSpindleChair } from '../../props/chairs';
@@ -49,7 +49,7 @@ function createWallpaper(): Material {
     '',
   );
   const leaves = [40, 140, 220, 320]
-    .map((angle) => `<path d="${createLeafPath([0, 0], 108, 30, angle)}" fill="#6f9460"/>`)
+    .map((angle) => `<path d="${createLeafPath([0, 0], { length: 108, width: 30, angle })}" fill="#6f9460"/>`)
     .join('');
   const flowers = [
     ['100 100', '#e8876a'],

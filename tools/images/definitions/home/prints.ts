@@ -6,7 +6,7 @@ import type { GroupNode, Point2 } from '../../scene/types';
 
 const FROND = mapRange(12, (index) => {
   const y = 600 - Math.floor(index / 2) * 72;
-  return `<path d="${createLeafPath([300, y], 190 - index * 7, 52, index % 2 ? -35 : -145)}"/>`;
+  return `<path d="${createLeafPath([300, y], { length: 190 - index * 7, width: 52, angle: index % 2 ? -35 : -145 })}"/>`;
 }).join('');
 
 /** Artwork for paper of 600 × 750 units. */
@@ -14,7 +14,7 @@ const ARTWORKS = {
   sunset: `<circle cx="300" cy="300" r="190" fill="#d9482a"/>
     <path d="M50 520Q170 380 310 490T550 450V700H50Z" fill="#27435c"/>
     <path d="M50 620Q220 540 360 610T550 590V700H50Z" fill="#182b3d"/>`,
-  frond: `<g fill="#4f6f45">${FROND}<path d="M296 690V200h8V690Z${createLeafPath([300, 230], 140, 48, -90)}"/></g>`,
+  frond: `<g fill="#4f6f45">${FROND}<path d="M296 690V200h8V690Z${createLeafPath([300, 230], { length: 140, width: 48, angle: -90 })}"/></g>`,
   arches: `<g fill="none" stroke-width="62"><path d="M110 650V330a190 190 0 0 1 380 0V650" stroke="#c2562e"/>
     <path d="M185 650V330a115 115 0 0 1 230 0V650" stroke="#e0a636"/>
     <path d="M260 650V330a40 40 0 0 1 80 0V650" stroke="#e6c2a4"/></g>`,

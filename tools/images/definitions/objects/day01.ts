@@ -1,5 +1,6 @@
-import { defineIllustration, drawSvg } from '../../illustration/defineIllustration';
+import { defineIllustration } from '../../illustration/defineIllustration';
 import { createPolygonPath } from '../../illustration/pathData';
+import { drawSvg } from '../../illustration/svg';
 import { createJug } from '../../props/jugs';
 import { createConeLamp, createDomeLamp } from '../../props/tableLamps';
 import { defineScene } from '../../scene/defineScene';

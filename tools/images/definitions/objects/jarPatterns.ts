@@ -1,5 +1,6 @@
-import { drawSvg } from '../../illustration/defineIllustration';
-import { createCurvePath, createLeafPath, getPolarPoint, type Point } from '../../illustration/pathData';
+import { createCurvePath, createLeafPath } from '../../illustration/pathData';
+import { getPointAtAngle, type Point } from '../../illustration/points';
+import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import type { Texture } from '../../scene/types';
 
@@ -12,7 +13,7 @@ function drawLine(path: string): string {
 }
 
 function drawLeaf(base: Point, length: number, angle: number, fill = COBALT): string {
-  return `<path d="${createLeafPath(base, length, length * 0.42, angle)}" fill="${fill}" stroke="${COBALT}" stroke-width="4"/>`;
+  return `<path d="${createLeafPath(base, { length, width: length * 0.42, angle })}" fill="${fill}" stroke="${COBALT}" stroke-width="4"/>`;
 }
 
 function drawFlower(center: Point, radius: number): string {
@@ -24,7 +25,9 @@ function drawFlower(center: Point, radius: number): string {
 }
 
 function drawScroll(center: Point, startAngle: number): string {
-  const points = mapRange(15, (index, fraction) => getPolarPoint(center, 150 - 68 * fraction, startAngle + index * 30));
+  const points = mapRange(15, (index, fraction) =>
+    getPointAtAngle(center, 150 - 68 * fraction, startAngle + index * 30),
+  );
   const leaves = points.slice(0, 13).map((point, index) => drawLeaf(point, 58, startAngle + index * 30 + 48));
   return drawLine(createCurvePath(points)) + leaves.join('') + drawFlower(center, 78);
 }

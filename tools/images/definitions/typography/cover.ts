@@ -1,8 +1,9 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { drawText, INK } from '../../print/markup';
-import { drawStillLife } from '../../print/stationery';
-import { drawPlasterSurface } from '../../print/surfaces';
+import { drawText } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
+import { drawStillLife } from '../../illustration/print/stationery';
+import { drawPlasterSurface } from '../../illustration/print/surfaces';
 
 function drawCover(): string {
   const textShadow = '2px 3px 2px #3a1e0550, 16px 20px 22px #3a1e0555';

@@ -1,18 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawText,
-  drawVerticalText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawCatMotif, drawLanternMotif } from '../../print/objectMotifs';
-import { drawLemonMotif, drawPotPlantMotif } from '../../print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife, drawTape } from '../../print/stationery';
-import { drawTileSurface, drawWoodSurface } from '../../print/surfaces';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { drawCatMotif, drawLanternMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawLemonMotif, drawPotPlantMotif } from '../../illustration/print/plantMotifs';
+import { drawPin, drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+import { drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawNightMarketPoster(t: Translate): string {
   return drawStillLife(

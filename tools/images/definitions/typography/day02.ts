@@ -1,10 +1,13 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawBicycleMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawTomatoMotif } from '../../illustration/print/plantMotifs';
+import { drawPin, drawRule, drawSheet, drawStillLife, PAPER_SHADOW } from '../../illustration/print/stationery';
+import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
-import { definePrint, drawBox, drawRow, drawText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawBicycleMotif } from '../../print/objectMotifs';
-import { drawTomatoMotif } from '../../print/plantMotifs';
-import { drawPin, drawRule, drawSheet, drawStillLife, PAPER_SHADOW } from '../../print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
 import { createRandom, pickItem } from '../../random';
 
 function drawTomatoSign(t: Translate): string {

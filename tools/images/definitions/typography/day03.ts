@@ -1,18 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawRow,
-  drawText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawCatMotif, drawDiscMotif, drawFerryMotif } from '../../print/objectMotifs';
-import { drawLemonMotif, drawWheatMotif } from '../../print/plantMotifs';
-import { drawPin, drawRule, drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawWoodSurface } from '../../print/surfaces';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawCatMotif, drawDiscMotif, drawFerryMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawLemonMotif, drawWheatMotif } from '../../illustration/print/plantMotifs';
+import { drawPin, drawRule, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawRecipeCard(t: Translate): string {
   const method = t(

@@ -1,17 +1,11 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawRow,
-  drawText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawNoodleBowlMotif, drawSteamingCupMotif } from '../../print/objectMotifs';
-import { drawChopsticksMotif, drawPin, drawSheet, drawStillLife } from '../../print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawNoodleBowlMotif, drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawChopsticksMotif, drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawNoodleMenu(t: Translate): string {
   const sections = [

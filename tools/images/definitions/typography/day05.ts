@@ -1,9 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { INK } from '../../illustration/print/palette';
+import { drawWheatMotif } from '../../illustration/print/plantMotifs';
+import { drawPencilMotif, drawSaucerMotif, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
-import { definePrint, drawBox, drawRow, drawText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawWheatMotif } from '../../print/plantMotifs';
-import { drawPencilMotif, drawSaucerMotif, drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface } from '../../print/surfaces';
 
 function drawResume(t: Translate): string {
   const entries = [

@@ -1,6 +1,9 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint, drawBox, drawText, drawVerticalText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawPotteryMotif } from '../../print/objectMotifs';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { drawPotteryMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
 import {
   drawAubergineMotif,
   drawCarrotMotif,
@@ -9,9 +12,9 @@ import {
   drawRadishMotif,
   drawSprigMotif,
   drawTomatoMotif,
-} from '../../print/plantMotifs';
-import { drawSaucerMotif, drawSheet, drawStillLife, drawTape } from '../../print/stationery';
-import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../print/surfaces';
+} from '../../illustration/print/plantMotifs';
+import { drawSaucerMotif, drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawTeaPacket(t: Translate): string {
   const crimp = {

@@ -1,7 +1,10 @@
-import { definePrint, drawText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawWavesMotif } from '../../print/objectMotifs';
-import { drawSheet, drawStillLife, drawTape } from '../../print/stationery';
-import { drawLiftDoors, drawTileSurface } from '../../print/surfaces';
+import type { Translate } from '../../illustration/defineIllustration';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawText, placeMotif } from '../../illustration/print/html';
+import { drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+import { drawLiftDoors, drawTileSurface } from '../../illustration/print/surfaces';
 
 /** Each revision keeps the changes of the revisions before it. */
 const REVISIONS = ['original', 'sized', 'weighted', 'grouped', 'aligned'] as const;

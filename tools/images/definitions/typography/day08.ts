@@ -1,25 +1,19 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { mapRange } from '../../mapRange';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawRow,
-  drawText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawHillsMotif } from '../../print/objectMotifs';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawHillsMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
 import {
   drawCarrotMotif,
   drawPeaMotif,
   drawRadishMotif,
   drawSprigMotif,
   drawTomatoMotif,
-} from '../../print/plantMotifs';
-import { drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../print/surfaces';
+} from '../../illustration/print/plantMotifs';
+import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { mapRange } from '../../mapRange';
 
 const PRODUCE_MOTIFS = [drawCarrotMotif(), drawTomatoMotif(), drawPeaMotif(), drawRadishMotif()];
 

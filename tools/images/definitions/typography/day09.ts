@@ -1,8 +1,11 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint, drawBox, drawText, drawVerticalText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawCatMotif, drawDiscMotif, drawUmbrellaMotif, drawWavesMotif } from '../../print/objectMotifs';
-import { drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { drawCatMotif, drawDiscMotif, drawUmbrellaMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawPoemCard(t: Translate): string {
   const english = drawBox(

@@ -1,19 +1,14 @@
 import type { CSSProperties } from 'react';
 
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawSteamingCupMotif, drawWavesMotif } from '../../print/objectMotifs';
-import { drawCitrusMotif } from '../../print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife } from '../../print/stationery';
-import { drawPlasterSurface, drawTileSurface } from '../../print/surfaces';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
+import { drawSteamingCupMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawCitrusMotif } from '../../illustration/print/plantMotifs';
+import { drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawPlasterSurface, drawTileSurface } from '../../illustration/print/surfaces';
 
 function drawBakerySigns(t: Translate): string {
   const styles: CSSProperties[] = [

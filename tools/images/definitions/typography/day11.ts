@@ -1,18 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawHillsMotif, drawNoodleBowlMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawRow,
-  drawText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawHillsMotif, drawNoodleBowlMotif, drawWavesMotif } from '../../print/objectMotifs';
-import { drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../print/surfaces';
 
 function drawMagazinePage(t: Translate): string {
   const article = t(

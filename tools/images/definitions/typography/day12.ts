@@ -1,11 +1,12 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawBox, drawRow, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawSprigMotif } from '../../illustration/print/plantMotifs';
+import { drawPencilMotif, drawSheet, drawStillLife, PAPER_SHADOW } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
-import { drawBox, drawRow, drawText, drawVerticalText, INK, placeMotif } from '../../print/markup';
-import { drawSteamingCupMotif } from '../../print/objectMotifs';
-import { drawSprigMotif } from '../../print/plantMotifs';
-import { drawPencilMotif, drawSheet, drawStillLife, PAPER_SHADOW } from '../../print/stationery';
-import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
 
 function drawStreetSign(): string {
   return drawStillLife(

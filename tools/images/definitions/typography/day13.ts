@@ -1,7 +1,9 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { mapRange } from '../../mapRange';
-import { definePrint, drawBox, drawText, INK, placeMotif, type Translate } from '../../print/markup';
-import { drawCatMotif, drawDiscMotif, drawFerryMotif, drawUmbrellaMotif } from '../../print/objectMotifs';
+import { definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
+import { drawCatMotif, drawDiscMotif, drawFerryMotif, drawUmbrellaMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
 import {
   drawAubergineMotif,
   drawCarrotMotif,
@@ -12,9 +14,10 @@ import {
   drawSprigMotif,
   drawTomatoMotif,
   drawWheatMotif,
-} from '../../print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife } from '../../print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../print/surfaces';
+} from '../../illustration/print/plantMotifs';
+import { drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { mapRange } from '../../mapRange';
 
 interface CatalogueLayout {
   columnCount: number;

@@ -1,18 +1,12 @@
+import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import {
-  defineEditorBackground,
-  definePrint,
-  drawBox,
-  drawText,
-  drawVerticalText,
-  INK,
-  placeMotif,
-  type Translate,
-} from '../../print/markup';
-import { drawBalloonMotif, drawDiscMotif } from '../../print/objectMotifs';
-import { drawPotPlantMotif, drawSprigMotif } from '../../print/plantMotifs';
-import { drawSheet, drawStillLife } from '../../print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../print/surfaces';
+import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { drawBalloonMotif, drawDiscMotif } from '../../illustration/print/objectMotifs';
+import { INK } from '../../illustration/print/palette';
+import { drawPotPlantMotif, drawSprigMotif } from '../../illustration/print/plantMotifs';
+import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawEnvelope(background: string): string {
   const flap = drawBox({ inset: 0, background: '#00000018', clipPath: 'polygon(100% 0,45% 50%,100% 100%)' });

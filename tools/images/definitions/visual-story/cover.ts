@@ -1,7 +1,7 @@
-import { drawSky } from '../../cutPaper/backdrops';
-import { createBear, createBird } from '../../cutPaper/characters';
-import { defineCollage, drawPieces, placeFigure } from '../../cutPaper/drawing';
-import { cutEllipse, PAPER } from '../../cutPaper/pieces';
+import { drawSky } from '../../illustration/cutPaper/backdrops';
+import { createBear, createBird } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawPieces, placeFigure } from '../../illustration/cutPaper/drawing';
+import { cutEllipse, PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawCover(): string[] {
   return [

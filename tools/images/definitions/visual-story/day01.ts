@@ -1,15 +1,15 @@
-import { drawGround, drawMeadow, drawSky, drawWaves } from '../../cutPaper/backdrops';
-import { createBoatFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox, createHeron } from '../../cutPaper/characters';
-import { defineCollage, placeFigure } from '../../cutPaper/drawing';
+import { drawGround, drawMeadow, drawSky, drawWaves } from '../../illustration/cutPaper/backdrops';
+import { createBoatFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, placeFigure } from '../../illustration/cutPaper/drawing';
 import {
   createCloudFigure,
   createDaisyFigure,
   createDiscFigure,
   createPointedRock,
   createRoundRock,
-} from '../../cutPaper/nature';
-import { type Figure, PAPER } from '../../cutPaper/pieces';
+} from '../../illustration/cutPaper/nature';
+import { PAPER, type PaperFigure } from '../../illustration/cutPaper/pieces';
 
 function drawCast(): string[] {
   return [
@@ -24,7 +24,7 @@ function drawCast(): string[] {
   ];
 }
 
-function drawValley(rock: Figure): string[] {
+function drawValley(rock: PaperFigure): string[] {
   return [
     drawSky(PAPER.peach),
     placeFigure(createDiscFigure(), 190, 96, 0.8, { color: PAPER.white }),

@@ -1,9 +1,9 @@
-import { drawGrass, drawGround, drawLake, drawRoom, drawSky } from '../../cutPaper/backdrops';
-import { createBoatFigure, createBowlFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createHeron } from '../../cutPaper/characters';
-import { defineCollage, drawPieces, placeFigure } from '../../cutPaper/drawing';
-import { createBirchTrunk, createDiscFigure, createFernFigure } from '../../cutPaper/nature';
-import { cutStrip, PAPER } from '../../cutPaper/pieces';
+import { drawGrass, drawGround, drawLake, drawRoom, drawSky } from '../../illustration/cutPaper/backdrops';
+import { createBoatFigure, createBowlFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawPieces, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createBirchTrunk, createDiscFigure, createFernFigure } from '../../illustration/cutPaper/nature';
+import { cutStrip, PAPER } from '../../illustration/cutPaper/pieces';
 import { mapRange } from '../../mapRange';
 
 function drawStillLake(): string[] {

@@ -1,8 +1,15 @@
-import { drawAutumnField, drawGrass, drawGround, drawHills, drawNight, drawSky } from '../../cutPaper/backdrops';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, placeFigure } from '../../cutPaper/drawing';
-import { createDaisyFigure, createDiscFigure, createPearFigure } from '../../cutPaper/nature';
-import { PAPER } from '../../cutPaper/pieces';
+import {
+  drawAutumnField,
+  drawGrass,
+  drawGround,
+  drawHills,
+  drawNight,
+  drawSky,
+} from '../../illustration/cutPaper/backdrops';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createDaisyFigure, createDiscFigure, createPearFigure } from '../../illustration/cutPaper/nature';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawToweringBear(): string[] {
   return [

@@ -1,15 +1,15 @@
-import { drawRoom, drawSky } from '../../cutPaper/backdrops';
-import { createBowlFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, drawPieces, placeFigure } from '../../cutPaper/drawing';
+import { drawRoom, drawSky } from '../../illustration/cutPaper/backdrops';
+import { createBowlFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, drawPieces, placeFigure } from '../../illustration/cutPaper/drawing';
 import {
   createCloudFigure,
   createDaisyFigure,
   createFernFigure,
   createPearCore,
   createPineTree,
-} from '../../cutPaper/nature';
-import { cutPath, PAPER } from '../../cutPaper/pieces';
+} from '../../illustration/cutPaper/nature';
+import { cutPath, PAPER } from '../../illustration/cutPaper/pieces';
 import { mapRange } from '../../mapRange';
 
 function drawHilltop(): string[] {

@@ -1,9 +1,16 @@
-import { drawGrass, drawGround, drawHills, drawRain, drawSky, drawSnowfield } from '../../cutPaper/backdrops';
-import { createHouseFigure, createKiteFigure, createUmbrellaFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import { createCloudFigure, createPineTree } from '../../cutPaper/nature';
-import { PAPER } from '../../cutPaper/pieces';
+import {
+  drawGrass,
+  drawGround,
+  drawHills,
+  drawRain,
+  drawSky,
+  drawSnowfield,
+} from '../../illustration/cutPaper/backdrops';
+import { createHouseFigure, createKiteFigure, createUmbrellaFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createCloudFigure, createPineTree } from '../../illustration/cutPaper/nature';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawLostKite(): string[] {
   return [

@@ -1,9 +1,14 @@
-import { drawBeach, drawBranch, drawDusk, drawNight } from '../../cutPaper/backdrops';
-import { createLogFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox, createHeron } from '../../cutPaper/characters';
-import { defineCollage, placeFigure } from '../../cutPaper/drawing';
-import { createCloudFigure, createDaisyFigure, createDiscFigure, createPearFigure } from '../../cutPaper/nature';
-import { PAPER } from '../../cutPaper/pieces';
+import { drawBeach, drawBranch, drawDusk, drawNight } from '../../illustration/cutPaper/backdrops';
+import { createLogFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, placeFigure } from '../../illustration/cutPaper/drawing';
+import {
+  createCloudFigure,
+  createDaisyFigure,
+  createDiscFigure,
+  createPearFigure,
+} from '../../illustration/cutPaper/nature';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawNearMiss(): string[] {
   return [

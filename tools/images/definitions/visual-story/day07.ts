@@ -1,9 +1,9 @@
-import { drawGround, drawRain, drawSky, drawStars, drawWaves } from '../../cutPaper/backdrops';
-import { createBoatFigure, createHouseFigure, createUmbrellaFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import { createCloudFigure, createPineTree, createPointedRock } from '../../cutPaper/nature';
-import { PAPER } from '../../cutPaper/pieces';
+import { drawGround, drawRain, drawSky, drawStars, drawWaves } from '../../illustration/cutPaper/backdrops';
+import { createBoatFigure, createHouseFigure, createUmbrellaFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createCloudFigure, createPineTree, createPointedRock } from '../../illustration/cutPaper/nature';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 /** Each step from 1 to 3 adds one change: a smaller bird, leaning trees, then the fox. */
 function drawWalkHome(step: number): string[] {

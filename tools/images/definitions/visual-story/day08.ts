@@ -1,8 +1,8 @@
-import { drawNight, drawSunset, GROUND_Y } from '../../cutPaper/backdrops';
-import { createBear, createBird, createFox, createHeron } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import { createPearFigure } from '../../cutPaper/nature';
-import { createSilhouette, PAPER } from '../../cutPaper/pieces';
+import { drawNight, drawSunset, GROUND_Y } from '../../illustration/cutPaper/backdrops';
+import { createBear, createBird, createFox, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createPearFigure } from '../../illustration/cutPaper/nature';
+import { createSilhouette, PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawProcession(): string[] {
   return [

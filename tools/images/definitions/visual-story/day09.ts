@@ -1,10 +1,10 @@
-import { drawMeadow, drawSky } from '../../cutPaper/backdrops';
-import { createBowlFigure, createHouseFigure } from '../../cutPaper/belongings';
-import { createBear, createBird } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import type { Mood } from '../../cutPaper/faces';
-import { createCloudFigure, createFernFigure, createFigure, createPearCore } from '../../cutPaper/nature';
-import { cutCrescent, cutEllipse, cutPath, cutStrip, PAPER } from '../../cutPaper/pieces';
+import { drawMeadow, drawSky } from '../../illustration/cutPaper/backdrops';
+import { createBowlFigure, createHouseFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import type { Mood } from '../../illustration/cutPaper/faces';
+import { createCloudFigure, createFernFigure, createFigure, createPearCore } from '../../illustration/cutPaper/nature';
+import { cutCrescent, cutEllipse, cutPath, cutStrip, PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawPebbleFaces(): string[] {
   const dots = [-15, 15].map((x) => cutEllipse(x, -8, 4, 4.6));

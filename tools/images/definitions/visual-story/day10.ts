@@ -1,9 +1,9 @@
-import { drawBeach, drawDusk, drawGround, drawSky } from '../../cutPaper/backdrops';
-import { createKiteFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox, createHeron } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import { createLeafFigure, createPearFigure, createRoundTree } from '../../cutPaper/nature';
-import { PAPER } from '../../cutPaper/pieces';
+import { drawBeach, drawDusk, drawGround, drawSky } from '../../illustration/cutPaper/backdrops';
+import { createKiteFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createLeafFigure, createPearFigure, createRoundTree } from '../../illustration/cutPaper/nature';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawDistantKite(): string[] {
   return [

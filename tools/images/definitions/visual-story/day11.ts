@@ -1,10 +1,10 @@
-import { drawAutumnField, drawBranch, drawPond, drawRoom } from '../../cutPaper/backdrops';
-import { createBowlFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, drawPieces, drawThread, placeFigure } from '../../cutPaper/drawing';
-import { createLeafFigure, createPearFigure, createSplash } from '../../cutPaper/nature';
-import { drawViewport } from '../../cutPaper/panels';
-import { cutEllipse, PAPER } from '../../cutPaper/pieces';
+import { drawAutumnField, drawBranch, drawPond, drawRoom } from '../../illustration/cutPaper/backdrops';
+import { createBowlFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawPieces, drawThread, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createLeafFigure, createPearFigure, createSplash } from '../../illustration/cutPaper/nature';
+import { drawViewport } from '../../illustration/cutPaper/panels';
+import { cutEllipse, PAPER } from '../../illustration/cutPaper/pieces';
 
 function drawFallingPear(): string[] {
   return [

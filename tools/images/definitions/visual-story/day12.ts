@@ -1,11 +1,16 @@
-import { drawMeadow, drawSky, drawSnowfield } from '../../cutPaper/backdrops';
-import { createBowlFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../cutPaper/drawing';
-import { createFernFigure, createPearCore, createPearFigure, createRoundTree } from '../../cutPaper/nature';
-import { type Bounds, drawComicPage } from '../../cutPaper/panels';
-import { PAPER } from '../../cutPaper/pieces';
-import type { Point } from '../../illustration/pathData';
+import { drawMeadow, drawSky, drawSnowfield } from '../../illustration/cutPaper/backdrops';
+import { createBowlFigure } from '../../illustration/cutPaper/belongings';
+import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
+import {
+  createFernFigure,
+  createPearCore,
+  createPearFigure,
+  createRoundTree,
+} from '../../illustration/cutPaper/nature';
+import { type Bounds, drawComicPage } from '../../illustration/cutPaper/panels';
+import { PAPER } from '../../illustration/cutPaper/pieces';
+import type { Point } from '../../illustration/points';
 
 const WIDE_VIEW: Bounds = [0, 205, 360, 223];
 

@@ -1,7 +1,14 @@
-import { drawAutumnField, drawGround, drawLake, drawSky, drawStars, drawWaves } from '../../cutPaper/backdrops';
-import { createBird, createHeron } from '../../cutPaper/characters';
-import { defineCollage, drawCutPath, drawPieces, placeFigure } from '../../cutPaper/drawing';
-import { cutEye } from '../../cutPaper/faces';
+import {
+  drawAutumnField,
+  drawGround,
+  drawLake,
+  drawSky,
+  drawStars,
+  drawWaves,
+} from '../../illustration/cutPaper/backdrops';
+import { createBird, createHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage, drawCutPath, drawPieces, placeFigure } from '../../illustration/cutPaper/drawing';
+import { cutEye } from '../../illustration/cutPaper/faces';
 import {
   createBirchTrunk,
   createCloudFigure,
@@ -9,9 +16,9 @@ import {
   createFigure,
   createLeafFigure,
   createSplash,
-} from '../../cutPaper/nature';
-import { createPanelFrames, drawBlankPage, drawComicPage, drawComicPanel } from '../../cutPaper/panels';
-import { cutLeaf, cutPath, cutStrip, PAPER } from '../../cutPaper/pieces';
+} from '../../illustration/cutPaper/nature';
+import { createPanelFrames, drawBlankPage, drawComicPage, drawComicPanel } from '../../illustration/cutPaper/panels';
+import { cutLeaf, cutPath, cutStrip, PAPER } from '../../illustration/cutPaper/pieces';
 import { mapRange } from '../../mapRange';
 
 function drawLongWait(): string[] {

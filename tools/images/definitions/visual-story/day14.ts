@@ -6,13 +6,19 @@ import {
   drawSky,
   drawSnowfield,
   drawWaves,
-} from '../../cutPaper/backdrops';
-import { createHouseFigure, createUmbrellaFigure } from '../../cutPaper/belongings';
-import { createBear, createBird, createFox, createHeron, createPersimmonFigure } from '../../cutPaper/characters';
-import { defineCollage, drawThread, placeFigure } from '../../cutPaper/drawing';
-import { createPearFigure, createPineTree } from '../../cutPaper/nature';
-import { type Bounds, drawComicPage } from '../../cutPaper/panels';
-import { PAPER } from '../../cutPaper/pieces';
+} from '../../illustration/cutPaper/backdrops';
+import { createHouseFigure, createUmbrellaFigure } from '../../illustration/cutPaper/belongings';
+import {
+  createBear,
+  createBird,
+  createFox,
+  createHeron,
+  createPersimmonFigure,
+} from '../../illustration/cutPaper/characters';
+import { defineCollage, drawThread, placeFigure } from '../../illustration/cutPaper/drawing';
+import { createPearFigure, createPineTree } from '../../illustration/cutPaper/nature';
+import { type Bounds, drawComicPage } from '../../illustration/cutPaper/panels';
+import { PAPER } from '../../illustration/cutPaper/pieces';
 
 const FULL_VIEW: Bounds = [0, 0, 360, 450];
 

@@ -6,11 +6,11 @@ import {
   drawPond,
   drawSnowfield,
   drawSunset,
-} from '../../cutPaper/backdrops';
-import { drawCollage, drawPieces } from '../../cutPaper/drawing';
-import { drawViewport } from '../../cutPaper/panels';
-import { cutEllipse, PAPER } from '../../cutPaper/pieces';
-import { defineSpriteOverlay, needsOverlay, SPRITE_SOURCES } from '../../cutPaper/sprites';
+} from '../../illustration/cutPaper/backdrops';
+import { drawCollage, drawPieces } from '../../illustration/cutPaper/drawing';
+import { drawViewport } from '../../illustration/cutPaper/panels';
+import { cutEllipse, PAPER } from '../../illustration/cutPaper/pieces';
+import { defineSpriteOverlay, needsOverlay, SPRITE_SOURCES } from '../../illustration/cutPaper/sprites';
 import { defineIllustration } from '../../illustration/defineIllustration';
 import type { ImageDefinition } from '../../imageDefinition';
 

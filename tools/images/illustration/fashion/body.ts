@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { getAngle, getPolarPoint, type Point } from '../pathData';
+import { getAngle, getPointAtAngle, interpolatePoints, type Point } from '../points';
 
 /** -1 is the viewer's left. */
 export type Side = -1 | 1;
@@ -70,8 +70,8 @@ function createLimb(rightJoints: Point[], side: Side): Limb {
   return (fraction, offset) => {
     const [start, end, progress] = fraction < 0.5 ? [root, joint, fraction * 2] : [joint, tip, fraction * 2 - 1];
     const angle = MathUtils.lerp(getAngle(root, joint), getAngle(joint, tip), MathUtils.smoothstep(fraction, 0.3, 0.7));
-    const center: Point = [MathUtils.lerp(start[0], end[0], progress), MathUtils.lerp(start[1], end[1], progress)];
-    return getPolarPoint(center, offset, angle - 90 * side);
+    const center = interpolatePoints(start, end, progress);
+    return getPointAtAngle(center, offset, angle - 90 * side);
   };
 }
 

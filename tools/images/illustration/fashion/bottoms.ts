@@ -1,7 +1,7 @@
 import { MathUtils } from 'three';
 
 import { mapRange } from '../../mapRange';
-import type { Point } from '../pathData';
+import type { Point } from '../points';
 import {
   type Body,
   createLeg,

@@ -1,6 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
-import { createEllipsePath, createLeafPath, createRectanglePath, getPolarPoint, type Point } from '../pathData';
+import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
+import { getPointAtAngle, type Point } from '../points';
 
 interface PatternedFabric {
   color: string;
@@ -41,10 +42,10 @@ export function createFloralPrint(color: string, petalColor: string, centerColor
     const center: Point = [position * tileSize, position * tileSize];
     const leafBase: Point = [(1 - position) * tileSize, position * tileSize];
     const petals = mapRange(5, (index) =>
-      createEllipsePath(...getPolarPoint(center, tileSize * 0.135, index * 72 + position * 70), tileSize * 0.09),
+      createEllipsePath(...getPointAtAngle(center, tileSize * 0.135, index * 72 + position * 70), tileSize * 0.09),
     );
     const leaves = [0, 115].map((angle) =>
-      createLeafPath(leafBase, tileSize * 0.19, tileSize * 0.07, angle + position * 400),
+      createLeafPath(leafBase, { length: tileSize * 0.19, width: tileSize * 0.07, angle: angle + position * 400 }),
     );
     return [
       fillPath([...petals, ...leaves], petalColor),

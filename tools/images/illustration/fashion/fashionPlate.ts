@@ -1,7 +1,9 @@
 import { type ImageDefinition, type ImageSize, LESSON_IMAGE_SIZE } from '../../imageDefinition';
-import { defineIllustration, drawSvg } from '../defineIllustration';
+import { defineIllustration } from '../defineIllustration';
 import { drawFilledShapes, tintPath } from '../filledShape';
-import { createEllipsePath, type Point } from '../pathData';
+import { createEllipsePath } from '../pathData';
+import type { Point } from '../points';
+import { drawSvg } from '../svg';
 import { LEVELS } from './body';
 import { drawFigure, type Figure } from './figure';
 import { createWallAndFloor, type Wall } from './walls';

@@ -1,4 +1,4 @@
-import type { Point } from '../pathData';
+import type { Point } from '../points';
 import { applyPose, type Body, LEVELS } from './body';
 import { drawBackHair, drawHead } from './head';
 import { drawPanel, type Garment, type GarmentLayers, type Panel, transformPanel } from './panel';

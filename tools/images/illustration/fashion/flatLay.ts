@@ -1,9 +1,11 @@
 import type { ImageDefinition, ImageSize } from '../../imageDefinition';
 import { mapRange } from '../../mapRange';
-import { defineIllustration, drawSvg } from '../defineIllustration';
+import { defineIllustration } from '../defineIllustration';
 import { drawFilledShapes, fillPath } from '../filledShape';
-import { createRectanglePath, type Point } from '../pathData';
+import { createRectanglePath } from '../pathData';
 import { fillPlate, PLATE_HEIGHT } from '../plates/definePlate';
+import type { Point } from '../points';
+import { drawSvg } from '../svg';
 import type { Body } from './body';
 import { createOutfitLayers } from './figure';
 import { drawPanel, type Garment, type Panel } from './panel';

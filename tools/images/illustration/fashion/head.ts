@@ -1,6 +1,8 @@
 import { mapRange } from '../../mapRange';
-import { drawFilledShapes, fillPath, shiftLightness, tintPath } from '../filledShape';
-import { createEllipsePath, getPolarPoint } from '../pathData';
+import { drawFilledShapes, fillPath, tintPath } from '../filledShape';
+import { shiftLightness } from '../oklch';
+import { createEllipsePath } from '../pathData';
+import { getPointAtAngle } from '../points';
 import type { Body } from './body';
 import { drawLine, INK_COLOR } from './panel';
 
@@ -10,7 +12,7 @@ const BEARD_PATH =
 
 function createCurlsPath(radius: number, curlRadius: number, startAngle: number, endAngle: number): string {
   return mapRange(15, (_, fraction) =>
-    createEllipsePath(...getPolarPoint([0, 56], radius, startAngle + fraction * (endAngle - startAngle)), curlRadius),
+    createEllipsePath(...getPointAtAngle([0, 56], radius, startAngle + fraction * (endAngle - startAngle)), curlRadius),
   ).join('');
 }
 

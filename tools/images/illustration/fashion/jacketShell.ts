@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import type { Point } from '../pathData';
+import type { Point } from '../points';
 import { type Body, getTorsoHalfWidth, LEVELS } from './body';
 import type { Fabric } from './fabric';
 import { createLining, createPanelPair, type Curve, type Garment, type Panel } from './panel';

@@ -1,6 +1,6 @@
 import { mapRange } from '../../mapRange';
-import { shiftLightness } from '../filledShape';
-import type { Point } from '../pathData';
+import { shiftLightness } from '../oklch';
+import type { Point } from '../points';
 import type { Body } from './body';
 import { type Fabric, getGroundColor } from './fabric';
 import { createJacket, type JacketCut } from './jacketShell';

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import type { ImageDefinition, ImageSize, RenderContext } from '../../imageDefinition';
-import { drawSvg } from '../defineIllustration';
 import { rasterizeMarkup } from '../rasterizeMarkup';
+import { drawSvg } from '../svg';
 import { drawFashionPlate } from './fashionPlate';
 import type { Figure } from './figure';
 import type { Wall } from './walls';

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 
-import { drawFilledShapes, shiftLightness, tintPath } from '../filledShape';
-import { createCurvePath, getAngle, getPolarPoint, type Point } from '../pathData';
+import { drawFilledShapes, tintPath } from '../filledShape';
+import { shiftLightness } from '../oklch';
+import { createCurvePath } from '../pathData';
+import { getAngle, getDistance, getPointAtAngle, type Point } from '../points';
 import { type Body, mirrorPoints, SIDES } from './body';
 import { type Fabric, getGroundColor } from './fabric';
 
@@ -63,14 +65,14 @@ export function createLining(fabric: Fabric, rightCorners: Point[]): Panel {
 function createCrescentPath(curve: Curve, width: number): string {
   const normalAngle = getAngle(curve[0], curve[curve.length - 1]) - 90;
   const offsetCurve = curve.map((point, index) =>
-    getPolarPoint(point, width * Math.sin((Math.PI * index) / (curve.length - 1)), normalAngle),
+    getPointAtAngle(point, width * Math.sin((Math.PI * index) / (curve.length - 1)), normalAngle),
   );
   return `${createCurvePath(curve, offsetCurve.reverse())}Z`;
 }
 
 function drawFold(curve: Curve): string {
   const [start, end] = [curve[0], curve[curve.length - 1]];
-  const width = Math.min(13, 3 + Math.hypot(end[0] - start[0], end[1] - start[1]) * 0.035);
+  const width = Math.min(13, 3 + getDistance(start, end) * 0.035);
   return drawFilledShapes([
     tintPath(createCrescentPath(curve, width), SHADE_COLOR, 0.15),
     tintPath(createCrescentPath(curve, -width * 0.6), '#ffffff', 0.08),

@@ -1,4 +1,4 @@
-import { getAngle, getPolarPoint, type Point } from '../pathData';
+import { getAngle, getPointAtAngle, type Point } from '../points';
 import { type Body, createArm, createLeg, type Profile, SIDES, traceLimb } from './body';
 import { type Curve, mirrorCurves, type Panel } from './panel';
 
@@ -62,7 +62,7 @@ export function createArmPanels(body: Body): Panel[] {
     const angle = getAngle(arm(0.9, 0), arm(1, 0));
     const attachToWrist = (curve: Curve): Curve =>
       curve.map(([distance, offset]): Point =>
-        getPolarPoint(arm(1, offset * Math.sqrt(body.limbScale)), distance, angle),
+        getPointAtAngle(arm(1, offset * Math.sqrt(body.limbScale)), distance, angle),
       );
     const [outerEdge, innerEdge] = traceLimb(arm, getArmProfile(body));
     return {

@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { getAngle } from '../pathData';
+import { getAngle } from '../points';
 import {
   type Body,
   createArm,

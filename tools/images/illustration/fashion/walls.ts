@@ -1,8 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath } from '../filledShape';
+import { createFoliagePath } from '../foliage';
 import { createEllipsePath, createRectanglePath } from '../pathData';
 import { fillPlate, PLATE_HEIGHT, PLATE_WIDTH } from '../plates/definePlate';
-import { createFoliagePath } from '../settings/defineSetting';
 
 type CreateMotif = (color: string, floorY: number) => FilledShape[];
 
@@ -26,7 +26,10 @@ const WALL_MOTIFS = {
   ],
   leafShadows: (color) => [
     fillPath(
-      [createFoliagePath([980, 70], [260, 240], 90, 84, 4), createFoliagePath([-10, 470], [150, 190], 30, 84, 7)],
+      [
+        createFoliagePath({ center: [980, 70], radii: [260, 240], leafCount: 90, leafLength: 84, seed: 4 }),
+        createFoliagePath({ center: [-10, 470], radii: [150, 190], leafCount: 30, leafLength: 84, seed: 7 }),
+      ],
       color,
       -0.04,
     ),

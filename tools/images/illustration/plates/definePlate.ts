@@ -1,7 +1,8 @@
 import { type ImageDefinition, LESSON_IMAGE_SIZE } from '../../imageDefinition';
-import { defineIllustration, drawSvg } from '../defineIllustration';
+import { defineIllustration } from '../defineIllustration';
 import { drawFilledShapes, type FilledShape, fillPath } from '../filledShape';
 import { createRectanglePath } from '../pathData';
+import { drawSvg } from '../svg';
 
 export const [PLATE_WIDTH, PLATE_HEIGHT] = LESSON_IMAGE_SIZE;
 

@@ -1,6 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath } from '../filledShape';
-import { createCurvePath, createEllipsePath, createLeafPath, createRectanglePath, type Point } from '../pathData';
+import { createCurvePath, createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
+import type { Point } from '../points';
 import { fillPlate, PLATE_HEIGHT, PLATE_WIDTH } from './definePlate';
 
 const CENTER_X = PLATE_WIDTH / 2;
@@ -26,15 +27,15 @@ export function createFrond([background, leftColor, rightColor, stemColor]: stri
     const length = 500 - fraction * 150;
     const elevation = 22 + fraction * 20;
     return [
-      fillPath(createLeafPath(base, length, length * 0.29, 180 + elevation), leftColor),
-      fillPath(createLeafPath(base, length, length * 0.29, -elevation), rightColor),
+      fillPath(createLeafPath(base, { length, width: length * 0.29, angle: 180 + elevation }), leftColor),
+      fillPath(createLeafPath(base, { length, width: length * 0.29, angle: -elevation }), rightColor),
     ];
   });
   return [
     fillPlate(background),
     ...leaves.flat(),
     fillPath(createRectanglePath(CENTER_X - 8, 380, 16, 970), stemColor),
-    fillPath(createLeafPath([CENTER_X, 440], 340, 115, -90), stemColor),
+    fillPath(createLeafPath([CENTER_X, 440], { length: 340, width: 115, angle: -90 }), stemColor),
   ];
 }
 

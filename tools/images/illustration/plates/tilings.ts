@@ -1,7 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
 import { type FilledShape, fillPath } from '../filledShape';
-import { createEllipsePath, createPolygonPath, createRectanglePath, formatPoint, type Point } from '../pathData';
+import { createEllipsePath, createPolygonPath, createRectanglePath, formatPoint } from '../pathData';
+import type { Point } from '../points';
 import { fillPlate, PLATE_WIDTH } from './definePlate';
 
 const COLUMN_COUNT = 4;

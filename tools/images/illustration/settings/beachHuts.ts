@@ -49,7 +49,9 @@ function createHut(color: string, x: number): FilledShape[] {
 function createGrassTuft(x: number, y: number, color: string): FilledShape {
   const random = createRandom(x);
   return fillPath(
-    mapRange(16, () => createLeafPath([x + random(-9, 9), y], random(26, 58), 1.8, random(-118, -52))),
+    mapRange(16, () =>
+      createLeafPath([x + random(-9, 9), y], { length: random(26, 58), width: 1.8, angle: random(-118, -52) }),
+    ),
     color,
   );
 }

@@ -57,12 +57,11 @@ function createWillow(): FilledShape {
   const random = createRandom(9);
   const leaves = mapRange(8, (strand) =>
     mapRange(22 - strand * 2, (index) =>
-      createLeafPath(
-        [356 - strand * 13 - index * 0.5, -84 + index * 7.5],
-        13,
-        2.6,
-        90 + (index % 2 ? 1 : -1) * random(14, 34),
-      ),
+      createLeafPath([356 - strand * 13 - index * 0.5, -84 + index * 7.5], {
+        length: 13,
+        width: 2.6,
+        angle: 90 + (index % 2 ? 1 : -1) * random(14, 34),
+      }),
     ),
   );
   return fillPath(leaves.flat(), '#87957c');

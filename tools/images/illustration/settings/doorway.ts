@@ -1,7 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath } from '../filledShape';
+import { createFoliagePath } from '../foliage';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { createFoliagePath, fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './defineSetting';
 
 const STONE_COLOR = '#dcd0ba';
 const IRON_COLOR = '#33343a';
@@ -27,7 +28,10 @@ function createDoor(color: string): FilledShape[] {
     fillPath('M146 264V78a54 54 0 0 1 108 0V264Z', color),
     fillPath('M154 77a46 46 0 0 1 92 0Z', '#2c3540'),
     fillPath(
-      [...mapRange(5, (index) => createLeafPath([200, 78], 52, 3.6, 210 + index * 30)), 'M188 78a12 12 0 0 1 24 0Z'],
+      [
+        ...mapRange(5, (index) => createLeafPath([200, 78], { length: 52, width: 3.6, angle: 210 + index * 30 })),
+        'M188 78a12 12 0 0 1 24 0Z',
+      ],
       color,
     ),
     fillPath('M146 84h108v2H146ZM199.3 86h1.4V264h-1.4Z', color, -0.18),
@@ -48,10 +52,22 @@ function createLemonTree(): FilledShape[] {
     [56, 116],
   ];
   return [
-    shadePath([createFoliagePath([88, 166], [32, 34], 70, 14, 2), 'M84 200h3v50h20l-4 42H70Z'], 0.16),
+    shadePath(
+      [
+        createFoliagePath({ center: [88, 166], radii: [32, 34], leafCount: 70, leafLength: 14, seed: 2 }),
+        'M84 200h3v50h20l-4 42H70Z',
+      ],
+      0.16,
+    ),
     fillPath('M60 256Q64 210 59 170h4Q68 210 65 256Z', '#5c4632'),
-    fillPath(createFoliagePath([63, 148], [32, 34], 90, 15, 2), '#35553a'),
-    fillPath(createFoliagePath([57, 141], [28, 29], 44, 13, 3), '#6b8c4b'),
+    fillPath(
+      createFoliagePath({ center: [63, 148], radii: [32, 34], leafCount: 90, leafLength: 15, seed: 2 }),
+      '#35553a',
+    ),
+    fillPath(
+      createFoliagePath({ center: [57, 141], radii: [28, 29], leafCount: 44, leafLength: 13, seed: 3 }),
+      '#6b8c4b',
+    ),
     fillPath(
       lemons.map(([x, y]) => createEllipsePath(x, y, 4.2, 5.2)),
       '#f1c93f',
@@ -82,8 +98,17 @@ export function createDoorway(doorColor: string, wallColor: string): FilledShape
     shadePath('M312 100h22l-4 28h-14Z', 0.16),
     fillPath('M306 70h2v10l13 8h-2l-4 29h-16l-4-29h-2l13-8Z', IRON_COLOR),
     fillPath('M298 90h8v24h-5ZM308 90h8l-3 24h-5Z', '#f6ebcb'),
-    shadePath([createFoliagePath([300, -30], [95, 46], 150, 15, 5)], 0.16),
-    fillPath(createFoliagePath([290, -52], [100, 48], 190, 16, 5), '#3f6141'),
-    fillPath(createFoliagePath([280, -58], [96, 44], 90, 14, 6), '#7a9955'),
+    shadePath(
+      [createFoliagePath({ center: [300, -30], radii: [95, 46], leafCount: 150, leafLength: 15, seed: 5 })],
+      0.16,
+    ),
+    fillPath(
+      createFoliagePath({ center: [290, -52], radii: [100, 48], leafCount: 190, leafLength: 16, seed: 5 }),
+      '#3f6141',
+    ),
+    fillPath(
+      createFoliagePath({ center: [280, -58], radii: [96, 44], leafCount: 90, leafLength: 14, seed: 6 }),
+      '#7a9955',
+    ),
   ];
 }

@@ -5,12 +5,16 @@ import { fillBelow, shadePath } from './defineSetting';
 
 function createCypress(x: number, y: number, height: number): FilledShape[] {
   return [
-    shadePath(createLeafPath([x, y - 1], height * 0.7, 3, 16)),
+    shadePath(createLeafPath([x, y - 1], { length: height * 0.7, width: 3, angle: 16 })),
     fillPath(
       `M${x - 3} ${y}q${-height * 0.15} ${-height * 0.3} 3 ${-height}q${height * 0.15 + 3} ${height * 0.7} 3 ${height}Z`,
       '#35492f',
     ),
-    tintPath(createLeafPath([x - 2.5, y - 3], height * 0.85, height * 0.06, -88), '#c6d07a', 0.25),
+    tintPath(
+      createLeafPath([x - 2.5, y - 3], { length: height * 0.85, width: height * 0.06, angle: -88 }),
+      '#c6d07a',
+      0.25,
+    ),
   ];
 }
 

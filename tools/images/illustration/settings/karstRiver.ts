@@ -1,7 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
-import { createCurvePath, createEllipsePath, type Point } from '../pathData';
+import { createCurvePath, createEllipsePath } from '../pathData';
+import type { Point } from '../points';
 import { fillBelow } from './defineSetting';
 
 const WATER_LEVEL = 196;

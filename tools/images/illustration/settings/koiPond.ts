@@ -1,13 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath } from '../filledShape';
-import {
-  createCurvePath,
-  createEllipsePath,
-  createLeafPath,
-  formatPoint,
-  getPolarPoint,
-  type Point,
-} from '../pathData';
+import { createCurvePath, createEllipsePath, createLeafPath, formatPoint } from '../pathData';
+import { getPointAtAngle, type Point } from '../points';
 import { fillBelow, shadePath } from './defineSetting';
 
 /** Pairs of a distance from the nose and the half-width of the body there. */
@@ -24,14 +18,13 @@ const BODY_PROFILE = [
 function createKoi(color: string, center: Point, radius: number, noseAngle: number, scale = 1): FilledShape[] {
   const getSpineAngle = (distance: number): number => noseAngle + ((distance * scale) / radius) * (180 / Math.PI);
   const getBodyPoint = (distance: number, offset: number): Point =>
-    getPolarPoint(center, radius + offset * scale, getSpineAngle(distance));
+    getPointAtAngle(center, radius + offset * scale, getSpineAngle(distance));
   const createFinPath = (distance: number, offset: number, length: number, turn: number): string =>
-    createLeafPath(
-      getBodyPoint(distance, offset),
-      length * scale,
-      length * scale * 0.36,
-      getSpineAngle(distance) + 90 - turn,
-    );
+    createLeafPath(getBodyPoint(distance, offset), {
+      length: length * scale,
+      width: length * scale * 0.36,
+      angle: getSpineAngle(distance) + 90 - turn,
+    });
   const traceFlank = (side: number): Point[] =>
     BODY_PROFILE.map(([distance, halfWidth]) => getBodyPoint(distance, halfWidth * side));
   const outline = [...traceFlank(-1).reverse(), getBodyPoint(0, 0), ...traceFlank(1)];
@@ -65,14 +58,16 @@ function createKoi(color: string, center: Point, radius: number, noseAngle: numb
 
 function createLilyPad(center: Point, radius: number, notchAngle: number, waterColor: string): FilledShape[] {
   const createPadPath = (origin: Point): string => {
-    const [start, end] = [10, -10].map((turn) => formatPoint(getPolarPoint(origin, radius, notchAngle + turn)));
+    const [start, end] = [10, -10].map((turn) => formatPoint(getPointAtAngle(origin, radius, notchAngle + turn)));
     return `M${formatPoint(origin)}L${start}A${radius} ${radius} 0 1 1 ${end}Z`;
   };
   return [
     shadePath(createPadPath([center[0] + 6, center[1] + 9])),
     fillPath(createPadPath(center), waterColor, 0.13),
     fillPath(
-      mapRange(9, (index) => createLeafPath(center, radius * 0.92, 1.3, notchAngle + 36 * (index + 1))),
+      mapRange(9, (index) =>
+        createLeafPath(center, { length: radius * 0.92, width: 1.3, angle: notchAngle + 36 * (index + 1) }),
+      ),
       waterColor,
       0.05,
     ),
@@ -100,11 +95,11 @@ export function createKoiPond(waterColor: string, fishColor: string): FilledShap
     ...createKoi(fishColor, [150, 240], 96, -96, 0.5),
     ...pads.flatMap(([x, y, radius, notchAngle]) => createLilyPad([x, y], radius, notchAngle, waterColor)),
     fillPath(
-      mapRange(10, (index) => createLeafPath([312, 250], 25, 9, index * 36)),
+      mapRange(10, (index) => createLeafPath([312, 250], { length: 25, width: 9, angle: index * 36 })),
       '#e6dfd2',
     ),
     fillPath(
-      mapRange(8, (index) => createLeafPath([312, 250], 17, 7, index * 45 + 18)),
+      mapRange(8, (index) => createLeafPath([312, 250], { length: 17, width: 7, angle: index * 45 + 18 })),
       '#fdfaf2',
     ),
     fillPath(createEllipsePath(312, 250, 4.5), '#e9c25a'),

@@ -1,7 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { type FilledShape, fillPath } from '../filledShape';
-import { createEllipsePath, createLeafPath, createRectanglePath, type Point } from '../pathData';
+import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
+import type { Point } from '../points';
 import { fillBelow, shadePath } from './defineSetting';
 
 const MARBLE_COLOR = '#ece6d8';
@@ -34,7 +35,9 @@ function createEaves(tileColor: string, beamColor: string): FilledShape[] {
     ),
     fillPath(
       panelXValues.flatMap((x) =>
-        mapRange(4, (index) => createLeafPath([x + 37, 92], index % 2 ? 6 : 16, 4, index * 90)),
+        mapRange(4, (index) =>
+          createLeafPath([x + 37, 92], { length: index % 2 ? 6 : 16, width: 4, angle: index * 90 }),
+        ),
       ),
       '#e5c579',
     ),
@@ -89,7 +92,9 @@ function createPetalPaths([offsetX, offsetY]: Point, turns: number[]): string[] 
   const random = createRandom(3);
   return BLOSSOM_POINTS.flatMap(([x, y]) => {
     const [angle, length] = [random(-125, -75), random(16, 23)];
-    return turns.map((turn) => createLeafPath([x + offsetX, y + offsetY + 2], length, length * 0.4, angle + turn));
+    return turns.map((turn) =>
+      createLeafPath([x + offsetX, y + offsetY + 2], { length, width: length * 0.4, angle: angle + turn }),
+    );
   });
 }
 

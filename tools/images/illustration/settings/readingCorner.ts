@@ -13,7 +13,7 @@ function createArmchair(color: string, cushionColor: string): FilledShape[] {
     fillPath('M130 252h9l-9 34h-4ZM221 252h9l4 34h-4ZM148 252h6l-2 22h-3ZM206 252h6l-1 22h-3Z', WOOD_COLOR),
     fillPath('M126 224l-2-66q0-28 28-28h56q28 0 28 28l-2 66Z', color),
     fillPath(
-      [152, 180, 208].map((x) => createLeafPath([x, 132], 88, 1.6, 90)),
+      [152, 180, 208].map((x) => createLeafPath([x, 132], { length: 88, width: 1.6, angle: 90 })),
       color,
       -0.08,
     ),
@@ -40,12 +40,16 @@ function createPicture(color: string): FilledShape[] {
 
 function createSideTable(vaseColor: string): FilledShape[] {
   const leaves = mapRange(9, (index) =>
-    createLeafPath([60 - index * 0.9, 182 - index * 8], 24 - index, 8, index % 2 ? -36 : -148),
+    createLeafPath([60 - index * 0.9, 182 - index * 8], {
+      length: 24 - index,
+      width: 8,
+      angle: index % 2 ? -36 : -148,
+    }),
   );
   return [
     shadePath(createEllipsePath(70, 281, 34, 4), 0.16),
     fillPath('M26 218h68v5H82l7 58h-3l-9-58H43l-9 58h-3l7-58H26Z', WOOD_COLOR),
-    fillPath([...leaves, createLeafPath([53, 118], 20, 7, -100)], '#4d6b45'),
+    fillPath([...leaves, createLeafPath([53, 118], { length: 20, width: 7, angle: -100 })], '#4d6b45'),
     fillPath('M60 194l-8-78h1.4l8.2 78Z', '#3d5438'),
     fillPath('M56 188h10v6q10 6 9 15q-1 7-6 9H53q-5-2-6-9q-1-9 9-15Z', vaseColor),
     shadePath('M66 194q10 6 9 15q-1 7-6 9h-6q9-10 3-24Z', 0.16),

@@ -1,7 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
+import { createFoliagePath } from '../foliage';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { createFoliagePath, fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './defineSetting';
 
 const BAND_CENTERS = [90, 210];
 
@@ -25,7 +26,9 @@ export function createWovenBlanket(
     fillPath(
       [
         createRectanglePath(84, 24, 192, 246),
-        ...mapRange(24, (index) => createLeafPath([88 + index * 8, 267], 25, 4.5, 88 + (index % 3) * 2)),
+        ...mapRange(24, (index) =>
+          createLeafPath([88 + index * 8, 267], { length: 25, width: 4.5, angle: 88 + (index % 3) * 2 }),
+        ),
       ],
       groundColor,
     ),
@@ -43,7 +46,10 @@ export function createWovenBlanket(
     shadePath([...[118, 172, 232].map((x) => `M${x} 36q-2 130-8 234h18q-8-110-10-234Z`), 'M84 34h192v2H84Z'], 0.09),
     shadePath(createEllipsePath(48, 340, 28, 4)),
     fillPath('M37 304l1-70h2l1 70Z', '#5c4632'),
-    fillPath(createFoliagePath([39, 240], [16, 36], 46, 17, 3), '#66765a'),
+    fillPath(
+      createFoliagePath({ center: [39, 240], radii: [16, 36], leafCount: 46, leafLength: 17, seed: 3 }),
+      '#66765a',
+    ),
     fillPath('M18 300h42q2 28-8 40H26q-10-12-8-40Z', '#efe9dc'),
     shadePath('M50 300h10q2 28-8 40h-8q8-14 6-40Z', 0.12),
   ];

@@ -1,4 +1,4 @@
-import { getPolarPoint, type Point } from '../illustration/pathData';
+import { getPointAtAngle, type Point } from '../points';
 import { cutEye, cutMouth, type Expression } from './faces';
 import {
   convertToMark,
@@ -6,14 +6,14 @@ import {
   cutLeaf,
   cutPath,
   cutStrip,
-  type Figure,
   PAPER,
+  type PaperFigure,
   type Piece,
   tintPiece,
 } from './pieces';
 
 /** Pip is this fruit with a face, wings and legs. */
-export function createPersimmonFigure(): Figure {
+export function createPersimmonFigure(): PaperFigure {
   const calyx = [205, 325, 262].map((angle) =>
     cutLeaf([42, 20], 17, 9, angle, angle === 262 ? PAPER.moss : PAPER.pine),
   );
@@ -24,7 +24,7 @@ export function createPersimmonFigure(): Figure {
 export function createBird({
   hasRaisedWings = false,
   ...expression
-}: Expression & { hasRaisedWings?: boolean } = {}): Figure {
+}: Expression & { hasRaisedWings?: boolean } = {}): PaperFigure {
   const body = createPersimmonFigure();
   const legs = [35, 49].flatMap((x) => [
     cutStrip([x, 66], [x, 83], 2.4, PAPER.ink),
@@ -60,13 +60,16 @@ function cutBearHead(expression: Expression): Piece[] {
 }
 
 /** Mo, the large blue bear. `armAngles` are the back and front arms in degrees, clockwise from straight ahead. */
-export function createBear({ armAngles = [112, 68], ...expression }: Expression & { armAngles?: Point } = {}): Figure {
+export function createBear({
+  armAngles = [112, 68],
+  ...expression
+}: Expression & { armAngles?: Point } = {}): PaperFigure {
   const shoulders: Point[] = [
     [40, 94],
     [112, 94],
   ];
   const [backArm, frontArm] = shoulders.map((shoulder, index) =>
-    cutStrip(shoulder, getPolarPoint(shoulder, 48, armAngles[index]), 23),
+    cutStrip(shoulder, getPointAtAngle(shoulder, 48, armAngles[index]), 23),
   );
   const pieces = [
     ...tintPiece(cutPath('M82 150L116 150L113 179Q125 181 123 190L84 190')),
@@ -95,7 +98,7 @@ interface FoxOptions extends Expression {
 }
 
 /** Zig, the yellow fox, who has no curves except his eyes. */
-export function createFox({ pose = 'standing', eyeRadius = 5.2, ...expression }: FoxOptions = {}): Figure {
+export function createFox({ pose = 'standing', eyeRadius = 5.2, ...expression }: FoxOptions = {}): PaperFigure {
   const legs = FOX_LEGS[pose].map((path, index) => cutPath(path, index < 2 ? PAPER.ink : PAPER.brown));
   const pieces = [
     cutPath('M46 62L32 30L-2 10L0 54L36 76'),
@@ -117,13 +120,13 @@ export function createFox({ pose = 'standing', eyeRadius = 5.2, ...expression }:
 }
 
 /** Reed, the tall white heron. Her beak follows her gaze. */
-export function createHeron(expression: Expression = {}): Figure {
+export function createHeron(expression: Expression = {}): PaperFigure {
   const { gazeAngle = 6 } = expression;
   const head: Point = [57, 23];
   const beak = [
-    getPolarPoint(head, 10, gazeAngle - 36),
-    getPolarPoint(head, 50, gazeAngle),
-    getPolarPoint(head, 10, gazeAngle + 36),
+    getPointAtAngle(head, 10, gazeAngle - 36),
+    getPointAtAngle(head, 50, gazeAngle),
+    getPointAtAngle(head, 10, gazeAngle + 36),
   ];
   const pieces = [
     ...[40, 52].flatMap((x) => [
@@ -132,7 +135,7 @@ export function createHeron(expression: Expression = {}): Figure {
       cutStrip([x - 3, 209], [x + 10, 209], 2.4, PAPER.ink),
     ]),
     ...[172, 194].map((angle) =>
-      cutLeaf(getPolarPoint(head, 7, gazeAngle - 110), 36, 6, gazeAngle + angle, PAPER.night),
+      cutLeaf(getPointAtAngle(head, 7, gazeAngle - 110), 36, 6, gazeAngle + angle, PAPER.night),
     ),
     cutPath('M2 134Q20 88 52 88C62 74 44 56 47 26L63 28C58 52 82 72 72 106Q62 138 2 134'),
     cutPath('M-2 130Q22 92 52 98Q62 112 44 122L30 124L33 127L16 127L18 131', PAPER.grey),

@@ -2,9 +2,10 @@ import { Box2, Vector2 } from 'three';
 
 import type { Sprite } from '@/lib/catalogue/schemas/compositionEditorPage';
 
-import { defineIllustration } from '../illustration/defineIllustration';
-import { createPolygonPath, type Point } from '../illustration/pathData';
-import type { ImageDefinition, Language } from '../imageDefinition';
+import type { ImageDefinition, Language } from '../../imageDefinition';
+import { defineIllustration } from '../defineIllustration';
+import { createPolygonPath } from '../pathData';
+import type { Point } from '../points';
 import { createBoatFigure, createHouseFigure, createKiteFigure, createUmbrellaFigure } from './belongings';
 import { createBear, createBird, createFox, createHeron } from './characters';
 import { drawCollage, drawPieceFill, drawPieceShadow, drawPieceTexture } from './drawing';
@@ -22,14 +23,14 @@ import {
   createRoundTree,
   createSplash,
 } from './nature';
-import { createSilhouette, cutCrescent, cutEllipse, cutStrip, type Figure, PAPER, type Piece } from './pieces';
+import { createSilhouette, cutCrescent, cutEllipse, cutStrip, PAPER, type PaperFigure, type Piece } from './pieces';
 
 interface SpriteSource {
-  figure: Figure;
+  figure: PaperFigure;
   label: Record<Language, string>;
 }
 
-function createSource(figure: Figure, en: string, zh: string): SpriteSource {
+function createSource(figure: PaperFigure, en: string, zh: string): SpriteSource {
   return { figure, label: { en, zh } };
 }
 
@@ -81,7 +82,7 @@ const PADDING = 2;
 const MIN_OVERLAY_LENGTH = 380;
 
 /** Moves the pieces of figure so that their padded bounding box starts at the origin. */
-function normalizeFigure(figure: Figure): { width: number; height: number; pieces: Piece[] } {
+function normalizeFigure(figure: PaperFigure): { width: number; height: number; pieces: Piece[] } {
   const points = figure.pieces.flatMap((piece) => piece.points.map((point) => new Vector2(...point)));
   const { min, max } = new Box2().setFromPoints(points).expandByScalar(PADDING);
   const pieces = figure.pieces.map((piece) => ({

@@ -1,4 +1,4 @@
-import { getPolarPoint, type Point } from '../illustration/pathData';
+import { getPointAtAngle, type Point } from '../points';
 import { convertToMark, cutCrescent, cutEllipse, cutStrip, PAPER, type Piece } from './pieces';
 
 export type Mood = 'calm' | 'happy' | 'asleep' | 'worried' | 'stern' | 'surprised';
@@ -22,7 +22,7 @@ export function cutEye([x, y]: Point, radius: number, inwardSign: number, expres
   const [whiteRadius, pupilRadius] = mood === 'surprised' ? [radius * 1.25, radius * 0.42] : [radius, radius * 0.58];
   const pieces = [
     cutEllipse(x, y, whiteRadius, whiteRadius * 1.08, PAPER.white),
-    cutEllipse(...getPolarPoint([x, y], radius * 0.4, gazeAngle), pupilRadius, pupilRadius, PAPER.ink),
+    cutEllipse(...getPointAtAngle([x, y], radius * 0.4, gazeAngle), pupilRadius, pupilRadius, PAPER.ink),
   ];
   const slope = BROW_SLOPES[mood];
   if (slope) {

@@ -1,4 +1,4 @@
-import { mapRange } from '../mapRange';
+import { mapRange } from '../../mapRange';
 import { PAPER } from './pieces';
 
 export type Bounds = readonly [x: number, y: number, width: number, height: number];

@@ -1,8 +1,9 @@
 import { Path } from 'three';
 
-import { createLeafPath, getAngle, getPolarPoint, type Point } from '../illustration/pathData';
-import { mapRange } from '../mapRange';
-import { createRandom } from '../random';
+import { mapRange } from '../../mapRange';
+import { createRandom } from '../../random';
+import { createLeafPath } from '../pathData';
+import { getAngle, getPointAtAngle, type Point } from '../points';
 
 export const PAPER = {
   ink: '#26232b',
@@ -39,7 +40,7 @@ export interface Piece {
   isMark?: boolean;
 }
 
-export interface Figure {
+export interface PaperFigure {
   /** The point that placeFigure positions. For a standing figure, it is between the feet. */
   anchor: Point;
   color: string;
@@ -79,14 +80,14 @@ export function cutEllipse(x: number, y: number, radiusX: number, radiusY: numbe
 
 /** `angle` is in degrees, clockwise from the positive x axis. */
 export function cutLeaf(base: Point, length: number, width: number, angle: number, fill?: string): Piece {
-  return cutPath(createLeafPath(base, length, width, angle).replace('Z', ''), fill);
+  return cutPath(createLeafPath(base, { length, width, angle }).replace('Z', ''), fill);
 }
 
 /** Cuts a straight strip with round ends. */
 export function cutStrip(start: Point, end: Point, width: number, fill?: string): Piece {
   const angle = getAngle(start, end);
   const points = [end, start].flatMap((center, endIndex) =>
-    mapRange(7, (_, fraction) => getPolarPoint(center, width / 2, angle - 90 + (endIndex + fraction) * 180)),
+    mapRange(7, (_, fraction) => getPointAtAngle(center, width / 2, angle - 90 + (endIndex + fraction) * 180)),
   );
   return { points, fill };
 }
@@ -109,7 +110,7 @@ export function tintPiece(piece: Piece, tint = '#1a0a1430'): Piece[] {
   return [piece, { points: piece.points, fill: tint, isMark: true }];
 }
 
-export function createSilhouette({ anchor, pieces }: Figure, color: string = PAPER.ink): Figure {
+export function createSilhouette({ anchor, pieces }: PaperFigure, color: string = PAPER.ink): PaperFigure {
   return {
     anchor,
     color,

@@ -1,7 +1,8 @@
-import { drawSvg } from '../illustration/defineIllustration';
-import { mapRange } from '../mapRange';
-import { createRandom, pickItem } from '../random';
-import { drawBox, INK } from './markup';
+import { mapRange } from '../../mapRange';
+import { createRandom, pickItem } from '../../random';
+import { drawSvg } from '../svg';
+import { drawBox } from './html';
+import { INK } from './palette';
 
 function drawSurface(background: string, elements: string[]): string {
   return drawBox({ inset: 0, background }, drawSvg(elements));

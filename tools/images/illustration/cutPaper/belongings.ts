@@ -1,10 +1,10 @@
-import type { Point } from '../illustration/pathData';
-import { mapRange } from '../mapRange';
+import { mapRange } from '../../mapRange';
+import type { Point } from '../points';
 import { createFigure } from './nature';
-import { convertToMark, cutCrescent, cutEllipse, cutLeaf, cutPath, cutStrip, type Figure, PAPER } from './pieces';
+import { convertToMark, cutCrescent, cutEllipse, cutLeaf, cutPath, cutStrip, PAPER, type PaperFigure } from './pieces';
 
 /** Anchored where the spars cross. */
-export function createKiteFigure(): Figure {
+export function createKiteFigure(): PaperFigure {
   const knots: Point[] = [
     [-3, 48],
     [-3, 62],
@@ -19,7 +19,7 @@ export function createKiteFigure(): Figure {
 }
 
 /** Anchored at the handle. */
-export function createUmbrellaFigure(): Figure {
+export function createUmbrellaFigure(): PaperFigure {
   return createFigure(PAPER.red, [
     cutStrip([0, -2], [0, -92], 2.4, PAPER.ink),
     cutCrescent(-5, -3, 6.2, 8, PAPER.ink),
@@ -28,7 +28,7 @@ export function createUmbrellaFigure(): Figure {
   ]);
 }
 
-export function createBoatFigure(): Figure {
+export function createBoatFigure(): PaperFigure {
   return createFigure(PAPER.terracotta, [
     cutPath('M-84 -40Q0 -28 88 -44Q76 -4 52 0L-56 0Q-78 -8 -84 -40'),
     cutPath('M-86 -42Q0 -30 90 -46L87 -38Q0 -22 -84 -34', PAPER.cream),
@@ -37,7 +37,7 @@ export function createBoatFigure(): Figure {
 }
 
 /** The roof and the door take the figure's colour. */
-export function createHouseFigure(): Figure {
+export function createHouseFigure(): PaperFigure {
   return createFigure(PAPER.terracotta, [
     cutPath('M18 -84L18 -112L30 -112L30 -78', PAPER.brown),
     cutPath('M-40 0L-39 -70L39 -70L41 0', PAPER.white),
@@ -47,7 +47,7 @@ export function createHouseFigure(): Figure {
   ]);
 }
 
-export function createBowlFigure(): Figure {
+export function createBowlFigure(): PaperFigure {
   const dots = mapRange(5, (index) => convertToMark(cutEllipse(index * 9 - 18, -17, 2, 2, '#ffffffb0')));
   return createFigure(PAPER.terracotta, [
     cutPath('M-29 -24L29 -24Q27 -7 12 -3L12 0L-12 0L-12 -3Q-27 -7 -29 -24'),
@@ -55,7 +55,7 @@ export function createBowlFigure(): Figure {
   ]);
 }
 
-export function createLogFigure(): Figure {
+export function createLogFigure(): PaperFigure {
   const bark = mapRange(6, (index) =>
     convertToMark(cutLeaf([index * 44 - 140, -10 - (index % 3) * 7], 56, 2.4, 0, '#1a0a1450')),
   );

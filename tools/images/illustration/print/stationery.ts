@@ -1,7 +1,8 @@
 import type { CSSProperties } from 'react';
 
-import { FONTS } from '../illustration/fonts';
-import { drawBox, INK } from './markup';
+import { FONTS } from '../fonts';
+import { drawBox } from './html';
+import { INK } from './palette';
 
 export const PAPER_SHADOW = '1px 2px 3px #1c100640, 14px 20px 30px #1c100647';
 

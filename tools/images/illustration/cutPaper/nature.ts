@@ -1,27 +1,27 @@
-import { getPolarPoint } from '../illustration/pathData';
-import { mapRange } from '../mapRange';
-import { createRandom } from '../random';
+import { mapRange } from '../../mapRange';
+import { createRandom } from '../../random';
+import { getPointAtAngle } from '../points';
 import {
   convertToMark,
   cutEllipse,
   cutLeaf,
   cutPath,
   cutStrip,
-  type Figure,
   PAPER,
+  type PaperFigure,
   type Piece,
   tintPiece,
 } from './pieces';
 
 /** Creates a figure whose anchor is the origin of its pieces. */
-export function createFigure(color: string, pieces: Piece[]): Figure {
+export function createFigure(color: string, pieces: Piece[]): PaperFigure {
   return { anchor: [0, 0], color, pieces };
 }
 
-export function createRoundTree(): Figure {
+export function createRoundTree(): PaperFigure {
   const random = createRandom(3);
   const leaves = mapRange(26, (index) => {
-    const base = getPolarPoint([0, -118], Math.sqrt(index + 0.5) * 9.4, index * 137.5);
+    const base = getPointAtAngle([0, -118], Math.sqrt(index + 0.5) * 9.4, index * 137.5);
     return convertToMark(cutLeaf(base, 12, 6, random(-130, -50), index % 3 ? '#ffffff30' : '#10201838'));
   });
   return createFigure(PAPER.moss, [
@@ -31,7 +31,7 @@ export function createRoundTree(): Figure {
   ]);
 }
 
-export function createPineTree(): Figure {
+export function createPineTree(): PaperFigure {
   return createFigure(PAPER.pine, [
     cutPath('M-5 0L-4 -30L4 -30L5 0', PAPER.brown),
     ...tintPiece(cutPath('M-42 -18L0 -96L44 -20')),
@@ -40,7 +40,7 @@ export function createPineTree(): Figure {
   ]);
 }
 
-export function createBirchTrunk(length: number): Figure {
+export function createBirchTrunk(length: number): PaperFigure {
   const random = createRandom(length);
   const scars = mapRange(Math.floor(length / 26), (index) => {
     const side = index % 2 ? 1 : -1;
@@ -51,32 +51,32 @@ export function createBirchTrunk(length: number): Figure {
   return createFigure(PAPER.white, [cutPath(`M-11 0L-8 ${-length}L8 ${-length}L11 0`), ...scars]);
 }
 
-export function createRoundRock(): Figure {
+export function createRoundRock(): PaperFigure {
   return createFigure(PAPER.violet, [
     cutPath('M-46 0C-60 -50 -34 -90 0 -90C36 -90 60 -48 46 0'),
     convertToMark(cutPath('M-38 -34Q-38 -76 -2 -80Q-28 -66 -38 -34', '#ffffff30')),
   ]);
 }
 
-export function createPointedRock(): Figure {
+export function createPointedRock(): PaperFigure {
   return createFigure(PAPER.violet, [
     cutPath('M-44 0L-52 -66L-24 -40L2 -122L22 -48L50 -84L44 0'),
     convertToMark(cutPath('M-24 -40L2 -122L-6 -18', '#ffffff30')),
   ]);
 }
 
-export function createCloudFigure(): Figure {
+export function createCloudFigure(): PaperFigure {
   return createFigure(PAPER.white, [
     cutPath('M-48 0C-58 -16 -40 -28 -28 -22C-24 -46 12 -48 18 -26C36 -36 60 -18 48 0'),
   ]);
 }
 
 /** A sun or a moon, anchored at its centre. */
-export function createDiscFigure(): Figure {
+export function createDiscFigure(): PaperFigure {
   return createFigure(PAPER.yellow, [cutEllipse(0, 0, 36, 36)]);
 }
 
-export function createDaisyFigure(): Figure {
+export function createDaisyFigure(): PaperFigure {
   return createFigure(PAPER.white, [
     cutStrip([0, 0], [1, -36], 2, PAPER.pine),
     cutLeaf([0, -6], 18, 8, -40, PAPER.pine),
@@ -85,30 +85,30 @@ export function createDaisyFigure(): Figure {
   ]);
 }
 
-export function createFernFigure(): Figure {
+export function createFernFigure(): PaperFigure {
   const leaves = mapRange(6, (index) =>
     [-150, -30].map((angle) => cutLeaf([0, -10 - index * 11], 26 - index * 3, 9, angle)),
   );
   return createFigure(PAPER.pine, [cutStrip([0, 0], [0, -70], 2), ...leaves.flat(), cutLeaf([0, -66], 16, 7, -90)]);
 }
 
-export function createBulrushes(): Figure {
+export function createBulrushes(): PaperFigure {
   const stems = [-100, -88, -77].flatMap((angle, index) => {
     const length = 66 + (index % 2) * 22;
     const head = cutStrip(
-      getPolarPoint([0, 0], length - 20, angle),
-      getPolarPoint([0, 0], length - 7, angle),
+      getPointAtAngle([0, 0], length - 20, angle),
+      getPointAtAngle([0, 0], length - 7, angle),
       6,
       PAPER.brown,
     );
-    return [cutStrip([0, 0], getPolarPoint([0, 0], length, angle), 1.6), head];
+    return [cutStrip([0, 0], getPointAtAngle([0, 0], length, angle), 1.6), head];
   });
   return createFigure(PAPER.pine, [...stems, ...[-116, -94, -62].map((angle) => cutLeaf([0, 0], 56, 7, angle))]);
 }
 
 const PEAR_STALK = [cutStrip([0, -40], [2, -51], 2.2, PAPER.brown), cutLeaf([2, -47], 17, 9, -22, PAPER.pine)];
 
-export function createPearFigure(): Figure {
+export function createPearFigure(): PaperFigure {
   const freckles = mapRange(5, (index) =>
     convertToMark(cutEllipse(5 + (index % 2) * 5, -8 - index * 3, 0.7, 0.7, PAPER.moss)),
   );
@@ -116,7 +116,7 @@ export function createPearFigure(): Figure {
   return createFigure(PAPER.lime, [...PEAR_STALK, flesh, ...freckles]);
 }
 
-export function createPearCore(): Figure {
+export function createPearCore(): PaperFigure {
   return createFigure(PAPER.lime, [
     ...PEAR_STALK,
     cutPath('M-12 -6Q2 -18 -7 -35L7 -35Q0 -18 13 -6', PAPER.white),
@@ -126,18 +126,18 @@ export function createPearCore(): Figure {
   ]);
 }
 
-export function createSplash(): Figure {
+export function createSplash(): PaperFigure {
   const drops = mapRange(7, (index) => {
     const angle = -156 + index * 22;
     return [
       cutLeaf([0, 0], index % 2 ? 62 : 46, 14, angle),
-      cutEllipse(...getPolarPoint([0, 0], index % 2 ? 74 : 58, angle), 3.4, 3.4),
+      cutEllipse(...getPointAtAngle([0, 0], index % 2 ? 74 : 58, angle), 3.4, 3.4),
     ];
   });
   return createFigure(PAPER.white, drops.flat());
 }
 
-export function createLeafFigure(): Figure {
+export function createLeafFigure(): PaperFigure {
   return createFigure(PAPER.terracotta, [
     cutLeaf([-22, 0], 48, 26, 0),
     convertToMark(cutStrip([-28, 0], [14, 0], 1.4, PAPER.ink)),

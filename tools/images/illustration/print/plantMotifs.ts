@@ -1,5 +1,5 @@
-import { mapRange } from '../mapRange';
-import { INK } from './markup';
+import { mapRange } from '../../mapRange';
+import { INK } from './palette';
 
 /** Draws a leaf whose stalk is at x and y. At a rotation of 0 it points up. */
 function drawLeaf(x: number, y: number, length: number, rotation: number, color: string): string {

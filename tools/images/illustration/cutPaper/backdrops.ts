@@ -1,6 +1,6 @@
-import type { Point } from '../illustration/pathData';
-import { mapRange } from '../mapRange';
-import { createRandom } from '../random';
+import { mapRange } from '../../mapRange';
+import { createRandom } from '../../random';
+import type { Point } from '../points';
 import { drawCutPath, drawPieces, placeFigure } from './drawing';
 import { createBulrushes, createCloudFigure, createDaisyFigure, createDiscFigure, createRoundTree } from './nature';
 import { convertToMark, cutEllipse, cutLeaf, cutPath, PAPER, type Piece } from './pieces';

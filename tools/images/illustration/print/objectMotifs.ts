@@ -1,5 +1,5 @@
-import { mapRange } from '../mapRange';
-import { INK } from './markup';
+import { mapRange } from '../../mapRange';
+import { INK } from './palette';
 
 export function drawLanternMotif(color: string): string {
   const ribs = [18, 42, 64].map((radius) => `<ellipse cx="100" cy="92" rx="${radius}" ry="62"/>`);

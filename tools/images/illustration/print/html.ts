@@ -1,30 +1,7 @@
 import type { CSSProperties } from 'react';
 
-import { defineIllustration } from '../illustration/defineIllustration';
-import type { ImageDefinition } from '../imageDefinition';
-
-/** Returns the value for the language that is being rendered. */
-export type Translate = <Value>(en: Value, zh: Value) => Value;
-
-export const INK = {
-  black: '#25221f',
-  white: '#fdfaf3',
-  cream: '#f5ecd9',
-  sand: '#e3d2b4',
-  yellow: '#f3c645',
-  ochre: '#dda23b',
-  orange: '#e57f35',
-  red: '#cf4229',
-  terracotta: '#b95f3d',
-  pink: '#f0bfae',
-  plum: '#5d2e3f',
-  navy: '#1f3752',
-  blue: '#2f66a3',
-  sky: '#b9d3de',
-  celadon: '#b3cbb8',
-  moss: '#66803f',
-  pine: '#24503f',
-} as const;
+import type { ImageSize } from '../../imageDefinition';
+import { drawSvg } from '../svg';
 
 const UNITLESS_PROPERTIES = ['fontWeight', 'lineHeight', 'opacity', 'columnCount', 'flex'];
 const OFFSET_PROPERTIES = ['left', 'top', 'right', 'bottom', 'inset'];
@@ -63,15 +40,7 @@ export function placeMotif(elements: string, left: number, top: number, size: nu
   return drawBox({ left, top, width: size, height: size, rotate: `${rotation}deg` }, svg);
 }
 
-/** Defines an illustration with one file for each language. */
-export function definePrint(id: string, drawMarkup: (t: Translate) => string): ImageDefinition {
-  return defineIllustration(id, (language) => drawMarkup((en, zh) => (language === 'en' ? en : zh)), {
-    localized: true,
-    quality: 66,
-  });
-}
-
-/** Defines the square background of a typography_editor page. */
-export function defineEditorBackground(id: string, background: string, drawOrnament: () => string): ImageDefinition {
-  return defineIllustration(id, () => drawBox({ inset: 0, background }, drawOrnament()), { size: [1080, 1080] });
+/** Positions SVG elements whose user units are pixels. */
+export function drawSvgBox(elements: string | string[], size: ImageSize, style: CSSProperties = {}): string {
+  return drawBox({ left: 0, top: 0, width: size[0], height: size[1], ...style }, drawSvg(elements, size));
 }

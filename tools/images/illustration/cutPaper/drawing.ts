@@ -1,9 +1,10 @@
-import { defineIllustration, drawSvg } from '../illustration/defineIllustration';
-import { createPolygonPath } from '../illustration/pathData';
-import type { ImageDefinition, ImageSize } from '../imageDefinition';
-import { mapRange } from '../mapRange';
-import { createRandom } from '../random';
-import { cutPath, type Figure, PAPER, type Piece } from './pieces';
+import type { ImageDefinition, ImageSize } from '../../imageDefinition';
+import { mapRange } from '../../mapRange';
+import { createRandom } from '../../random';
+import { defineIllustration } from '../defineIllustration';
+import { createPolygonPath } from '../pathData';
+import { drawSvg } from '../svg';
+import { cutPath, PAPER, type PaperFigure, type Piece } from './pieces';
 
 const TEXTURE_COUNT = 4;
 const TILE_SIZE = 190;
@@ -69,7 +70,7 @@ export interface Placement {
   color?: string;
 }
 
-export function placeFigure(figure: Figure, x: number, y: number, scale = 1, placement: Placement = {}): string {
+export function placeFigure(figure: PaperFigure, x: number, y: number, scale = 1, placement: Placement = {}): string {
   const { rotation = 0, isFlipped = false, color = figure.color } = placement;
   const [anchorX, anchorY] = figure.anchor;
   const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${isFlipped ? -scale : scale} ${scale})`;
