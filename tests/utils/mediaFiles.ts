@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 
-import { listReferencedPaths } from '@/lib/media/mediaReferences';
+import { listStoredPaths } from './learnerData';
 
 /** Asserts that the media directory holds every referenced file and no other. */
 export async function expectFilesToMatchReferences({ services, fileStore }) {
-  expect((await fileStore.listFiles('media')).sort()).toEqual((await listReferencedPaths(services.database)).sort());
+  expect((await fileStore.listFiles('media')).sort()).toEqual(await listStoredPaths(services.database));
 }
 
 /** Returns the ImageSource of a picked file that holds `bytes`. */
@@ -14,10 +14,14 @@ export function createFileSource({ fileStore }, bytes) {
 }
 
 /** Returns [red, green, blue] at (x, y), in fractions of the image, using a decoder other than Skia. */
-export async function readPixel({ fileStore }, path, x = 0.5, y = 0.5) {
-  const { data, info } = await sharp(fileStore.files.get(path)).raw().toBuffer({ resolveWithObject: true });
+export async function decodePixel(bytes, x = 0.5, y = 0.5) {
+  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
   const offset = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
   return [...data.subarray(offset, offset + 3)];
+}
+
+export function readPixel({ fileStore }, path, x, y) {
+  return decodePixel(fileStore.files.get(path), x, y);
 }
 
 /** Returns a sharp image of equal cells. colorRows holds one array of CSS colours per row. */

@@ -1,33 +1,48 @@
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
-import { seedEntry } from '../../../../dev/seed/journal';
+import { seedEntry, seedLongJournal } from '../../../../dev/seed/journal';
+import { upsertEntry } from '../../journal/entryRepository';
 import { saveSetting } from '../../settings/settings';
 import { estimateBackupSize, isBackupReminderDue } from '../backupStatus';
 
 let environment, database;
 
-beforeEach(async () => {
+beforeEach(() => {
   environment = createNodeEnvironment();
   ({ database } = environment.services);
-  for (let index = 0; index < 19; index += 1) await seedEntry(environment);
 });
 
-test('the reminder is not due at 19 entries', async () => {
-  expect(await isBackupReminderDue(database)).toBe(false);
+test.each([
+  [19, false],
+  [20, true],
+])('isBackupReminderDue with %i entries is %s', async (entryCount, isDue) => {
+  await seedLongJournal(environment, entryCount);
+  expect(await isBackupReminderDue(database)).toBe(isDue);
 });
 
-test('the reminder is due at 20 entries', async () => {
-  await seedEntry(environment);
-  expect(await isBackupReminderDue(database)).toBe(true);
-});
+test.each(['lastBackupAt', 'backupReminderDismissedAt'])(
+  'entries up to %s do not count towards the reminder',
+  async (settingKey) => {
+    await seedLongJournal(environment, 20);
+    const [{ oldestTime }] = await database.getRows('SELECT min(created_at) AS oldestTime FROM journal_entries');
+    await saveSetting(database, settingKey, oldestTime);
+    expect(await isBackupReminderDue(database)).toBe(false);
+  },
+);
 
-test.each(['lastBackupAt', 'backupReminderDismissedAt'])('entries up to %s do not count', async (settingKey) => {
-  const { createdAt } = await seedEntry(environment);
-  await saveSetting(database, settingKey, createdAt);
-  expect(await isBackupReminderDue(database)).toBe(false);
-});
-
-test('the size estimate of a small journal is the size of its files', async () => {
+test('the size estimate counts a shared file once', async () => {
+  await seedLongJournal(environment, 3);
   const paths = await environment.fileStore.listFiles('media');
   const expectedSize = paths.reduce((size, path) => size + environment.fileStore.files.get(path).length, 0);
   expect(await estimateBackupSize(environment.services)).toBeCloseTo(expectedSize);
+});
+
+test('the size estimate of 300 files is extrapolated from a sample', async () => {
+  const entry = await seedEntry(environment);
+  const seededFileCount = (await environment.fileStore.listFiles('media')).length;
+  for (let index = seededFileCount; index < 300; index += 1) {
+    const rendered = { ...entry.rendered, path: `media/${index}.jpg` };
+    await upsertEntry(database, { ...entry, id: `copy-${index}`, rendered });
+  }
+  jest.spyOn(environment.fileStore, 'getFileSize').mockResolvedValue(1000);
+  expect(await estimateBackupSize(environment.services)).toBeCloseTo(300_000);
 });

@@ -2,16 +2,18 @@ import fc from 'fast-check';
 
 import { createBackupBytes, restoreBackupBytes } from '../../../../dev/node/backupTasks';
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
-import { seedDraft, seedEntry } from '../../../../dev/seed/journal';
+import { seedDraft, seedEntry, seedLongJournal } from '../../../../dev/seed/journal';
 import { seedAnsweredLesson, seedCompletedDays } from '../../../../dev/seed/lessons';
 import { seedWork } from '../../../../dev/seed/works';
 import { readLearnerData, seedLearnerData } from '../../../../tests/utils/learnerData';
 import { EFFECTS } from '../../journal/effects';
+import { findEntry } from '../../journal/entryRepository';
 import { summarizePreferences } from '../../learning/preferences';
 import { listRecordedLessons } from '../../learning/recordedLessons';
-import { LowStorageError } from '../../media/storageSpace';
 import { saveLessonRecord } from '../../progress/lessonRecordRepository';
+import { getSettings } from '../../settings/settings';
 import { saveWorkText } from '../../works/workDraft';
+import { getWork } from '../../works/workRepository';
 
 let source;
 
@@ -54,6 +56,11 @@ test('any text and any entries survive a backup and a restore', async () => {
   await fc.assert(property, { seed: 20270109, numRuns: 20 });
 });
 
+test('a journal that needs several INSERT batches is restored', async () => {
+  await seedLongJournal(source, 450);
+  await expectIdenticalRestore();
+});
+
 test('a backup of an empty install replaces existing data', async () => {
   const target = createNodeEnvironment();
   await seedLearnerData(target);
@@ -65,6 +72,17 @@ test('a restore deletes the files of the replaced data', async () => {
   await seedLearnerData(target);
   await restoreToNewInstall(target);
   expect(await target.fileStore.listFiles('media')).toEqual([]);
+});
+
+test('a restore deletes its staging directory', async () => {
+  const { fileStore } = await restoreToNewInstall();
+  expect([...fileStore.files.keys()]).toEqual(['cache/picker/backup.zip']);
+});
+
+test('a restore sets lastBackupAt to the date of the backup', async () => {
+  source.clock.setTime('2026-05-01T08:00:00.000Z');
+  const { services } = await restoreToNewInstall();
+  expect(await getSettings(services.database)).toMatchObject({ lastBackupAt: '2026-05-01T08:00:00.000Z' });
 });
 
 test('a draft over its length limit is restored', async () => {
@@ -84,14 +102,46 @@ test('the remaining data is restored when a file was already missing', async () 
   await expectIdenticalRestore();
 });
 
-test('a restore repairs a local file that has the same name and different bytes', async () => {
-  const { original } = await seedEntry(source);
-  const expectedBytes = source.fileStore.files.get(original.path);
-  const archiveBytes = await createBackupBytes(source.services);
-  source.fileStore.files.set(original.path, new Uint8Array(3));
-  await restoreBackupBytes(source.services, archiveBytes);
-  const [{ original_path }] = await source.services.database.getRows('SELECT original_path FROM journal_entries');
-  expect(source.fileStore.files.get(original_path)).toEqual(expectedBytes);
+describe('restoring on the install that made the backup', () => {
+  let entryId, lessonId, archiveBytes;
+
+  beforeEach(async () => {
+    entryId = (await seedEntry(source)).id;
+    lessonId = (await seedWork(source)).id;
+    archiveBytes = await createBackupBytes(source.services);
+  });
+
+  async function getEntryImagePath() {
+    return (await findEntry(source.services.database, entryId)).original.path;
+  }
+
+  async function getWorkImagePath() {
+    return (await getWork(source.services.database, lessonId)).currentVersion.images[0].path;
+  }
+
+  test('renames no identical file', async () => {
+    const expectedData = await readLearnerData(source);
+    await restoreBackupBytes(source.services, archiveBytes);
+    expect(await readLearnerData(source)).toEqual(expectedData);
+  });
+
+  test.each([
+    ['an entry', getEntryImagePath],
+    ['a work', getWorkImagePath],
+  ])('repairs an image of %s that has the same name and different bytes', async (_description, getImagePath) => {
+    const expectedBytes = source.fileStore.files.get(await getImagePath());
+    source.fileStore.files.set(await getImagePath(), new Uint8Array(3));
+    await restoreBackupBytes(source.services, archiveBytes);
+    expect(await source.fileStore.readBytes(await getImagePath())).toEqual(expectedBytes);
+  });
+
+  test('overwrites no file if the transaction fails', async () => {
+    source.fileStore.files.set(await getEntryImagePath(), new Uint8Array(3));
+    const expectedData = await readLearnerData(source);
+    source.faults.add('databaseWrite');
+    await expect(restoreBackupBytes(source.services, archiveBytes)).rejects.toThrow('disk I/O error');
+    expect(await readLearnerData(source)).toEqual(expectedData);
+  });
 });
 
 test('a restore neither adds nor removes an entitlement', async () => {
@@ -104,30 +154,8 @@ test('a restore neither adds nor removes an entitlement', async () => {
 
 test('the preference summary is identical after a restore', async () => {
   await seedCompletedDays(source.services, 'general', source.services.catalogue.findCourse('general').dayCount);
+  const expectedSummaries = summarizePreferences(await listRecordedLessons(source.services));
+  expect(expectedSummaries).not.toEqual([]);
   const target = await restoreToNewInstall();
-  expect(summarizePreferences(await listRecordedLessons(target.services))).toEqual(
-    summarizePreferences(await listRecordedLessons(source.services)),
-  );
-});
-
-describe('creating a backup', () => {
-  beforeEach(() => seedLearnerData(source));
-
-  test.each(['lowStorage', 'diskFull'])('rejects with LowStorageError on %s', async (fault) => {
-    source.faults.add(fault);
-    await expect(createBackupBytes(source.services)).rejects.toThrow(LowStorageError);
-  });
-
-  test('fails if the export would not restore', async () => {
-    await source.services.database.runStatement("UPDATE journal_entries SET effect = 'unknown'");
-    await expect(createBackupBytes(source.services)).rejects.toMatchObject({ reason: 'exportFailed' });
-  });
-
-  test('leaves no file behind when cancelled', async () => {
-    const expectedPaths = [...source.fileStore.files.keys()];
-    const controller = new AbortController();
-    const control = { signal: controller.signal, onProgress: () => controller.abort() };
-    await expect(createBackupBytes(source.services, control)).rejects.toMatchObject({ reason: 'cancelled' });
-    expect([...source.fileStore.files.keys()]).toEqual(expectedPaths);
-  });
+  expect(summarizePreferences(await listRecordedLessons(target.services))).toEqual(expectedSummaries);
 });

@@ -69,6 +69,8 @@ test.each([
     () => zipWithManifest((manifest) => Object.assign(manifest, { schemaVersion: 2, files: null })),
   ],
   ['a truncated zip', 'corrupt', () => archiveBytes.slice(0, archiveBytes.length / 2)],
+  ['a manifest with invalid JSON', 'corrupt', () => zipSync({ ...files, 'manifest.json': strToU8('{') })],
+  ['a manifest without checksums', 'corrupt', () => zipWithManifest((manifest) => delete manifest.checksums)],
   ['a missing database export', 'corrupt', () => zipWithout('database.json')],
   [
     'an altered database export',
@@ -77,6 +79,7 @@ test.each([
       zipSync({ ...files, 'database.json': strToU8(strFromU8(files['database.json']).replace('stairs', 'chairs')) }),
   ],
   ['a missing media file', 'missingMedia', () => zipWithout(mediaPath)],
+  ['a row path that the manifest omits', 'missingMedia', () => zipWithManifest((manifest) => manifest.files.pop())],
   [
     'a media file with the same size and other bytes',
     'alteredMedia',
@@ -96,6 +99,8 @@ test.each([
     'unsafePath',
     () => zipSync({ ...files, '../outside.jpg': files[mediaPath] }),
   ],
+  ['an absolute archive entry', 'unsafePath', () => zipSync({ ...files, '/outside.jpg': files[mediaPath] })],
+  ['an archive entry with a drive letter', 'unsafePath', () => zipSync({ ...files, 'C:\\a.jpg': files[mediaPath] })],
   [
     'a manifest path outside media/',
     'unsafePath',
@@ -108,16 +113,36 @@ test.each([
   ],
 ])('%s is refused as %s', (_description, reason, createArchive) => expectRefusal(createArchive(), { reason }));
 
+test.each(['lowStorage', 'diskFull'])(
+  'a restore is refused when %s begins after the archive is copied',
+  async (fault) => {
+    const { importFile } = target.fileStore;
+    jest.spyOn(target.fileStore, 'importFile').mockImplementation(async (...parameters) => {
+      await importFile(...parameters);
+      target.faults.add(fault);
+    });
+    await expectRefusal(archiveBytes, { messageKey: 'media.lowStorage' });
+  },
+);
+
 test('a restore is refused when storage is low', async () => {
   target.faults.add('lowStorage');
   await expectRefusal(archiveBytes, { messageKey: 'media.lowStorage' });
 });
 
+test('a refused backup leaves no extracted file behind', async () => {
+  const expectedPaths = [...target.fileStore.files.keys(), 'cache/picker/backup.zip'];
+  const bytes = zipWithManifest(({ counts }) => (counts.works += 1));
+  await expect(restoreBackupBytes(target.services, bytes)).rejects.toMatchObject({ reason: 'countMismatch' });
+  expect([...target.fileStore.files.keys()]).toEqual(expectedPaths);
+});
+
 test.each([
   ['more than 200,000 files', Array(200_000).fill({ path: 'media/a.jpg', size: 1 })],
+  ['a manifest over 64 MB', [{ path: 'manifest.json', size: 64 * 1024 * 1024 + 1 }]],
   ['a database export over 256 MB', [{ path: 'database.json', size: 256 * 1024 * 1024 + 1 }]],
 ])('a listing with %s is refused before extraction', (_description, entries) => {
-  expect(() => getArchiveLayout([{ path: 'manifest.json', size: 1 }, ...entries])).toThrow('exceeds');
+  expect(() => getArchiveLayout([...entries, { path: 'manifest.json', size: 1 }])).toThrow('exceeds');
 });
 
 test.each([

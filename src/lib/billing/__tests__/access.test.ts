@@ -1,4 +1,5 @@
 import { getCourseBadge, getLessonAccess } from '../access';
+import { listOfferedProductIds } from '../products';
 
 const course = { productId: 'course_general', freeDays: 3 };
 const membership = { id: 'membership', active: true };
@@ -26,4 +27,16 @@ test.each([
   ['locked', { ...course, freeDays: 0 }, []],
 ])('getCourseBadge returns %s', (expectedBadge, badgeCourse, entitlements) => {
   expect(getCourseBadge(badgeCourse, entitlements)).toBe(expectedBadge);
+});
+
+test.each([
+  [
+    'both plans and the course after expiry',
+    [expiredMembership],
+    ['membership_yearly', 'membership_monthly', 'course_general'],
+  ],
+  ['only the course to a member', [membership], ['course_general']],
+  ['nothing to the owner of the course', [ownership], []],
+])('listOfferedProductIds offers %s', (_description, entitlements, expectedIds) => {
+  expect(listOfferedProductIds(course, entitlements)).toEqual(expectedIds);
 });

@@ -7,7 +7,21 @@ test.each(['color', 'COLOUR', 'ｃｏｌｏｕｒ', '色彩'])('"%s" finds the c
   expect(searchCourses(catalogue.listCourses(), query)).toContain(catalogue.findCourse('colour'));
 });
 
-test.each(['general-v1-day-0', 'general-v1-day-99', 'general-v9-day-1', 'unknown-v1-day-1', '../general'])(
+test.each([
+  ['English title', 'STEM'],
+  ['Chinese title', '一枝'],
+  ['keywords', 'ikeb'],
+])('searchCourses matches a substring of the %s', (_field, query) => {
+  const flowers = { title: { en: 'One stem', zh: '一枝花' }, keywords: ['ikebana'] };
+  const table = { title: { en: 'The table', zh: '餐桌' }, keywords: ['plate'] };
+  expect(searchCourses([table, flowers], query)).toEqual([flowers]);
+});
+
+test('findLesson finds the last day of a course', () => {
+  expect(catalogue.findLesson('visual-story-v1-day-14')).toMatchObject({ courseId: 'visual-story', day: 14 });
+});
+
+test.each(['general-v1-day-0', 'general-v1-day-22', 'general-v9-day-1', 'unknown-v1-day-1', '../general'])(
   'findLesson returns null for "%s"',
   (lessonId) => {
     expect(catalogue.findLesson(lessonId)).toBeNull();

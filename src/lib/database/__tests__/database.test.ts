@@ -25,6 +25,15 @@ describe('createDatabase', () => {
     expect(await database.getRows('SELECT key FROM settings')).toEqual([{ key: 'outside' }]);
   });
 
+  test('a failed ROLLBACK does not replace the error of the transaction', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const transaction = createDatabase(openSqlJsConnection).runTransaction(async (executor) => {
+      await executor.runStatement('ROLLBACK');
+      throw new Error('database or disk is full');
+    });
+    await expect(transaction).rejects.toThrow('disk is full');
+  });
+
   test('foreign keys are enforced', async () => {
     expect(await createDatabase(openSqlJsConnection).getRows('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
   });

@@ -5,6 +5,10 @@ const initialState = parseCompositionState(compositionPage, undefined);
 const [[bear]] = initialState;
 const mouse = createItem(compositionPage, [bear], 'fixture-mouse');
 
+test('the initial arrangement has the items of each panel', () => {
+  expect(initialState).toMatchObject([[{ spriteId: 'fixture-bear', x: 200, y: 200, scale: 2 }], []]);
+});
+
 test('restores a state that has an added sprite', () => {
   expect(parseCompositionState(compositionPage, [[], [mouse]])).toEqual([[], [mouse]]);
 });

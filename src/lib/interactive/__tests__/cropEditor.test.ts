@@ -58,5 +58,6 @@ test('any sequence of edits yields a state that is restored unchanged', () => {
       }
       expect(parseCropState(cropPage, 0.8, state)).toEqual(state);
     }),
+    { seed: 1 },
   );
 });

@@ -23,21 +23,27 @@ describe('with three entries', () => {
     [{ query: '花' }, [FLOWERS]],
     [{ query: '#Window' }, [CAFE, STAIRS]],
     [{ query: ' light  blue ' }, [CAFE]],
+    [{ query: '花，blue' }, [FLOWERS]],
+    [{ query: '课硬' }, []],
     [{ query: '%' }, [CAFE]],
     [{ query: '_' }, []],
     [{ query: "'; --" }, []],
     [{ tags: ['Window'] }, [CAFE]],
     [{ tags: ['window seat', '硬光'] }, [FLOWERS, STAIRS]],
+    [{ tags: ['seat'] }, []],
     [{ tags: [] }, []],
-    [{ tags: ['blue'], isFavouritesOnly: true }, [CAFE]],
+    [{ tags: ['blue', 'window seat'], isFavouritesOnly: true }, [CAFE]],
     [{ sourceCaseId: 'allium' }, [STAIRS]],
   ])('listEntries with %j returns %j', async (filter, expectedNotes) => {
     expect((await listEntries(database, filter)).map(({ note }) => note)).toEqual(expectedNotes);
   });
+});
 
-  test('listRecentTags orders by use and then by recency', async () => {
-    expect(await listRecentTags(database)).toEqual(['blue', 'window', '硬光', 'window seat']);
-  });
+test('listRecentTags orders by use count and then by recency', async () => {
+  const environment = createNodeEnvironment();
+  for (const [ageInDays, tag] of ['newest', 'older', 'frequent', 'frequent', 'earliest'].entries())
+    await seedEntry(environment, { tags: [tag], ageInDays });
+  expect(await listRecentTags(environment.services.database)).toEqual(['frequent', 'newest', 'older', 'earliest']);
 });
 
 test.each([false, true])(
@@ -53,6 +59,6 @@ test.each([false, true])(
     const secondPage = await listEntries(database, { isOldestFirst }, firstPage.at(-1));
 
     expect(secondPage).toHaveLength(1);
-    expect(firstPage).not.toContainEqual(secondPage[0]);
+    expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(ENTRY_PAGE_SIZE + 1);
   },
 );

@@ -2,22 +2,17 @@ import { createI18n } from '@/lib/i18n/i18n';
 
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
 import { seedEntry } from '../../../../dev/seed/journal';
+import { resetTimeZone, setTimeZone } from '../../../../tests/utils/timeZone';
 import { formatLocalDate, formatRelativeDate } from '../localDate';
 
-// Jest gives each test file a copy of process.env, and only the real one changes the time zone.
-const { env } = process.getBuiltinModule('process');
-const initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-afterEach(() => {
-  env.TZ = initialTimeZone;
-});
+afterEach(resetTimeZone);
 
 test('an entry keeps its calendar date in another time zone', async () => {
   const environment = createNodeEnvironment();
   environment.clock.setTime('2027-01-09T17:30:00Z');
-  env.TZ = 'Asia/Shanghai';
+  setTimeZone('Asia/Shanghai');
   const { localDate } = await seedEntry(environment);
-  env.TZ = 'America/Los_Angeles';
+  setTimeZone('America/Los_Angeles');
   expect(formatLocalDate(localDate, 'en', 'full')).toBe('10 January 2027');
 });
 

@@ -31,6 +31,10 @@ test('suggestTags matches the tag being typed', () => {
   expect(suggestTags(['window', 'table'], { tags: [], tagInput: 'home, #Win' })).toEqual(['window']);
 });
 
+test('suggestTags returns nothing at the limit of 10 tags', () => {
+  expect(suggestTags(['window'], { tags: [...'abcdefghij'], tagInput: '' })).toEqual([]);
+});
+
 test('acceptTagSuggestion replaces only the tag being typed', () => {
   expect(acceptTagSuggestion({ tags: [], tagInput: 'home, win' }, 'window')).toEqual({
     tags: ['home', 'window'],

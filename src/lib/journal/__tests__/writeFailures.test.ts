@@ -1,35 +1,11 @@
-import { createDatabase } from '@/lib/database/database';
-import { listReferencedPaths } from '@/lib/media/mediaReferences';
-
-import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
-import { openSqlJsConnection } from '../../../../dev/node/sqlJsConnection';
 import { seedDraft, seedEntry } from '../../../../dev/seed/journal';
+import { createInterceptedEnvironment } from '../../../../tests/utils/interceptedEnvironment';
+import { listStoredPaths } from '../../../../tests/utils/learnerData';
 import { listDrafts, updateDraft } from '../draftRepository';
 import { listEntries } from '../entryRepository';
 import { deleteEntry, saveDraft, updateEntry } from '../journalOperations';
 
-/** Returns an environment in which the write that brings injection.remainingWriteCount to 0 fails. */
-function createInjectableEnvironment() {
-  const environment = createNodeEnvironment();
-  const injection = { remainingWriteCount: Infinity };
-
-  function injectFailures(service, methodNames) {
-    for (const methodName of methodNames) {
-      const runMethod = service[methodName];
-      service[methodName] = async (...parameters) => {
-        if (parameters[0] !== 'ROLLBACK' && --injection.remainingWriteCount === 0) throw new Error('Injected failure');
-        return runMethod(...parameters);
-      };
-    }
-    return service;
-  }
-
-  injectFailures(environment.fileStore, ['writeBytes', 'moveFile', 'deleteFile']);
-  environment.services.database = createDatabase(async () =>
-    injectFailures(await openSqlJsConnection(), ['runStatement', 'runScript']),
-  );
-  return { environment, injection };
-}
+const WRITE_METHOD_NAMES = ['writeBytes', 'moveFile', 'deleteFile', 'runStatement', 'runScript'];
 
 async function readJournal({ services: { database } }) {
   return { entries: await listEntries(database), drafts: await listDrafts(database) };
@@ -52,15 +28,18 @@ test.each([
   ['deleting', 8, seedEditedEntry, ({ services }, id) => deleteEntry(services, id)],
 ])('%s loses no file or draft if any of its %i writes fails', async (_name, writeCount, seedData, runOperation) => {
   for (let writeNumber = 1; writeNumber <= writeCount + 1; writeNumber += 1) {
-    const { environment, injection } = createInjectableEnvironment();
+    let remainingWriteCount = Infinity;
+    const environment = createInterceptedEnvironment((methodName) => {
+      if (WRITE_METHOD_NAMES.includes(methodName) && --remainingWriteCount === 0) throw new Error('Injected failure');
+    });
     const entryId = await seedData(environment);
     const journalBefore = await readJournal(environment);
 
-    injection.remainingWriteCount = writeNumber;
+    remainingWriteCount = writeNumber;
     const [{ status }] = await Promise.allSettled([runOperation(environment, entryId)]);
 
-    expect(injection.remainingWriteCount <= 0).toBe(writeNumber <= writeCount);
-    const referencedPaths = await listReferencedPaths(environment.services.database);
+    expect(remainingWriteCount <= 0).toBe(writeNumber <= writeCount);
+    const referencedPaths = await listStoredPaths(environment.services.database);
     expect(await environment.fileStore.listFiles('media')).toEqual(expect.arrayContaining(referencedPaths));
     if (status === 'rejected') expect(await readJournal(environment)).toEqual(journalBefore);
     else expect(await readJournal(environment)).not.toEqual(journalBefore);

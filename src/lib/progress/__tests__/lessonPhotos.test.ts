@@ -3,8 +3,9 @@ import { deleteEntry } from '@/lib/journal/journalOperations';
 import { catalogue } from '../../../../dev/node/contentLoader';
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
 import { seedEntry } from '../../../../dev/seed/journal';
+import { createEntrySource } from '../../../../tests/utils/learnerData';
 import { createFileSource } from '../../../../tests/utils/mediaFiles';
-import { addLessonPhotos, listLessonPhotos, MAX_LESSON_PHOTO_COUNT, removeLessonPhoto } from '../lessonPhotos';
+import { addLessonPhotos, listLessonPhotos, removeLessonPhoto } from '../lessonPhotos';
 
 const lesson = catalogue.findLesson('general-v1-day-1');
 let environment, services, fileSource;
@@ -15,13 +16,8 @@ beforeEach(async () => {
   fileSource = { kind: 'file', uri: await environment.getSampleImageUri(0) };
 });
 
-async function seedJournalSource() {
-  const { id, rendered } = await seedEntry(environment);
-  return { kind: 'stored', photo: rendered, journalEntryId: id };
-}
-
 test('photos keep the order in which they were added', async () => {
-  const journalSource = await seedJournalSource();
+  const journalSource = createEntrySource(await seedEntry(environment));
   await addLessonPhotos(services, lesson, [fileSource, fileSource]);
   await addLessonPhotos(services, lesson, [journalSource]);
   const photos = await listLessonPhotos(services.database, lesson.id);
@@ -29,7 +25,7 @@ test('photos keep the order in which they were added', async () => {
 });
 
 test('a photo keeps its file when its journal entry is deleted', async () => {
-  const journalSource = await seedJournalSource();
+  const journalSource = createEntrySource(await seedEntry(environment));
   await addLessonPhotos(services, lesson, [journalSource]);
   await deleteEntry(services, journalSource.journalEntryId);
   expect(await environment.fileStore.listFiles('media')).toEqual([
@@ -45,9 +41,22 @@ test('one unreadable file among several stores none of them', async () => {
   expect(await environment.fileStore.listFiles('media')).toEqual([]);
 });
 
-test('more than the maximum count is refused', async () => {
-  const sources = Array(MAX_LESSON_PHOTO_COUNT + 1).fill(fileSource);
-  await expect(addLessonPhotos(services, lesson, sources)).rejects.toMatchObject({
+test('a journal entry whose file is missing is refused', async () => {
+  const journalSource = createEntrySource(await seedEntry(environment));
+  environment.fileStore.files.delete(journalSource.photo.path);
+  await expect(addLessonPhotos(services, lesson, [journalSource])).rejects.toMatchObject({
+    messageKey: 'media.unreadableImage',
+  });
+});
+
+test('a twelfth photo is accepted', async () => {
+  await addLessonPhotos(services, lesson, Array(12).fill(fileSource));
+  expect(await listLessonPhotos(services.database, lesson.id)).toHaveLength(12);
+});
+
+test('a thirteenth photo is refused', async () => {
+  await addLessonPhotos(services, lesson, [fileSource]);
+  await expect(addLessonPhotos(services, lesson, Array(12).fill(fileSource))).rejects.toMatchObject({
     messageKey: 'media.tooManyLessonPhotos',
   });
 });

@@ -15,13 +15,22 @@ test.each([
   ]);
 });
 
+test('selectOption keeps the answers to other questions', () => {
+  expect(selectOption(answers, { id: 'mood' }, 'b')).toEqual([...answers, { questionId: 'mood', optionIds: ['b'] }]);
+});
+
+test('canCompleteLesson is false with one of two questions answered', () => {
+  expect(canCompleteLesson({ questions: [question, { id: 'mood' }] }, { ...EMPTY_LESSON_INPUT, answers })).toBe(false);
+});
+
 test.each([
   ['an unanswered question', false, {}],
+  ['a deselected answer', false, { answers: [{ questionId: 'reason', optionIds: [] }] }],
   ['every answer and no reflection', true, { answers }],
   ['a reflection of 2000 emoji', true, { answers, reflection: '🌸'.repeat(2000) }],
   ['a reflection of 2001 characters', false, { answers, reflection: '光'.repeat(2001) }],
-])('canCompleteLesson with %s is %s', (_description, expected, input) => {
-  expect(canCompleteLesson({ questions: [question] }, { ...EMPTY_LESSON_INPUT, ...input })).toBe(expected);
+])('canCompleteLesson with %s is %s', (_description, canComplete, input) => {
+  expect(canCompleteLesson({ questions: [question] }, { ...EMPTY_LESSON_INPUT, ...input })).toBe(canComplete);
 });
 
 test.each([

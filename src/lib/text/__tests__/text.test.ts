@@ -1,4 +1,5 @@
 import { countCodePoints } from '../countCodePoints';
+import { createFileName } from '../createFileName';
 import { insertPhrase } from '../insertPhrase';
 import { matchesSearchQuery } from '../searchText';
 
@@ -16,6 +17,21 @@ describe('matchesSearchQuery', () => {
 
 test('countCodePoints counts an emoji once', () => {
   expect(countCodePoints('光🌸')).toBe(2);
+});
+
+describe('createFileName', () => {
+  test.each([
+    ['一天的光', '一天的光.pdf'],
+    ['../a/b: "c"?', 'a b c.pdf'],
+    ['100% #1\n', '100 1.pdf'],
+    ['...', 'Linger.pdf'],
+  ])('the title %j gives the file name %s', (title, expectedName) => {
+    expect(createFileName(title, 'pdf')).toBe(expectedName);
+  });
+
+  test('keeps a long title within the file system limit of 255 bytes', () => {
+    expect(createFileName('🌸'.repeat(100), 'pdf')).toBe(`${'🌸'.repeat(60)}.pdf`);
+  });
 });
 
 describe('insertPhrase', () => {
