@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createSpriteFile, SPRITE_SOURCES } from './illustration/cutPaper/sprites';
+import { createSpriteFile } from './illustration/cutPaper/sprites';
+import { SPRITE_SOURCES } from './illustration/cutPaper/spriteSources';
 
 const SPRITE_DIRECTORY = path.resolve(__dirname, '../../content/sprites');
 

@@ -28,7 +28,7 @@ export const FONTS = {
   song: "'Noto Serif SC'",
   hei: "'Noto Sans SC'",
   kai: "'LXGW WenKai'",
-} as const;
+};
 
 function findStylesheets(family: string): string[] {
   const packageName = `@fontsource/${family.toLowerCase().replaceAll(' ', '-')}`;

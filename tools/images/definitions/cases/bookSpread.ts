@@ -69,7 +69,7 @@ function drawOpenBook(t: Translate): string {
       height: PAGE_HEIGHT,
       rotate: '-3deg',
       scale: '.98',
-      fontFamily: t<string>(FONTS.serif, FONTS.song),
+      fontFamily: t(FONTS.serif, FONTS.song),
       color: INK.black,
     },
     drawBox({ inset: '-18px -38px -22px', borderRadius: 10, background: '#a5482c', boxShadow: BOARD_SHADOW }),

@@ -58,7 +58,7 @@ function drawPoster(t: Translate): string {
       fontWeight: 500,
       lineHeight: '176px',
       letterSpacing: t('-.025em', '.06em'),
-      fontFamily: t<string>(FONTS.geometric, FONTS.song),
+      fontFamily: t(FONTS.geometric, FONTS.song),
     }),
     drawText(t('<b>Saturday 17 July</b>\nFrom 8.30 pm', '<b>7月17日　星期六</b>\n晚八点半开始'), 34, {
       ...detailStyle,

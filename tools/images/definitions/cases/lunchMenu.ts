@@ -99,7 +99,7 @@ function drawMenuSheet(t: Translate): string {
       top: 100,
       lineHeight: 1.1,
       fontWeight: t(500, 700),
-      fontFamily: t<string>(FONTS.display, FONTS.kai),
+      fontFamily: t(FONTS.display, FONTS.kai),
     }),
     drawText(t('Lunch, from noon until three', '午市十一点至两点'), 28, {
       left: 0,

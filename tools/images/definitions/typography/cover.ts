@@ -2,16 +2,16 @@ import { defineIllustration } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawText } from '../../illustration/print/html';
 import { INK } from '../../illustration/print/palette';
-import { drawStillLife } from '../../illustration/print/stationery';
+import { drawLitLayers } from '../../illustration/print/stationery';
 import { drawPlasterSurface } from '../../illustration/print/surfaces';
 
-function drawCover(): string {
+function drawLetterAndCharacter(): string {
   const textShadow = '2px 3px 2px #3a1e0550, 16px 20px 22px #3a1e0555';
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface(INK.ochre),
     drawText('字', 520, { left: 490, top: 330, fontFamily: FONTS.song, fontWeight: 900, color: INK.cream, textShadow }),
     drawText('a', 800, { left: 80, top: 110, fontFamily: FONTS.display, fontWeight: 800, color: INK.navy, textShadow }),
   );
 }
 
-export default [defineIllustration('typography_cover', drawCover)];
+export default [defineIllustration('typography_cover', drawLetterAndCharacter)];

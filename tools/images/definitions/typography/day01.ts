@@ -4,17 +4,18 @@ import { defineEditorBackground, definePrint } from '../../illustration/print/de
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import { drawCatMotif, drawLanternMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawLemonMotif, drawPotPlantMotif } from '../../illustration/print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+import { drawPotPlantMotif } from '../../illustration/print/plantMotifs';
+import { drawLemonMotif } from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawPin, drawSheet, drawTape } from '../../illustration/print/stationery';
 import { drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawNightMarketPoster(t: Translate): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#b4694a', '#cdb79c', 250, 88),
     drawSheet(
       { background: INK.navy, color: INK.cream },
-      placeMotif(drawLanternMotif(INK.red), t(490, 40), t(500, 150), 400),
-      placeMotif(drawLanternMotif(INK.orange), t(705, 370), t(60, 520), 170),
+      placeMotif(drawLanternMotif(INK.red), { left: t(490, 40), top: t(500, 150), size: 400 }),
+      placeMotif(drawLanternMotif(INK.orange), { left: t(705, 370), top: t(60, 520), size: 170 }),
       t(
         drawText('Night\nmarket', 170, { left: 64, top: 90, fontWeight: 800, lineHeight: 0.98, letterSpacing: -8 }),
         drawVerticalText('夜市', 290, { right: 20, top: 80, fontFamily: FONTS.song, fontWeight: 900 }),
@@ -34,15 +35,15 @@ function drawNightMarketPoster(t: Translate): string {
 function drawPlantSwapPoster(t: Translate, highlightIndex: number): string {
   const lines = t(['Plant swap', 'Sunday at 10', 'On the roof'], ['绿植交换会', '周日十点整', '楼顶天台见']);
   const highlight = { background: INK.red, color: INK.white };
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#6f8a72'),
     drawSheet(
       { background: INK.cream, color: INK.moss, padding: '100px 0', fontFamily: FONTS.geometric, fontWeight: 600 },
       ...lines.map((line, index) =>
         drawText(line, 118, { padding: '16px 90px', ...(index === highlightIndex ? highlight : {}) }),
       ),
-      placeMotif(drawPotPlantMotif(INK.ochre, INK.pine), 70, 700, 390),
-      placeMotif(drawPotPlantMotif(INK.celadon, INK.moss), 490, 790, 300),
+      placeMotif(drawPotPlantMotif(INK.ochre, INK.pine), { left: 70, top: 700, size: 390 }),
+      placeMotif(drawPotPlantMotif(INK.celadon, INK.moss), { left: 490, top: 790, size: 300 }),
     ),
     drawTape(),
   );
@@ -60,13 +61,13 @@ function drawLostCatPoster(t: Translate): string {
     'Miso has one white paw. She is shy,\nso please check your shed.',
     '她叫芝麻，有一只白爪子，胆小。\n请帮忙看看车棚和楼道。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#3f6480'),
     ...[0, 1, 3, 4, 6, 7].map((index) => drawTearOffTab(t, index)),
     drawSheet(
       { left: 140, top: 80, width: 800, height: 950, padding: '70px 40px', textAlign: 'center', boxShadow: 'none' },
       drawText(t('LOST CAT', '寻猫启事'), 128, { fontFamily: FONTS.condensed, fontWeight: 700, color: INK.red }),
-      placeMotif(drawCatMotif(INK.black), 160, 250, 500),
+      placeMotif(drawCatMotif(INK.black), { left: 160, top: 250, size: 500 }),
       drawText(details, 38, { left: 0, right: 0, top: 790, lineHeight: 1.4 }),
     ),
     drawPin(180, 118, INK.ochre),
@@ -75,7 +76,10 @@ function drawLostCatPoster(t: Translate): string {
 }
 
 function drawLemons(): string {
-  return placeMotif(drawLemonMotif(), 790, 790, 290) + placeMotif(drawLemonMotif(), 600, 880, 200, -40);
+  return (
+    placeMotif(drawLemonMotif(), { left: 790, top: 790, size: 290 }) +
+    placeMotif(drawLemonMotif(), { left: 600, top: 880, size: 200, rotation: -40 })
+  );
 }
 
 export default [

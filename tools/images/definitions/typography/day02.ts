@@ -4,8 +4,8 @@ import { definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawBicycleMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawTomatoMotif } from '../../illustration/print/plantMotifs';
-import { drawPin, drawRule, drawSheet, drawStillLife, PAPER_SHADOW } from '../../illustration/print/stationery';
+import { drawTomatoMotif } from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawPin, drawRule, drawSheet, PAPER_SHADOW } from '../../illustration/print/stationery';
 import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
@@ -15,15 +15,20 @@ function drawTomatoSign(t: Translate): string {
   const tomatoes = mapRange(42, (index) => {
     const color = pickItem(random, [INK.red, INK.red, '#b93421', INK.orange]);
     const [left, top] = [(index % 6) * 205 - 120, Math.floor(index / 6) * 205 - 90];
-    return placeMotif(drawTomatoMotif(color), left + random(-24, 24), top + random(-24, 24), 280, random(-70, 70));
+    return placeMotif(drawTomatoMotif(color), {
+      left: left + random(-24, 24),
+      top: top + random(-24, 24),
+      size: 280,
+      rotation: random(-70, 70),
+    });
   });
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#4a2a1a'),
     ...tomatoes,
     drawSheet(
       { left: 190, top: 250, width: 700, height: 830, padding: 60, rotate: '-3deg', textAlign: 'center' },
       drawText(t('Vine tomatoes', '沙瓤番茄'), t(80, 104), {
-        fontFamily: t<string>(FONTS.geometric, FONTS.kai),
+        fontFamily: t(FONTS.geometric, FONTS.kai),
         fontWeight: 700,
       }),
       drawText(t('<span style="font-size:.4em">£</span>3', '6<span style="font-size:.25em">元</span>'), 500, {
@@ -33,14 +38,14 @@ function drawTomatoSign(t: Translate): string {
         color: INK.pine,
       }),
       drawText(t('a kilo, picked this morning', '一斤，今早刚摘的'), 40, {
-        fontFamily: t<string>(FONTS.geometric, FONTS.kai),
+        fontFamily: t(FONTS.geometric, FONTS.kai),
       }),
     ),
   );
 }
 
 function drawCyclingSlide(t: Translate, numberSize: number): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface('#d9c8ac'),
     drawBox({ left: 538, top: 1120, width: 4, height: 110, background: INK.black }),
     drawBox({ left: 516, top: 1226, width: 48, height: 48, border: `6px solid ${INK.black}`, borderRadius: 24 }),
@@ -60,7 +65,7 @@ function drawCyclingSlide(t: Translate, numberSize: number): string {
         drawText(t('of us now\ncycle to work', '位同事\n骑车上班'), 76, { fontWeight: 700, lineHeight: 1.2 }),
         drawText(t('Staff travel survey, May', '五月通勤小调查'), 38, { marginTop: 30, color: INK.celadon }),
       ),
-      placeMotif(drawBicycleMotif(INK.yellow, INK.cream), 620, 590, 240),
+      placeMotif(drawBicycleMotif(INK.yellow, INK.cream), { left: 620, top: 590, size: 240 }),
     ),
     drawBox({
       left: 30,
@@ -77,7 +82,7 @@ function drawCyclingSlide(t: Translate, numberSize: number): string {
 
 function drawTearOffCalendar(t: Translate): string {
   const bounds = { left: 180, width: 720, height: 1000 };
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface(INK.celadon, '#e9e6d8'),
     ...[200, 190].map((top) => drawSheet({ ...bounds, top })),
     drawSheet(

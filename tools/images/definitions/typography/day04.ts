@@ -4,7 +4,7 @@ import { defineEditorBackground, definePrint } from '../../illustration/print/de
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawNoodleBowlMotif, drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawChopsticksMotif, drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawChopsticksMotif, drawPin, drawSheet, drawLitLayers } from '../../illustration/print/stationery';
 import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawNoodleMenu(t: Translate): string {
@@ -32,15 +32,15 @@ function drawNoodleMenu(t: Translate): string {
       drawRow({ lineHeight: 1.36 }, drawText(dishes, 44), drawText(prices, 44, { textAlign: 'right' })),
     ),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#a8703f'),
     drawSheet(
       { left: 90, width: 790, padding: '90px 84px', background: INK.cream, fontFamily: FONTS.serif, rotate: '-1.5deg' },
       drawText(t('Lane End', '巷口面馆'), 92, { fontWeight: 900 }),
-      placeMotif(drawNoodleBowlMotif(INK.red), 530, 44, 180),
+      placeMotif(drawNoodleBowlMotif(INK.red), { left: 530, top: 44, size: 180 }),
       ...groups,
     ),
-    placeMotif(drawChopsticksMotif(), 520, 260, 920, 2),
+    placeMotif(drawChopsticksMotif(), { left: 520, top: 260, size: 920, rotation: 2 }),
   );
 }
 
@@ -53,7 +53,7 @@ function drawLibraryProgramme(t: Translate, innerGap: number, outerGap: number):
   const groups = events.map((lines) =>
     drawBox({ display: 'grid', gap: innerGap }, ...lines.map((line) => drawText(line, 66))),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface('#b98a58'),
     drawSheet(
       {
@@ -81,7 +81,7 @@ function drawLibraryProgramme(t: Translate, innerGap: number, outerGap: number):
 
 function drawCakeBoard(t: Translate): string {
   const lineStyle = { marginTop: 70, fontWeight: 700 };
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#efe6d6', '#c9bda8'),
     drawSheet(
       {
@@ -92,7 +92,7 @@ function drawCakeBoard(t: Translate): string {
         textAlign: 'center',
         fontFamily: FONTS.script,
       },
-      placeMotif(drawSteamingCupMotif(INK.celadon), 316, 60, 190),
+      placeMotif(drawSteamingCupMotif(INK.celadon), { left: 316, top: 60, size: 190 }),
       drawText(t('Cakes today', '今日蛋糕'), 60, { marginTop: 220, color: INK.celadon }),
       drawText(t('Lemon drizzle', '柠檬磅蛋糕'), 112, lineStyle),
       drawText(t('sold out!', '卖完啦！'), 76, { ...lineStyle, color: INK.yellow }),
@@ -104,8 +104,8 @@ function drawCakeBoard(t: Translate): string {
 function drawMenuPanel(): string {
   return drawBox(
     { left: 680, top: 0, width: 400, height: 1080, background: INK.red },
-    placeMotif(drawNoodleBowlMotif(INK.navy), 50, 190, 300),
-    placeMotif(drawSteamingCupMotif(INK.cream), 90, 630, 240),
+    placeMotif(drawNoodleBowlMotif(INK.navy), { left: 50, top: 190, size: 300 }),
+    placeMotif(drawSteamingCupMotif(INK.cream), { left: 90, top: 630, size: 240 }),
   );
 }
 

@@ -4,7 +4,7 @@ import { definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { INK } from '../../illustration/print/palette';
 import { drawWheatMotif } from '../../illustration/print/plantMotifs';
-import { drawPencilMotif, drawSaucerMotif, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawPencilMotif, drawSaucerMotif, drawSheet, drawLitLayers } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
@@ -26,11 +26,11 @@ function drawResume(t: Translate): string {
       drawText(detail, 33, { marginTop: 10 }),
     ),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.moss),
     drawSheet(
       { padding: '120px 30px 0 290px' },
-      placeMotif(drawWheatMotif(INK.ochre), 90, 130, 210),
+      placeMotif(drawWheatMotif(INK.ochre), { left: 90, top: 130, size: 210 }),
       drawText(t('Mei\nTurner', '林小麦'), t(124, 140), {
         fontFamily: FONTS.serif,
         fontWeight: 700,
@@ -39,7 +39,7 @@ function drawResume(t: Translate): string {
       drawText(t('Baker', '面包师'), 44, { margin: '20px 0 110px', color: INK.terracotta }),
       ...rows,
     ),
-    placeMotif(drawPencilMotif(INK.ochre), 680, 600, 680, 4),
+    placeMotif(drawPencilMotif(INK.ochre), { left: 680, top: 600, size: 680, rotation: 4 }),
   );
 }
 
@@ -54,7 +54,7 @@ function drawRecitalProgramme(t: Translate, textAlign: 'left' | 'center'): strin
   const blackKeys = [1, 2, 4, 5, 6, 8, 9, 11, 12, 13].map((index) =>
     drawBox({ left: index * 63 - 20, bottom: 76, width: 37, height: 115, background: INK.plum }),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface('#d9b9a4'),
     drawSheet(
       { background: INK.plum, color: INK.cream, fontFamily: FONTS.display, padding: '110px 90px', textAlign },
@@ -74,7 +74,7 @@ function drawReceipt(t: Translate): string {
     [t('Soup for two', '双人份南瓜汤'), t('12.00', '48.00')],
     [t('Bun', '小餐包'), t('0.90', '6.00')],
   ];
-  return drawStillLife(
+  return drawLitLayers(
     drawTerrazzoSurface('#d8b49c'),
     drawSheet(
       {
@@ -100,7 +100,7 @@ function drawReceipt(t: Translate): string {
         lineHeight: 1.5,
       }),
     ),
-    placeMotif(drawSaucerMotif(INK.pine, '#a85a22'), 700, 930, 440, -40),
+    placeMotif(drawSaucerMotif(INK.pine, '#a85a22'), { left: 700, top: 930, size: 440, rotation: -40 }),
   );
 }
 

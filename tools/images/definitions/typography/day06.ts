@@ -4,16 +4,16 @@ import { definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import { drawPotteryMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
+import { drawSprigMotif } from '../../illustration/print/plantMotifs';
 import {
   drawAubergineMotif,
   drawCarrotMotif,
   drawCitrusMotif,
   drawPeaMotif,
   drawRadishMotif,
-  drawSprigMotif,
   drawTomatoMotif,
-} from '../../illustration/print/plantMotifs';
-import { drawSaucerMotif, drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+} from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawSaucerMotif, drawSheet, drawTape } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawTeaPacket(t: Translate): string {
@@ -23,7 +23,7 @@ function drawTeaPacket(t: Translate): string {
     height: 56,
     background: 'repeating-linear-gradient(90deg,#0000 0 8px,#00000016 8px 14px)',
   };
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#4b3526'),
     drawSheet(
       {
@@ -40,15 +40,15 @@ function drawTeaPacket(t: Translate): string {
         drawText('Spring\ngreen tea', 54, { right: 80, top: 160, textAlign: 'right' }),
         drawVerticalText('明前绿茶', 60, { right: 90, top: 150, letterSpacing: '.3em', fontWeight: 500 }),
       ),
-      placeMotif(drawSprigMotif(INK.moss), t(510, 502), t(330, 490), 100),
+      placeMotif(drawSprigMotif(INK.moss), { left: t(510, 502), top: t(330, 490), size: 100 }),
       drawText(t('First picking, 50 g', '头采　五十克'), 28, { left: 80, bottom: 120 }),
     ),
-    placeMotif(drawSaucerMotif(INK.celadon, '#b9ad4e'), 720, 940, 380, 30),
+    placeMotif(drawSaucerMotif(INK.celadon, '#b9ad4e'), { left: 720, top: 940, size: 380, rotation: 30 }),
   );
 }
 
 function drawPotteryPoster(t: Translate, scale: number): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface(INK.terracotta),
     drawSheet(
       { background: INK.cream },
@@ -62,13 +62,13 @@ function drawPotteryPoster(t: Translate, scale: number): string {
         },
         drawText(t('Pottery\nsale', '陶器\n开窑'), t(226, 250), {
           fontWeight: 700,
-          lineHeight: t(1.06, 1.06),
+          lineHeight: 1.06,
           letterSpacing: t(-4, 60),
           marginRight: t(0, -60),
         }),
-        placeMotif(drawPotteryMotif('jar', INK.ochre), -30, 570, 340),
-        placeMotif(drawPotteryMotif('bottle', INK.navy), 225, 550, 360),
-        placeMotif(drawPotteryMotif('bowl', INK.moss), 510, 590, 320),
+        placeMotif(drawPotteryMotif('jar', INK.ochre), { left: -30, top: 570, size: 340 }),
+        placeMotif(drawPotteryMotif('bottle', INK.navy), { left: 225, top: 550, size: 360 }),
+        placeMotif(drawPotteryMotif('bowl', INK.moss), { left: 510, top: 590, size: 320 }),
         drawText(t('Saturday, Kiln Yard', '本周六　老窑厂小院'), 86, { left: 0, right: 0, bottom: 0, fontWeight: 600 }),
       ),
     ),
@@ -89,11 +89,11 @@ function drawGrocerFlyer(t: Translate): string {
     drawBox(
       { height: 410, padding: '6px 14px', background: INK.white },
       drawText(name, 50),
-      placeMotif(motif, 40, 72, 196),
+      placeMotif(motif, { left: 40, top: 72, size: 196 }),
       drawText(price, 120, { right: 16, bottom: 4, color: INK.red }),
     ),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.pine),
     drawSheet(
       { padding: 14, background: INK.yellow, fontFamily: FONTS.condensed, fontWeight: 700, rotate: '2deg' },

@@ -1,9 +1,9 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { definePrint } from '../../illustration/print/definePrint';
 import { drawText, placeMotif } from '../../illustration/print/html';
-import { drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { drawScallopedBandsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawStillLife, drawTape } from '../../illustration/print/stationery';
+import { drawSheet, drawLitLayers, drawTape } from '../../illustration/print/stationery';
 import { drawLiftDoors, drawTileSurface } from '../../illustration/print/surfaces';
 
 /** Each revision keeps the changes of the revisions before it. */
@@ -20,7 +20,7 @@ function drawLiftNotice(t: Translate, revision: Revision): string {
     'We are replacing the cables.\nFor help with bags,\nring the caretaker at flat 1.',
     '因更换钢缆，请走楼梯。\n如需帮忙提重物，\n请到一楼值班室找我们。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawLiftDoors(),
     drawSheet(
       { background: INK.yellow, padding: 76, display: 'grid', alignContent: 'center', textAlign },
@@ -41,14 +41,14 @@ function drawWaterNotice(t: Translate): string {
     'Dear residents, because of work on the main pipe there will be no water on Thursday from 2 to 5 pm. Please fill a kettle beforehand. Thank you for your understanding.',
     '各位住户：因主管道检修，本周四下午两点至五点暂停供水，请提前储水。给您带来不便，敬请谅解。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#d9a58a', '#efe2d2'),
     drawSheet(
       { color: INK.navy, paddingTop: 130 },
       drawText(t('NOTICE', '通　知'), t(180, 210), { fontWeight: 900, textAlign: 'center', color: INK.blue }),
       drawText(details, t(42, 50), { marginTop: 70, lineHeight: 1.65 }),
       drawText(t('The building office', '物业服务处'), 42, { marginTop: 50, textAlign: 'right' }),
-      placeMotif(drawWavesMotif([INK.sky, INK.blue, INK.navy]), 0, 960, 880),
+      placeMotif(drawScallopedBandsMotif([INK.sky, INK.blue, INK.navy]), { left: 0, top: 960, size: 880 }),
     ),
     drawTape(),
   );

@@ -4,14 +4,14 @@ import { defineEditorBackground, definePrint } from '../../illustration/print/de
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawHillsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
+import { drawSprigMotif } from '../../illustration/print/plantMotifs';
 import {
   drawCarrotMotif,
   drawPeaMotif,
   drawRadishMotif,
-  drawSprigMotif,
   drawTomatoMotif,
-} from '../../illustration/print/plantMotifs';
-import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+} from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawSheet } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
@@ -26,7 +26,7 @@ function getGardenStory(t: Translate): string {
 
 function drawPaperback(t: Translate): string {
   const page = { top: 110, height: 1130, fontFamily: FONTS.serif };
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.ochre),
     drawSheet({ left: -40, top: 92, width: 1050, height: 1166, background: INK.pine, borderRadius: 10 }),
     drawSheet({ ...page, left: -760, background: 'linear-gradient(90deg,#f5ecd9 85%,#cdbf9f)' }),
@@ -39,7 +39,7 @@ function drawPaperback(t: Translate): string {
         background: 'linear-gradient(90deg,#c4b594,#f1e7d1 5%,#faf3e3 16%)',
         boxShadow: '4px 0 #ddd1b6,8px 0 #f1e7d1',
       },
-      placeMotif(drawSprigMotif(INK.moss), 378, 90, 110),
+      placeMotif(drawSprigMotif(INK.moss), { left: 378, top: 90, size: 110 }),
       drawText(t('The roof garden', '楼顶的菜园'), 52, {
         textAlign: 'center',
         margin: '-20px 0 56px',
@@ -56,14 +56,14 @@ function drawPaperback(t: Translate): string {
 }
 
 function drawNewsletter(t: Translate, columnCount: number): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#b98a58'),
     drawSheet(
       { left: 60, width: 960, padding: '100px 50px 0', fontFamily: FONTS.serif },
       drawText(t('Stairwell News', '楼道小报'), t(98, 112), { fontWeight: 900, color: INK.pine, textAlign: 'center' }),
       drawBox(
         { height: 250, margin: '26px 0 44px', background: INK.celadon },
-        ...PRODUCE_MOTIFS.map((motif, index) => placeMotif(motif, 24 + index * 204, 24, 200)),
+        ...PRODUCE_MOTIFS.map((motif, index) => placeMotif(motif, { left: 24 + index * 204, top: 24, size: 200 })),
       ),
       drawText(getGardenStory(t), t(27, 29.6), {
         columnCount,
@@ -85,17 +85,16 @@ function drawTrailSign(t: Translate): string {
     'From the gate, follow the stream until the path divides at a fallen oak. Take the upper fork and climb through the beech wood to the white cottage, where you can fill your bottle at the tap by the wall. Keep the fence on your left as far as the second stile, then cross the open field towards the mast. The way down begins behind the bench and is slippery after rain. Turn right at the lane and you will be back at this sign in time for tea.',
     '从山门出发，沿小溪一直走，到一棵倒下的老树旁，路分成两条。走上面那条，穿过竹林，就能看到一座白房子，墙边的水龙头可以接水。然后贴着左手边的篱笆，一直走到第二个路口，再穿过草坡，朝信号塔的方向去。下山的路从长椅后面开始，雨后很滑，请放慢脚步。到了村道向右转，不多久就会回到这块牌子跟前，正好赶上喝茶。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface(INK.sky),
     ...[170, 850].map((left) => drawBox({ left, top: 900, width: 60, height: 450, background: '#6b4a2e' })),
     ...mapRange(7, (index) =>
-      placeMotif(
-        drawSprigMotif(index % 2 ? INK.pine : INK.moss),
-        index * 165 - 110,
-        1090 + (index % 3) * 30,
-        320,
-        index * 7 - 20,
-      ),
+      placeMotif(drawSprigMotif(index % 2 ? INK.pine : INK.moss), {
+        left: index * 165 - 110,
+        top: 1090 + (index % 3) * 30,
+        size: 320,
+        rotation: index * 7 - 20,
+      }),
     ),
     drawSheet(
       {
@@ -109,7 +108,7 @@ function drawTrailSign(t: Translate): string {
       },
       drawBox(
         { left: 0, top: 0, width: 1000, height: 490, overflow: 'hidden' },
-        placeMotif(drawHillsMotif(), 0, -70, 1000),
+        placeMotif(drawHillsMotif(), { left: 0, top: -70, size: 1000 }),
       ),
       drawText(t('The hill walk', '环山步道'), 68, { fontWeight: 700, color: INK.pine }),
       drawText(directions, t(20, 20.7), { marginTop: 18, lineHeight: 1.5 }),
@@ -118,7 +117,9 @@ function drawTrailSign(t: Translate): string {
 }
 
 function drawProduceRow(): string {
-  return mapRange(7, (index) => placeMotif(PRODUCE_MOTIFS[index % 4], 26 + index * 148, 916, 140)).join('');
+  return mapRange(7, (index) =>
+    placeMotif(PRODUCE_MOTIFS[index % 4], { left: 26 + index * 148, top: 916, size: 140 }),
+  ).join('');
 }
 
 export default [

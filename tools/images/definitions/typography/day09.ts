@@ -2,9 +2,14 @@ import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
-import { drawCatMotif, drawDiscMotif, drawUmbrellaMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import {
+  drawCatMotif,
+  drawDiscMotif,
+  drawUmbrellaMotif,
+  drawScallopedBandsMotif,
+} from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawPoemCard(t: Translate): string {
@@ -27,12 +32,12 @@ function drawPoemCard(t: Translate): string {
       letterSpacing: '.4em',
     }),
   ].join('');
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface('#47647e'),
     drawSheet(
-      { color: INK.navy, fontFamily: t<string>(FONTS.serif, FONTS.kai), rotate: '1.5deg' },
+      { color: INK.navy, fontFamily: t(FONTS.serif, FONTS.kai), rotate: '1.5deg' },
       t(english, chinese),
-      placeMotif(drawUmbrellaMotif(INK.red), 560, 830, 240, 14),
+      placeMotif(drawUmbrellaMotif(INK.red), { left: 560, top: 830, size: 240, rotation: 14 }),
     ),
   );
 }
@@ -42,12 +47,12 @@ function drawWelcomeLetter(t: Translate, lineHeight: number): string {
     'The key sticks, so lift it as you turn. There is bread in the tin and milk in the fridge. The hot tap sings for a minute before it runs warm. If a black cat calls, she has already been fed.',
     '门锁有点涩，转钥匙时往上提一提。面包在铁盒里，牛奶在冰箱里。热水龙头要先哼上一分钟，水才会热。要是有只黑猫来叫门，别信她，她已经吃过了。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#8a5a36'),
     drawSheet(
       { padding: '110px 90px', fontFamily: FONTS.serif, borderBottom: `30px solid ${INK.terracotta}` },
       drawText(t('Welcome', '欢迎来住'), 104, { fontWeight: 700, color: INK.terracotta }),
-      placeMotif(drawCatMotif(INK.black), 640, 80, 160),
+      placeMotif(drawCatMotif(INK.black), { left: 640, top: 80, size: 160 }),
       drawText(message, t(50, 58), { lineHeight, marginTop: 90 - lineHeight * 25 }),
     ),
   );
@@ -58,7 +63,7 @@ function drawSwimPoster(t: Translate): string {
     'The outdoor pool opens on 1 May.\nLanes from six, families from ten.\nBring a towel and a warm jumper.',
     '露天泳池五月一日开放。\n六点起晨泳，十点起亲子场。\n记得带上毛巾和外套。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#7fb4bf', '#e6efe9', 120, 120),
     drawSheet(
       { background: INK.cream, color: INK.navy, padding: 76 },
@@ -69,8 +74,8 @@ function drawSwimPoster(t: Translate): string {
         wordSpacing: 44,
       }),
       drawText(details, 38, { marginTop: 56, lineHeight: 1.85 }),
-      placeMotif(drawDiscMotif(INK.red), 570, 770, 240),
-      placeMotif(drawWavesMotif([INK.sky, '#6aa3c4', INK.blue, INK.navy]), 0, 900, 880),
+      placeMotif(drawDiscMotif(INK.red), { left: 570, top: 770, size: 240 }),
+      placeMotif(drawScallopedBandsMotif([INK.sky, '#6aa3c4', INK.blue, INK.navy]), { left: 0, top: 900, size: 880 }),
     ),
   );
 }

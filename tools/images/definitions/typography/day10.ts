@@ -4,10 +4,10 @@ import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
-import { drawSteamingCupMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { drawScallopedBandsMotif, drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawCitrusMotif } from '../../illustration/print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawCitrusMotif } from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawPin, drawSheet } from '../../illustration/print/stationery';
 import { drawPlasterSurface, drawTileSurface } from '../../illustration/print/surfaces';
 
 function drawBakerySigns(t: Translate): string {
@@ -26,13 +26,13 @@ function drawBakerySigns(t: Translate): string {
     const screws = [150, 930].map((x) => drawPin(x, top + 160, INK.ochre, 22));
     return drawSheet({ top, height: 320, padding: 0, ...style }, name) + screws.join('');
   });
-  return drawStillLife(drawTileSurface('#dfcdb0', '#efe6d4', 250, 88), ...signs);
+  return drawLitLayers(drawTileSurface('#dfcdb0', '#efe6d4', 250, 88), ...signs);
 }
 
 function drawMarmaladeJar(t: Translate, fontFamily: string): string {
   const glass = 'linear-gradient(90deg,#b9530f,#f3a23c 12%,#ffd08a 16%,#e98a22 22%,#d9741a 75%,#993f0a)';
   const lid = 'linear-gradient(90deg,#9c7a34,#f1dc9a 18%,#c9a552 45%,#8a6826)';
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface(INK.celadon, '#e9e6d8'),
     drawBox({ left: 0, top: 1130, width: 1080, height: 220, background: 'linear-gradient(#9a6a3e,#bd8c58)' }),
     drawBox({
@@ -59,7 +59,7 @@ function drawMarmaladeJar(t: Translate, fontFamily: string): string {
           color: INK.navy,
           background: 'linear-gradient(90deg,#ddd2ba,#fdfaf3 16%,#faf4e6 72%,#cfc2a6)',
         },
-        placeMotif(drawCitrusMotif(INK.orange), 310, 30, 180),
+        placeMotif(drawCitrusMotif(INK.orange), { left: 310, top: 30, size: 180 }),
         drawText(t('Marmalade', '香橙果酱'), t(130, 160), { fontWeight: 600 }),
         drawText(t('Bitter orange, thick cut', '带皮慢熬　微苦回甘'), 52, { marginTop: 30 }),
       ),
@@ -77,11 +77,11 @@ function drawMarmaladeJar(t: Translate, fontFamily: string): string {
 }
 
 function drawWarningSign(t: Translate): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface('#d5e2e2'),
-    placeMotif(drawWavesMotif([INK.sky, '#8db6cc', '#5c90b8', INK.blue]), 0, 860, 1080),
+    placeMotif(drawScallopedBandsMotif([INK.sky, '#8db6cc', '#5c90b8', INK.blue]), { left: 0, top: 860, size: 1080 }),
     drawBox({ left: 510, top: 800, width: 60, height: 550, background: 'linear-gradient(90deg,#8b9296,#565d61)' }),
-    placeMotif(drawWavesMotif(['#28527f', INK.navy]), 0, 1170, 1080),
+    placeMotif(drawScallopedBandsMotif(['#28527f', INK.navy]), { left: 0, top: 1170, size: 1080 }),
     drawSheet(
       {
         top: 160,
@@ -106,6 +106,6 @@ export default [
   definePrint('typography_10_sans_jar', (t) => drawMarmaladeJar(t, FONTS.geometric)),
   definePrint('typography_10_warning', drawWarningSign),
   defineEditorBackground('typography_10_paper', INK.pine, () =>
-    placeMotif(drawSteamingCupMotif(INK.ochre), 450, 110, 190),
+    placeMotif(drawSteamingCupMotif(INK.ochre), { left: 450, top: 110, size: 190 }),
   ),
 ];

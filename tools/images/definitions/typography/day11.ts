@@ -2,9 +2,9 @@ import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
-import { drawHillsMotif, drawNoodleBowlMotif, drawWavesMotif } from '../../illustration/print/objectMotifs';
+import { drawHillsMotif, drawNoodleBowlMotif, drawScallopedBandsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
@@ -13,13 +13,13 @@ function drawMagazinePage(t: Translate): string {
     'The bus stops where the road does. From there it is an hour on foot to the white house, where someone will already have put the kettle on. Bring boots and a book.',
     '公路到头，班车也就到站了。再走一个钟头，便是那座白房子，屋里早有人烧上了水。带一双好走的鞋，再带一本书，就够了。',
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawTerrazzoSurface('#cfc6b4'),
     drawSheet(
       { padding: '540px 70px 0', rotate: '-1.5deg' },
       drawBox(
         { left: 0, top: 0, width: 880, height: 490, overflow: 'hidden' },
-        placeMotif(drawHillsMotif(), 0, -20, 880),
+        placeMotif(drawHillsMotif(), { left: 0, top: -20, size: 880 }),
       ),
       drawText(t('A slow weekend\nin the hills', '到山里\n过一个慢周末'), 96, {
         fontFamily: FONTS.display,
@@ -38,7 +38,7 @@ function drawMagazinePage(t: Translate): string {
 }
 
 function drawCookbook(t: Translate, titleFont: string): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.sand),
     drawSheet(
       {
@@ -57,7 +57,7 @@ function drawCookbook(t: Translate, titleFont: string): string {
         bottom: 100,
         lineHeight: 1.4,
       }),
-      placeMotif(drawNoodleBowlMotif(INK.navy), 470, 690, 380),
+      placeMotif(drawNoodleBowlMotif(INK.navy), { left: 470, top: 690, size: 380 }),
     ),
   );
 }
@@ -74,7 +74,7 @@ function drawFairFlyer(t: Translate): string {
       clipPath: 'polygon(0 0,100% 0,50% 100%)',
     }),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#587a94'),
     drawSheet(
       {
@@ -104,6 +104,6 @@ export default [
   definePrint('typography_11_two_families', (t) => drawCookbook(t, FONTS.display)),
   definePrint('typography_11_fair', drawFairFlyer),
   defineEditorBackground('typography_11_paper', INK.pink, () =>
-    placeMotif(drawWavesMotif([INK.terracotta, INK.plum, INK.navy]), 0, 850, 1080),
+    placeMotif(drawScallopedBandsMotif([INK.terracotta, INK.plum, INK.navy]), { left: 0, top: 850, size: 1080 }),
   ),
 ];

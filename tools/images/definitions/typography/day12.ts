@@ -4,21 +4,20 @@ import { drawBox, drawRow, drawText, drawVerticalText, placeMotif } from '../../
 import { drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawSprigMotif } from '../../illustration/print/plantMotifs';
-import { drawPencilMotif, drawSheet, drawStillLife, PAPER_SHADOW } from '../../illustration/print/stationery';
+import { drawPencilMotif, drawSheet, drawLitLayers, PAPER_SHADOW } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
 function drawStreetSign(): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#8d8f8c', '#c4c1b8', 250, 80),
     ...mapRange(4, (index) =>
-      placeMotif(
-        drawSprigMotif(index % 2 ? INK.pine : INK.moss, INK.yellow),
-        480 + index * 130,
-        -120 + index * 14,
-        400,
-        215 - index * 20,
-      ),
+      placeMotif(drawSprigMotif(index % 2 ? INK.pine : INK.moss, INK.yellow), {
+        left: 480 + index * 130,
+        top: -120 + index * 14,
+        size: 400,
+        rotation: 215 - index * 20,
+      }),
     ),
     drawSheet(
       {
@@ -54,11 +53,11 @@ function drawCafeCard(gapWidth: string): string {
     ['每天', '8', '点开门'],
     ['一杯', 'Latte', '起送'],
   ];
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#c79a64'),
     drawSheet(
       { background: INK.pine, color: INK.cream, padding: '450px 0 0 84px', borderRadius: 28 },
-      placeMotif(drawSteamingCupMotif(INK.ochre), 530, 90, 280),
+      placeMotif(drawSteamingCupMotif(INK.ochre), { left: 530, top: 90, size: 280 }),
       drawText(lines.map((runs) => runs.join(gap)).join('\n'), 102, { fontWeight: 500, lineHeight: 1.95 }),
     ),
   );
@@ -79,15 +78,15 @@ function drawManuscript(lines: string[]): string {
     });
     return drawBox({ display: 'flex', marginBottom: 56 }, ...cells);
   });
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.navy),
     drawSheet({ padding: '210px 90px 0', fontFamily: FONTS.kai, fontWeight: 500, textAlign: 'center' }, ...rows),
-    placeMotif(drawPencilMotif(INK.red), 330, 800, 640, 76),
+    placeMotif(drawPencilMotif(INK.red), { left: 330, top: 800, size: 640, rotation: 76 }),
   );
 }
 
 function drawTeaBox(): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.terracotta),
     drawSheet(
       {
@@ -108,7 +107,7 @@ function drawTeaBox(): string {
         },
         drawVerticalText('茉莉花茶', 170, { right: 56, top: 90, fontWeight: 600 }),
         drawVerticalText('Jasmine tea', 76, { right: 280, top: 100, letterSpacing: 1, fontWeight: 500 }),
-        placeMotif(drawSprigMotif(INK.moss, INK.ochre), 40, 620, 240, -8),
+        placeMotif(drawSprigMotif(INK.moss, INK.ochre), { left: 40, top: 620, size: 240, rotation: -8 }),
         drawText('净含量 100 克', 38, { left: 70, bottom: 60 }),
       ),
     ),

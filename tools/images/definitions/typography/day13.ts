@@ -4,6 +4,7 @@ import { definePrint } from '../../illustration/print/definePrint';
 import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
 import { drawCatMotif, drawDiscMotif, drawFerryMotif, drawUmbrellaMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
+import { drawSprigMotif, drawWheatMotif } from '../../illustration/print/plantMotifs';
 import {
   drawAubergineMotif,
   drawCarrotMotif,
@@ -11,11 +12,9 @@ import {
   drawLemonMotif,
   drawPeaMotif,
   drawRadishMotif,
-  drawSprigMotif,
   drawTomatoMotif,
-  drawWheatMotif,
-} from '../../illustration/print/plantMotifs';
-import { drawPin, drawSheet, drawStillLife } from '../../illustration/print/stationery';
+} from '../../illustration/print/produceMotifs';
+import { drawLitLayers, drawPin, drawSheet } from '../../illustration/print/stationery';
 import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
@@ -45,7 +44,10 @@ function drawSeedCatalogue(t: Translate, { columnCount, leadSpan = 1, hasGuides 
   const cells = items.slice(0, columnCount ** 2 - leadSpan ** 2 + 1).map(([motif, name, background], index) => {
     const span = index === 0 ? leadSpan : 1;
     const width = span * (columnWidth + GUTTER) - GUTTER;
-    const picture = drawBox({ width, height: width * 0.9 }, placeMotif(motif, width * 0.1, width * 0.05, width * 0.8));
+    const picture = drawBox(
+      { width, height: width * 0.9 },
+      placeMotif(motif, { left: width * 0.1, top: width * 0.05, size: width * 0.8 }),
+    );
     return drawBox(
       { gridArea: `span ${span} / span ${span}`, display: 'grid', gridTemplateRows: '1fr auto', gap: 6 },
       drawBox({ background, display: 'grid', alignContent: 'center' }, picture),
@@ -62,7 +64,7 @@ function drawSeedCatalogue(t: Translate, { columnCount, leadSpan = 1, hasGuides 
       background: '#1e8fd014',
     }),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#55684a'),
     drawSheet(
       { padding: '84px 60px 0', fontFamily: FONTS.geometric },
@@ -96,13 +98,18 @@ function drawWallCalendar(t: Translate): string {
     const ring = date === 17 ? { outline: `5px solid ${INK.blue}`, borderRadius: '50%' } : {};
     return drawText(date >= 1 && date <= 30 ? String(date) : '', 50, { color, lineHeight: '92px', ...ring });
   });
-  return drawStillLife(
+  return drawLitLayers(
     drawPlasterSurface(INK.ochre),
     drawSheet(
       { padding: '440px 60px 0', fontFamily: FONTS.geometric },
       drawBox({ left: 0, top: 0, width: 880, height: 410, background: INK.sky }),
       ...[INK.red, INK.navy, INK.yellow].map((color, index) =>
-        placeMotif(drawUmbrellaMotif(color), 60 + index * 260, 100, 240, index * 14 - 14),
+        placeMotif(drawUmbrellaMotif(color), {
+          left: 60 + index * 260,
+          top: 100,
+          size: 240,
+          rotation: index * 14 - 14,
+        }),
       ),
       drawText(t('April', '四月'), 92, { fontWeight: 600, margin: '0 0 16px 28px' }),
       drawBox({ display: 'grid', gridTemplateColumns: 'repeat(7,1fr)', textAlign: 'center' }, ...weekdays, ...dates),
@@ -122,7 +129,7 @@ function drawFilmPoster(t: Translate): string {
       { left: 60 + index * 262, top: 560, width: 236 },
       drawBox(
         { height: 236, background: [INK.blue, INK.cream, INK.ochre][index] },
-        placeMotif(motifs[index], 23, 23, 190),
+        placeMotif(motifs[index], { left: 23, top: 23, size: 190 }),
       ),
       drawText(t(`${5 + index * 7} July`, `7 月 ${5 + index * 7} 日`), 36, {
         margin: '28px 0 12px',
@@ -131,12 +138,12 @@ function drawFilmPoster(t: Translate): string {
       drawText(film, 42, { fontWeight: 700 }),
     ),
   );
-  return drawStillLife(
+  return drawLitLayers(
     drawTileSurface('#a85a40', '#c9b298', 250, 88),
     drawSheet(
       { background: '#18283c', color: INK.cream, padding: '80px 60px' },
       drawText(t('Films\non the\nroof', '天台\n电影'), t(146, 196), { fontWeight: 800, lineHeight: t(0.95, 1.08) }),
-      placeMotif(drawDiscMotif(INK.yellow), 584, 90, 236),
+      placeMotif(drawDiscMotif(INK.yellow), { left: 584, top: 90, size: 236 }),
       ...columns,
       drawText(t('Free. Bring a cushion.', '免费入场，请自带坐垫。'), 32, { left: 322, bottom: 44 }),
     ),

@@ -5,7 +5,7 @@ import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustrat
 import { drawBalloonMotif, drawDiscMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawPotPlantMotif, drawSprigMotif } from '../../illustration/print/plantMotifs';
-import { drawSheet, drawStillLife } from '../../illustration/print/stationery';
+import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
 import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
 
 function drawEnvelope(background: string): string {
@@ -37,20 +37,20 @@ function drawMoonInvitation(t: Translate): string {
     }),
     drawVerticalText('带件外套就好，月饼我们备着。', 34, { left: 90, top: 372 }),
   ].join('');
-  return drawStillLife(
+  return drawLitLayers(
     drawLinenSurface(INK.sand),
     drawEnvelope(INK.terracotta),
     drawSheet(
       { top: 130, width: 780, height: 1090, rotate: '-2deg', background: INK.navy, color: INK.cream },
-      placeMotif(drawDiscMotif(INK.yellow), 470, 70, 230),
-      placeMotif(drawSprigMotif(INK.moss, INK.white), 590, 120, 220, -62),
+      placeMotif(drawDiscMotif(INK.yellow), { left: 470, top: 70, size: 230 }),
+      placeMotif(drawSprigMotif(INK.moss, INK.white), { left: 590, top: 120, size: 220, rotation: -62 }),
       t(english, chinese),
     ),
   );
 }
 
 function drawHousewarmingInvitation(t: Translate, background: string, color: string): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawWoodSurface('#b98a58'),
     drawEnvelope(INK.ochre),
     drawSheet(
@@ -65,7 +65,7 @@ function drawHousewarmingInvitation(t: Translate, background: string, color: str
         outline: '3px solid',
         outlineOffset: -32,
       },
-      placeMotif(drawPotPlantMotif(INK.terracotta, '#7f9c58'), 280, 90, 240),
+      placeMotif(drawPotPlantMotif(INK.terracotta, '#7f9c58'), { left: 280, top: 90, size: 240 }),
       drawText(t('We have\nmoved', '新居\n暖房'), t(140, 150), {
         fontFamily: FONTS.display,
         fontWeight: 700,
@@ -82,7 +82,7 @@ function drawHousewarmingInvitation(t: Translate, background: string, color: str
 }
 
 function drawBirthdayInvitation(t: Translate): string {
-  return drawStillLife(
+  return drawLitLayers(
     drawTerrazzoSurface(INK.sky),
     drawSheet(
       {
@@ -94,8 +94,8 @@ function drawBirthdayInvitation(t: Translate): string {
         fontFamily: FONTS.geometric,
         fontWeight: 700,
       },
-      placeMotif(drawBalloonMotif(INK.white), 470, 150, 440, 10),
-      placeMotif(drawBalloonMotif(INK.blue), 430, 400, 380, -6),
+      placeMotif(drawBalloonMotif(INK.white), { left: 470, top: 150, size: 440, rotation: 10 }),
+      placeMotif(drawBalloonMotif(INK.blue), { left: 430, top: 400, size: 380, rotation: -6 }),
       drawText(t('Ada is', '朵朵'), 120),
       drawText(t('5', '5<span style="font-size:.14em">岁</span>'), 660, { color: INK.red, lineHeight: 0.92 }),
       drawText(t('Sunday at two\nThe park, by the ducks', '周日下午两点\n公园小鸭池边'), 58, { marginTop: 20 }),
@@ -111,8 +111,8 @@ function drawInvitationBorder(): string {
   const sprig = drawSprigMotif(INK.moss, INK.red);
   return (
     drawBox({ inset: 36, border: `3px solid ${INK.ochre}` }) +
-    placeMotif(sprig, 900, -20, 200, -135) +
-    placeMotif(sprig, -20, 900, 200, 45)
+    placeMotif(sprig, { left: 900, top: -20, size: 200, rotation: -135 }) +
+    placeMotif(sprig, { left: -20, top: 900, size: 200, rotation: 45 })
   );
 }
 

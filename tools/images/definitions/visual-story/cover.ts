@@ -1,15 +1,18 @@
-import { drawSky } from '../../illustration/cutPaper/backdrops';
-import { createBear, createBird } from '../../illustration/cutPaper/characters';
-import { defineCollage, drawPieces, placeFigure } from '../../illustration/cutPaper/drawing';
-import { cutEllipse, PAPER } from '../../illustration/cutPaper/pieces';
+import { cutBear, cutBird } from '../../illustration/cutPaper/characters';
+import { defineCollage } from '../../illustration/cutPaper/defineCollage';
+import { drawPieces } from '../../illustration/cutPaper/drawPieces';
+import { placeFigure } from '../../illustration/cutPaper/figure';
+import { PAPER } from '../../illustration/cutPaper/palette';
+import { cutCircle } from '../../illustration/cutPaper/pieces';
+import { drawSky } from '../../illustration/cutPaper/scenery';
 
-function drawCover(): string[] {
+function drawBirdOnBear(): string[] {
   return [
     drawSky(PAPER.celadon),
-    drawPieces([cutEllipse(180, 226, 132, 132)], PAPER.cream),
-    placeFigure(createBear({ gazeAngle: -90 }), 180, 570, 2.05),
-    placeFigure(createBird({ mood: 'happy', hasRaisedWings: true }), 180, 207, 1.2),
+    drawPieces([cutCircle([180, 226], 132)], PAPER.cream),
+    placeFigure(cutBear({ gazeAngle: -90 }), { x: 180, y: 570, scale: 2.05 }),
+    placeFigure(cutBird({ mood: 'happy', hasRaisedWings: true }), { x: 180, y: 207, scale: 1.2 }),
   ];
 }
 
-export default [defineCollage('visual_story_cover', drawCover)];
+export default [defineCollage('visual_story_cover', drawBirdOnBear)];

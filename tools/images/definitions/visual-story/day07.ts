@@ -1,9 +1,11 @@
-import { drawGround, drawRain, drawSky, drawStars, drawWaves } from '../../illustration/cutPaper/backdrops';
-import { createBoatFigure, createHouseFigure, createUmbrellaFigure } from '../../illustration/cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
-import { createCloudFigure, createPineTree, createPointedRock } from '../../illustration/cutPaper/nature';
-import { PAPER } from '../../illustration/cutPaper/pieces';
+import { cutBear, cutBird, cutFox } from '../../illustration/cutPaper/characters';
+import { defineCollage } from '../../illustration/cutPaper/defineCollage';
+import { drawCutPath } from '../../illustration/cutPaper/drawPieces';
+import { placeFigure } from '../../illustration/cutPaper/figure';
+import { cutCloud, cutPineTree, cutPointedRock } from '../../illustration/cutPaper/nature';
+import { cutBoat, cutHouse, cutUmbrella } from '../../illustration/cutPaper/objects';
+import { PAPER } from '../../illustration/cutPaper/palette';
+import { drawGround, drawPointedWaves, drawRain, drawSky, drawStars } from '../../illustration/cutPaper/scenery';
 
 /** Each step from 1 to 3 adds one change: a smaller bird, leaning trees, then the fox. */
 function drawWalkHome(step: number): string[] {
@@ -14,30 +16,40 @@ function drawWalkHome(step: number): string[] {
     drawStars(),
     drawCutPath('M-10 290Q200 150 370 270L370 460L-10 460', PAPER.violet),
     drawCutPath('M196 214Q150 270 186 310Q200 340 130 370L230 370Q246 330 206 296Q176 264 206 214', PAPER.mauve),
-    placeFigure(createHouseFigure(), 200, 220, 0.48, { color: PAPER.red }),
+    placeFigure(cutHouse(), { x: 200, y: 220, scale: 0.48, color: PAPER.red }),
     drawGround(PAPER.mauve),
-    step >= 3 ? placeFigure(createFox({ mood: 'stern', gazeAngle: 30 }), 332, 384, 1.45, { isFlipped: true }) : '',
-    placeFigure(createPineTree(), 20, 396, 2.2, { rotation: lean }),
-    placeFigure(createPineTree(), 388, 436, 2.4, { rotation: -lean * 0.7 }),
-    placeFigure(createBird({ gazeAngle: -40 }), 150, 424, birdScale),
+    step >= 3
+      ? placeFigure(cutFox({ mood: 'stern', gazeAngle: 30 }), { x: 332, y: 384, scale: 1.45, isFlipped: true })
+      : '',
+    placeFigure(cutPineTree(), { x: 20, y: 396, scale: 2.2, rotation: lean }),
+    placeFigure(cutPineTree(), { x: 388, y: 436, scale: 2.4, rotation: -lean * 0.7 }),
+    placeFigure(cutBird({ gazeAngle: -40 }), { x: 150, y: 424, scale: birdScale }),
   ];
 }
 
 function drawRescue(): string[] {
   return [
     drawSky('#66798c'),
-    placeFigure(createCloudFigure(), 90, 76, 2, { color: PAPER.plum }),
+    placeFigure(cutCloud(), { x: 90, y: 76, scale: 2, color: PAPER.plum }),
     drawRain(),
-    drawWaves(290, PAPER.sky, 34, 64),
-    placeFigure(createPointedRock(), 300, 420, 2.3, { color: PAPER.plum }),
-    placeFigure(createBird({ mood: 'worried', gazeAngle: 40, hasRaisedWings: true }), 304, 146, 0.7, {
+    drawPointedWaves(PAPER.sky, { crestY: 290, depth: 34, wavelength: 64 }),
+    placeFigure(cutPointedRock(), { x: 300, y: 420, scale: 2.3, color: PAPER.plum }),
+    placeFigure(cutBird({ mood: 'worried', gazeAngle: 40, hasRaisedWings: true }), {
+      x: 304,
+      y: 146,
+      scale: 0.7,
       isFlipped: true,
     }),
-    placeFigure(createUmbrellaFigure(), 130, 262, 0.95, { rotation: 38 }),
-    placeFigure(createBear({ mood: 'stern', gazeAngle: -30, armAngles: [112, -26] }), 96, 368, 0.82, { rotation: -14 }),
-    placeFigure(createBoatFigure(), 100, 378, 1.05, { rotation: -16 }),
-    drawWaves(356, PAPER.water, 30, 70),
-    drawWaves(398, PAPER.night, 34, 80),
+    placeFigure(cutUmbrella(), { x: 130, y: 262, scale: 0.95, rotation: 38 }),
+    placeFigure(cutBear({ mood: 'stern', gazeAngle: -30, armAngles: [112, -26] }), {
+      x: 96,
+      y: 368,
+      scale: 0.82,
+      rotation: -14,
+    }),
+    placeFigure(cutBoat(), { x: 100, y: 378, scale: 1.05, rotation: -16 }),
+    drawPointedWaves(PAPER.water, { crestY: 356, depth: 30, wavelength: 70 }),
+    drawPointedWaves(PAPER.night, { crestY: 398, depth: 34, wavelength: 80 }),
   ];
 }
 

@@ -1,46 +1,49 @@
-import { drawBeach, drawDusk, drawGround, drawSky } from '../../illustration/cutPaper/backdrops';
-import { createKiteFigure } from '../../illustration/cutPaper/belongings';
-import { createBear, createBird, createFox, createHeron } from '../../illustration/cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
-import { createLeafFigure, createPearFigure, createRoundTree } from '../../illustration/cutPaper/nature';
-import { PAPER } from '../../illustration/cutPaper/pieces';
+import { drawBeach, drawDusk } from '../../illustration/cutPaper/backdrops';
+import { cutBear, cutBird, cutFox, cutHeron } from '../../illustration/cutPaper/characters';
+import { defineCollage } from '../../illustration/cutPaper/defineCollage';
+import { drawCutPath } from '../../illustration/cutPaper/drawPieces';
+import { placeFigure } from '../../illustration/cutPaper/figure';
+import { cutLooseLeaf, cutPear, cutRoundTree } from '../../illustration/cutPaper/nature';
+import { cutKite } from '../../illustration/cutPaper/objects';
+import { PAPER } from '../../illustration/cutPaper/palette';
+import { drawGround, drawSky } from '../../illustration/cutPaper/scenery';
 
 function drawDistantKite(): string[] {
   return [
     drawBeach(),
-    placeFigure(createKiteFigure(), 316, 44, 0.4, { rotation: 24, color: PAPER.white }),
-    placeFigure(createHeron({ gazeAngle: -36 }), 150, 384, 1.1),
-    placeFigure(createBear({ gazeAngle: -45 }), 72, 410, 0.95, { rotation: -4 }),
-    placeFigure(createFox({ gazeAngle: -70 }), 236, 422, 0.95),
-    placeFigure(createBird({ gazeAngle: -70 }), 322, 436, 0.62, { rotation: -14 }),
+    placeFigure(cutKite(), { x: 316, y: 44, scale: 0.4, rotation: 24, color: PAPER.white }),
+    placeFigure(cutHeron({ gazeAngle: -36 }), { x: 150, y: 384, scale: 1.1 }),
+    placeFigure(cutBear({ gazeAngle: -45 }), { x: 72, y: 410, scale: 0.95, rotation: -4 }),
+    placeFigure(cutFox({ gazeAngle: -70 }), { x: 236, y: 422, scale: 0.95 }),
+    placeFigure(cutBird({ gazeAngle: -70 }), { x: 322, y: 436, scale: 0.62, rotation: -14 }),
   ];
 }
 
-function drawTemptation(gazeAngle: number): string[] {
+function drawFoxGaze(gazeAngle: number): string[] {
   return [
     drawSky(PAPER.celadon),
     drawGround(PAPER.moss),
     drawCutPath('M216 116Q300 112 370 96L370 110Q300 122 216 120', PAPER.brown),
-    placeFigure(createBird({ mood: 'asleep' }), 280, 113, 1, { isFlipped: true }),
-    placeFigure(createFox({ gazeAngle, eyeRadius: 8 }), -6, 530, 3.8),
-    placeFigure(createPearFigure(), 270, 424, 1.9),
+    placeFigure(cutBird({ mood: 'asleep' }), { x: 280, y: 113, isFlipped: true }),
+    placeFigure(cutFox({ gazeAngle, eyeRadius: 8 }), { x: -6, y: 530, scale: 3.8 }),
+    placeFigure(cutPear(), { x: 270, y: 424, scale: 1.9 }),
   ];
 }
 
-function drawOffstageSurprise(): string[] {
+function drawGazeOutOfFrame(): string[] {
   return [
     drawDusk(),
-    placeFigure(createRoundTree(), 24, 366, 1.8, { color: PAPER.terracotta }),
-    placeFigure(createBear({ mood: 'surprised' }), 134, 404, 1.1),
-    placeFigure(createBird({ mood: 'happy', hasRaisedWings: true }), 264, 412, 0.95),
-    placeFigure(createLeafFigure(), 326, 220, 0.6, { rotation: 200 }),
-    placeFigure(createLeafFigure(), 290, 160, 0.5, { rotation: 150 }),
+    placeFigure(cutRoundTree(), { x: 24, y: 366, scale: 1.8, color: PAPER.terracotta }),
+    placeFigure(cutBear({ mood: 'surprised' }), { x: 134, y: 404, scale: 1.1 }),
+    placeFigure(cutBird({ mood: 'happy', hasRaisedWings: true }), { x: 264, y: 412, scale: 0.95 }),
+    placeFigure(cutLooseLeaf(), { x: 326, y: 220, scale: 0.6, rotation: 200 }),
+    placeFigure(cutLooseLeaf(), { x: 290, y: 160, scale: 0.5, rotation: 150 }),
   ];
 }
 
 export default [
   defineCollage('visual_story_10_kite', drawDistantKite),
-  defineCollage('visual_story_10_at_pear', () => drawTemptation(58)),
-  defineCollage('visual_story_10_at_bird', () => drawTemptation(-52)),
-  defineCollage('visual_story_10_offstage', drawOffstageSurprise),
+  defineCollage('visual_story_10_at_pear', () => drawFoxGaze(58)),
+  defineCollage('visual_story_10_at_bird', () => drawFoxGaze(-52)),
+  defineCollage('visual_story_10_offstage', drawGazeOutOfFrame),
 ];

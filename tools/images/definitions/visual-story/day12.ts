@@ -1,15 +1,13 @@
-import { drawMeadow, drawSky, drawSnowfield } from '../../illustration/cutPaper/backdrops';
-import { createBowlFigure } from '../../illustration/cutPaper/belongings';
-import { createBear, createBird, createFox } from '../../illustration/cutPaper/characters';
-import { defineCollage, drawCutPath, placeFigure } from '../../illustration/cutPaper/drawing';
-import {
-  createFernFigure,
-  createPearCore,
-  createPearFigure,
-  createRoundTree,
-} from '../../illustration/cutPaper/nature';
-import { type Bounds, drawComicPage } from '../../illustration/cutPaper/panels';
-import { PAPER } from '../../illustration/cutPaper/pieces';
+import { drawMeadow, drawSnowfield } from '../../illustration/cutPaper/backdrops';
+import { cutBear, cutBird, cutFox } from '../../illustration/cutPaper/characters';
+import { type Bounds, drawComicPage } from '../../illustration/cutPaper/comicPage';
+import { defineCollage } from '../../illustration/cutPaper/defineCollage';
+import { drawCutPath } from '../../illustration/cutPaper/drawPieces';
+import { placeFigure } from '../../illustration/cutPaper/figure';
+import { cutFern, cutPear, cutPearCore, cutRoundTree } from '../../illustration/cutPaper/nature';
+import { cutBowl } from '../../illustration/cutPaper/objects';
+import { PAPER } from '../../illustration/cutPaper/palette';
+import { drawSky } from '../../illustration/cutPaper/scenery';
 import type { Point } from '../../illustration/points';
 
 const WIDE_VIEW: Bounds = [0, 205, 360, 223];
@@ -18,20 +16,20 @@ function drawVanishedPear(): string[] {
   return drawComicPage(1, WIDE_VIEW, [
     [
       drawMeadow(PAPER.peach),
-      placeFigure(createFox({ gazeAngle: 30 }), 126, 400, 1.35),
-      placeFigure(createPearFigure(), 290, 400, 1.7),
+      placeFigure(cutFox({ gazeAngle: 30 }), { x: 126, y: 400, scale: 1.35 }),
+      placeFigure(cutPear(), { x: 290, y: 400, scale: 1.7 }),
     ],
     [
       drawMeadow(PAPER.peach),
-      placeFigure(createFox({ gazeAngle: -130 }), 126, 400, 1.35),
-      placeFigure(createPearCore(), 290, 400, 1.7),
+      placeFigure(cutFox({ gazeAngle: -130 }), { x: 126, y: 400, scale: 1.35 }),
+      placeFigure(cutPearCore(), { x: 290, y: 400, scale: 1.7 }),
     ],
   ]);
 }
 
 function drawReaction(subject: string[]): string[] {
   return drawComicPage(1, WIDE_VIEW, [
-    [drawSky(PAPER.cream), placeFigure(createBear({ gazeAngle: 70 }), 180, 660, 2.35)],
+    [drawSky(PAPER.cream), placeFigure(cutBear({ gazeAngle: 70 }), { x: 180, y: 660, scale: 2.35 })],
     subject,
   ]);
 }
@@ -43,16 +41,16 @@ function drawTable(): string {
 function drawPearBowl(): string[] {
   return [
     drawTable(),
-    ...[-1, 1, 0].map((side) => placeFigure(createPearFigure(), 180 + side * 38, 354, 2, { rotation: side * 16 })),
-    placeFigure(createBowlFigure(), 180, 402, 2.8),
+    ...[-1, 1, 0].map((side) => placeFigure(cutPear(), { x: 180 + side * 38, y: 354, scale: 2, rotation: side * 16 })),
+    placeFigure(cutBowl(), { x: 180, y: 402, scale: 2.8 }),
   ];
 }
 
 function drawSleepingBird(): string[] {
   return [
     drawTable(),
-    placeFigure(createBird({ mood: 'asleep' }), 180, 392, 1.95),
-    placeFigure(createBowlFigure(), 180, 402, 2.8),
+    placeFigure(cutBird({ mood: 'asleep' }), { x: 180, y: 392, scale: 1.95 }),
+    placeFigure(cutBowl(), { x: 180, y: 402, scale: 2.8 }),
   ];
 }
 
@@ -65,14 +63,14 @@ function drawGrownTree(): string[] {
   return drawComicPage(1, WIDE_VIEW, [
     [
       drawSnowfield(),
-      placeFigure(createBear({ gazeAngle: 35 }), 96, 400, 0.72),
-      placeFigure(createFernFigure(), 240, 398, 0.5, { color: PAPER.moss }),
+      placeFigure(cutBear({ gazeAngle: 35 }), { x: 96, y: 400, scale: 0.72 }),
+      placeFigure(cutFern(), { x: 240, y: 398, scale: 0.5, color: PAPER.moss }),
     ],
     [
       drawMeadow(PAPER.sky),
-      placeFigure(createBear({ mood: 'happy', armAngles: [215, -35] }), 96, 400, 0.72),
-      placeFigure(createRoundTree(), 240, 398, 1.02),
-      ...pearPositions.map(([x, y]) => placeFigure(createPearFigure(), x, y, 0.5)),
+      placeFigure(cutBear({ mood: 'happy', armAngles: [215, -35] }), { x: 96, y: 400, scale: 0.72 }),
+      placeFigure(cutRoundTree(), { x: 240, y: 398, scale: 1.02 }),
+      ...pearPositions.map(([x, y]) => placeFigure(cutPear(), { x, y, scale: 0.5 })),
     ],
   ]);
 }

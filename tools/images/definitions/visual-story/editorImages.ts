@@ -7,18 +7,21 @@ import {
   drawSnowfield,
   drawSunset,
 } from '../../illustration/cutPaper/backdrops';
-import { drawCollage, drawPieces } from '../../illustration/cutPaper/drawing';
-import { drawViewport } from '../../illustration/cutPaper/panels';
-import { cutEllipse, PAPER } from '../../illustration/cutPaper/pieces';
-import { defineSpriteOverlay, needsOverlay, SPRITE_SOURCES } from '../../illustration/cutPaper/sprites';
+import { type Bounds, drawViewport } from '../../illustration/cutPaper/comicPage';
+import { COLLAGE_WIDTH, drawCollage } from '../../illustration/cutPaper/defineCollage';
+import { drawPieces } from '../../illustration/cutPaper/drawPieces';
+import { PAPER } from '../../illustration/cutPaper/palette';
+import { cutEllipse } from '../../illustration/cutPaper/pieces';
+import { defineSpriteOverlay, needsOverlay } from '../../illustration/cutPaper/sprites';
+import { SPRITE_SOURCES } from '../../illustration/cutPaper/spriteSources';
 import { defineIllustration } from '../../illustration/defineIllustration';
 import type { ImageDefinition } from '../../imageDefinition';
 
 function drawBlankMoon(): string {
-  return drawNight() + drawPieces([cutEllipse(180, 226, 136, 134)], PAPER.yellow);
+  return drawNight() + drawPieces([cutEllipse([180, 226], [136, 134])], PAPER.yellow);
 }
 
-const STAGES = {
+const EDITOR_BACKDROPS = {
   meadow: drawMeadow,
   dusk: drawDusk,
   snow: drawSnowfield,
@@ -29,16 +32,16 @@ const STAGES = {
 };
 
 /** Defines the square background of a composition_editor panel. */
-function defineStage(name: string, drawBackdrop: () => string): ImageDefinition {
-  return defineIllustration(
-    `visual_story_stage_${name}`,
-    () => drawCollage([drawViewport([0, 0, 360, 360], [0, 65, 360, 360], [drawBackdrop()])], [360, 360]),
-    { size: [1080, 1080] },
-  );
+function defineEditorBackdrop(name: string, drawBackdrop: () => string): ImageDefinition {
+  const frame: Bounds = [0, 0, COLLAGE_WIDTH, COLLAGE_WIDTH];
+  const view: Bounds = [0, 65, COLLAGE_WIDTH, COLLAGE_WIDTH];
+  const drawMarkup = (): string =>
+    drawCollage([drawViewport(frame, view, [drawBackdrop()])], [COLLAGE_WIDTH, COLLAGE_WIDTH]);
+  return defineIllustration(`visual_story_stage_${name}`, drawMarkup, { size: [1080, 1080] });
 }
 
 export default [
-  ...Object.entries(STAGES).map(([name, drawBackdrop]) => defineStage(name, drawBackdrop)),
+  ...Object.entries(EDITOR_BACKDROPS).map(([name, drawBackdrop]) => defineEditorBackdrop(name, drawBackdrop)),
   ...Object.entries(SPRITE_SOURCES)
     .filter(([, source]) => needsOverlay(source))
     .map(([name, source]) => defineSpriteOverlay(name, source)),

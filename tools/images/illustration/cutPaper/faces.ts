@@ -1,5 +1,6 @@
 import { getPointAtAngle, type Point } from '../points';
-import { convertToMark, cutCrescent, cutEllipse, cutStrip, PAPER, type Piece } from './pieces';
+import { PAPER } from './palette';
+import { convertToMark, cutCircle, cutCrescent, cutEllipse, cutStrip, type Piece } from './pieces';
 
 export type Mood = 'calm' | 'happy' | 'asleep' | 'worried' | 'stern' | 'surprised';
 
@@ -15,14 +16,15 @@ const BROW_SLOPES: Partial<Record<Mood, number>> = { worried: -0.38, stern: 0.42
 /** `inwardSign` is 1 if the nose is to the right of the eye and -1 if it is to the left. */
 export function cutEye([x, y]: Point, radius: number, inwardSign: number, expression: Expression): Piece[] {
   const { mood = 'calm', gazeAngle = 0 } = expression;
-  if (mood === 'happy')
-    return [convertToMark(cutCrescent(x, y + radius * 0.4, radius * 1.15, -radius * 1.3, PAPER.ink))];
-  if (mood === 'asleep') return [convertToMark(cutCrescent(x, y, radius * 1.15, radius * 0.8, PAPER.ink))];
+  const cutEyelid = (tipY: number, depth: number): Piece =>
+    convertToMark(cutCrescent([x, tipY], { radius: radius * 1.15, depth }, PAPER.ink));
+  if (mood === 'happy') return [cutEyelid(y + radius * 0.4, -radius * 1.3)];
+  if (mood === 'asleep') return [cutEyelid(y, radius * 0.8)];
 
   const [whiteRadius, pupilRadius] = mood === 'surprised' ? [radius * 1.25, radius * 0.42] : [radius, radius * 0.58];
   const pieces = [
-    cutEllipse(x, y, whiteRadius, whiteRadius * 1.08, PAPER.white),
-    cutEllipse(...getPointAtAngle([x, y], radius * 0.4, gazeAngle), pupilRadius, pupilRadius, PAPER.ink),
+    cutEllipse([x, y], [whiteRadius, whiteRadius * 1.08], PAPER.white),
+    cutCircle(getPointAtAngle([x, y], radius * 0.4, gazeAngle), pupilRadius, PAPER.ink),
   ];
   const slope = BROW_SLOPES[mood];
   if (slope) {
@@ -36,7 +38,7 @@ export function cutEye([x, y]: Point, radius: number, inwardSign: number, expres
 const MOUTH_DEPTHS = { calm: 0.15, happy: 1, asleep: 0.4, worried: -0.4, stern: -0.4 };
 
 export function cutMouth([x, y]: Point, radius: number, { mood = 'calm' }: Expression): Piece {
-  if (mood === 'surprised') return convertToMark(cutEllipse(x, y + 1, radius * 0.5, radius * 0.65, PAPER.ink));
+  if (mood === 'surprised') return convertToMark(cutEllipse([x, y + 1], [radius * 0.5, radius * 0.65], PAPER.ink));
   const depth = MOUTH_DEPTHS[mood] * radius;
-  return convertToMark(cutCrescent(x, y - depth * 0.5, radius, depth, PAPER.ink));
+  return convertToMark(cutCrescent([x, y - depth * 0.5], { radius, depth }, PAPER.ink));
 }

@@ -2,35 +2,8 @@ import { Path } from 'three';
 
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
-import { createLeafPath } from '../pathData';
+import { createLeafPath, type LeafShape } from '../pathData';
 import { getAngle, getPointAtAngle, type Point } from '../points';
-
-export const PAPER = {
-  ink: '#26232b',
-  white: '#fcf7ea',
-  cream: '#f3e6c8',
-  sand: '#dfc596',
-  yellow: '#f2c94f',
-  ochre: '#e2a02f',
-  peach: '#f3c3a0',
-  pink: '#eba08f',
-  red: '#dc4a2b',
-  terracotta: '#b5623f',
-  brown: '#7a5238',
-  mauve: '#a58bab',
-  violet: '#6c5a86',
-  plum: '#43355a',
-  night: '#1f2c4c',
-  blue: '#4470a8',
-  water: '#6ba0b8',
-  sky: '#c3dde0',
-  grey: '#a3adb3',
-  celadon: '#aec9ad',
-  lime: '#bfc95a',
-  grass: '#8aa65c',
-  moss: '#5d8149',
-  pine: '#2d5747',
-} as const;
 
 export interface Piece {
   points: Point[];
@@ -38,14 +11,6 @@ export interface Piece {
   fill?: string;
   /** A mark is drawn on the paper below it, so it has no shadow or texture. */
   isMark?: boolean;
-}
-
-export interface PaperFigure {
-  /** The point that placeFigure positions. For a standing figure, it is between the feet. */
-  anchor: Point;
-  color: string;
-  /** In paint order. */
-  pieces: Piece[];
 }
 
 const MAX_FACET_LENGTH = 11;
@@ -74,13 +39,16 @@ export function cutPath(pathData: string, fill?: string): Piece {
   return { points: createFacets(outline.closePath()), fill };
 }
 
-export function cutEllipse(x: number, y: number, radiusX: number, radiusY: number, fill?: string): Piece {
-  return { points: createFacets(new Path().absellipse(x, y, radiusX, radiusY, 0, 2 * Math.PI)), fill };
+export function cutEllipse(center: Point, radii: readonly [x: number, y: number], fill?: string): Piece {
+  return { points: createFacets(new Path().absellipse(...center, ...radii, 0, 2 * Math.PI)), fill };
 }
 
-/** `angle` is in degrees, clockwise from the positive x axis. */
-export function cutLeaf(base: Point, length: number, width: number, angle: number, fill?: string): Piece {
-  return cutPath(createLeafPath(base, { length, width, angle }).replace('Z', ''), fill);
+export function cutCircle(center: Point, radius: number, fill?: string): Piece {
+  return cutEllipse(center, [radius, radius], fill);
+}
+
+export function cutLeaf(base: Point, shape: LeafShape, fill?: string): Piece {
+  return cutPath(createLeafPath(base, shape).replace('Z', ''), fill);
 }
 
 /** Cuts a straight strip with round ends. */
@@ -92,8 +60,8 @@ export function cutStrip(start: Point, end: Point, width: number, fill?: string)
   return { points, fill };
 }
 
-/** Cuts a crescent whose tips are level with y. A positive `depth` curves it like a smile. */
-export function cutCrescent(x: number, y: number, radius: number, depth: number, fill?: string): Piece {
+/** Cuts a crescent whose tips are level with y. A positive `depth` curves its middle downwards. */
+export function cutCrescent([x, y]: Point, { radius, depth }: { radius: number; depth: number }, fill?: string): Piece {
   const thickness = Math.sign(depth) * radius * 0.7;
   return cutPath(
     `M${x - radius} ${y}Q${x} ${y + depth} ${x + radius} ${y}Q${x} ${y + depth + thickness} ${x - radius} ${y}`,
@@ -108,12 +76,4 @@ export function convertToMark(piece: Piece): Piece {
 /** Returns piece followed by a translucent copy, which shades it whatever the colour of its figure. */
 export function tintPiece(piece: Piece, tint = '#1a0a1430'): Piece[] {
   return [piece, { points: piece.points, fill: tint, isMark: true }];
-}
-
-export function createSilhouette({ anchor, pieces }: PaperFigure, color: string = PAPER.ink): PaperFigure {
-  return {
-    anchor,
-    color,
-    pieces: pieces.filter(({ isMark }) => !isMark).map(({ points }) => ({ points, isMark: true })),
-  };
 }

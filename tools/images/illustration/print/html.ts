@@ -34,8 +34,16 @@ export function drawRow(style: CSSProperties, ...children: string[]): string {
   return drawBox({ display: 'flex', justifyContent: 'space-between', alignItems: 'baseline', ...style }, ...cells);
 }
 
-/** Places SVG elements that are drawn in a 200 × 200 box. `rotation` is clockwise, in degrees. */
-export function placeMotif(elements: string, left: number, top: number, size: number, rotation = 0): string {
+interface MotifPlacement {
+  left: number;
+  top: number;
+  size: number;
+  /** Clockwise around the centre, in degrees. */
+  rotation?: number;
+}
+
+/** Positions a motif: SVG elements that are drawn in a box of 200 × 200 units and may overflow it. */
+export function placeMotif(elements: string, { left, top, size, rotation = 0 }: MotifPlacement): string {
   const svg = `<svg viewBox="0 0 200 200" style="display:block;overflow:visible">${elements}</svg>`;
   return drawBox({ left, top, width: size, height: size, rotate: `${rotation}deg` }, svg);
 }

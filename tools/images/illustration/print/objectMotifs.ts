@@ -74,7 +74,7 @@ export function drawBalloonMotif(color: string): string {
 }
 
 /** Draws one scalloped band for each colour. The bands start at the top of the box and fill it. */
-export function drawWavesMotif(colors: string[]): string {
+export function drawScallopedBandsMotif(colors: string[]): string {
   const scallops = 'q12.5 11 25 0'.repeat(10);
   return colors
     .map((color, index) => `<path d="M${-12.5 * (index % 2)} ${index * 13}${scallops}V200H-20z" fill="${color}"/>`)

@@ -12,7 +12,7 @@ const WINDOW_LIGHT = [
 ].join();
 
 /** Stacks layers in paint order and lights them from the top left. */
-export function drawStillLife(...layers: string[]): string {
+export function drawLitLayers(...layers: string[]): string {
   const textDefaults = { color: INK.black, fontFamily: FONTS.grotesque, lineHeight: 1.25 };
   const light = drawBox({ inset: 0, background: WINDOW_LIGHT });
   return drawBox({ inset: 0, fontVariantNumeric: 'lining-nums', ...textDefaults }, ...layers, light);

@@ -2,7 +2,7 @@ import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './fills';
 
 const TRIM_COLOR = '#faf6ec';
 
@@ -56,8 +56,7 @@ function createGrassTuft(x: number, y: number, color: string): FilledShape {
   );
 }
 
-export function createBeachHuts(hutColors: string[], seaColor: string): FilledShape[] {
-  const random = createRandom(4);
+function createSkyWithGulls(): FilledShape[] {
   return [
     fillBelow('#d3e3e8'),
     tintPath(
@@ -66,6 +65,12 @@ export function createBeachHuts(hutColors: string[], seaColor: string): FilledSh
       0.75,
     ),
     fillPath('M250 46q8-6 13 1q6-7 14-3q-9 0-14 7q-5-6-13-5ZM290 28q6-4 9 1q4-5 10-2q-6 0-10 5q-3-5-9-4Z', '#66707c'),
+  ];
+}
+
+function createSeaAndSand(seaColor: string): FilledShape[] {
+  const random = createRandom(4);
+  return [
     fillBelow(seaColor, 168),
     tintPath(
       mapRange(22, () => createEllipsePath(random(0, 360), random(174, 212), random(6, 16), 0.6)),
@@ -78,6 +83,13 @@ export function createBeachHuts(hutColors: string[], seaColor: string): FilledSh
       mapRange(26, () => createEllipsePath(random(0, 360), random(272, 366), random(1.5, 5), 0.9)),
       0.1,
     ),
+  ];
+}
+
+export function createBeachHuts(hutColors: string[], seaColor: string): FilledShape[] {
+  return [
+    ...createSkyWithGulls(),
+    ...createSeaAndSand(seaColor),
     ...hutColors.flatMap((color, index) => createHut(color, 64 + index * 116)),
     createGrassTuft(30, 346, '#9a9e72'),
     createGrassTuft(62, 366, '#7c8660'),

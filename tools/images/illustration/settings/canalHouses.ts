@@ -2,7 +2,17 @@ import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import type { Point } from '../points';
+import { fillBelow, shadePath } from './fills';
+
+const LANTERN_X_VALUES = [62, 118];
+const WINDOW_POSITIONS: Point[] = [
+  [80, 84],
+  [175, 168],
+  [270, 122],
+  [234, 172],
+  [306, 172],
+];
 
 /** A tiled wall cap with upturned ends. */
 function createCopingPath(x: number, y: number, width: number): string {
@@ -17,24 +27,24 @@ function createSteppedGable(
   lightnessOffset: number,
 ): FilledShape[] {
   const steps = [
-    [0, 48, 30],
-    [26, 24, 28],
-    [50, 0, 44],
-    [90, 24, 28],
-    [114, 48, 30],
+    { left: 0, drop: 48, width: 30 },
+    { left: 26, drop: 24, width: 28 },
+    { left: 50, drop: 0, width: 44 },
+    { left: 90, drop: 24, width: 28 },
+    { left: 114, drop: 48, width: 30 },
   ];
   return [
     fillPath(
-      steps.map(([left, drop, width]) => `M${x + left} ${top + drop}h${width}V226h${-width}Z`),
+      steps.map(({ left, drop, width }) => `M${x + left} ${top + drop}h${width}V226h${-width}Z`),
       wallColor,
       lightnessOffset,
     ),
     shadePath(
-      steps.map(([left, drop, width]) => createRectanglePath(x + left, top + drop, width, 5)),
+      steps.map(({ left, drop, width }) => createRectanglePath(x + left, top + drop, width, 5)),
       0.12,
     ),
     fillPath(
-      steps.map(([left, drop, width]) => createCopingPath(x + left, top + drop, width)),
+      steps.map(({ left, drop, width }) => createCopingPath(x + left, top + drop, width)),
       roofColor,
     ),
   ];
@@ -67,47 +77,44 @@ function createWillow(): FilledShape {
   return fillPath(leaves.flat(), '#87957c');
 }
 
-export function createCanalHouses(
-  wallColor: string,
-  roofColor: string,
-  mistColor: string,
-  lanternColor: string,
-): FilledShape[] {
-  const random = createRandom(6);
-  const lanternXValues = [62, 118];
+function createTiledHall(wallColor: string, roofColor: string): FilledShape[] {
   return [
-    fillBelow(mistColor),
-    fillPath('M0 70Q60 0 130 44T260 40T360 56V226H0Z', mistColor, -0.035),
     fillPath(createRectanglePath(0, 140, 360, 86), wallColor, -0.09),
     fillPath(createRectanglePath(0, 108, 360, 34), roofColor, 0.08),
     fillPath(
       mapRange(72, (index) => createRectanglePath(index * 5, 108, 1.4, 36)),
       roofColor,
     ),
-    ...createSteppedGable(18, 44, wallColor, roofColor, 0),
-    ...createSteppedGable(208, 82, wallColor, roofColor, -0.035),
-    ...[
-      [80, 84],
-      [175, 168],
-      [270, 122],
-      [234, 172],
-      [306, 172],
-    ].flatMap(([x, y]) => createLatticeWindow(x, y, wallColor, roofColor)),
-    shadePath('M18 226v-16q20-12 36-2t44 0t64-4v22ZM208 226v-12q30-8 60 0t84-4v16Z', 0.07),
+  ];
+}
+
+function createDoorWithLanterns(roofColor: string, lanternColor: string): FilledShape[] {
+  return [
     fillPath([createCopingPath(60, 156, 60), 'M76 168h13.5v58H76ZM90.5 168H104v58H90.5Z'], roofColor),
     fillPath(
-      lanternXValues.map((x) => createRectanglePath(x - 0.5, 156, 1, 32) + createRectanglePath(x - 3, 163, 6, 18)),
+      LANTERN_X_VALUES.map((x) => createRectanglePath(x - 0.5, 156, 1, 32) + createRectanglePath(x - 3, 163, 6, 18)),
       roofColor,
     ),
     fillPath(
-      lanternXValues.map((x) => createEllipsePath(x, 172, 8, 7.5)),
+      LANTERN_X_VALUES.map((x) => createEllipsePath(x, 172, 8, 7.5)),
       lanternColor,
     ),
+  ];
+}
+
+function createQuay(roofColor: string): FilledShape[] {
+  return [
     fillBelow(roofColor, 226, 0.24),
     shadePath([
       createRectanglePath(0, 234, 360, 0.8),
       ...mapRange(24, (index) => createRectanglePath(index * 15, 226 + (index % 2) * 8, 0.8, 8)),
     ]),
+  ];
+}
+
+function createCanalWater(mistColor: string, wallColor: string, lanternColor: string): FilledShape[] {
+  const random = createRandom(6);
+  return [
     fillBelow(mistColor, 242, -0.1),
     tintPath(
       mapRange(18, (row) =>
@@ -117,12 +124,17 @@ export function createCanalHouses(
       0.6,
     ),
     tintPath(
-      lanternXValues.flatMap((x) =>
+      LANTERN_X_VALUES.flatMap((x) =>
         mapRange(3, (row) => createEllipsePath(x + random(-2, 2), 286 + row * 4.5, 7, 1.3)),
       ),
       lanternColor,
       0.55,
     ),
+  ];
+}
+
+function createCoveredBoat(roofColor: string): FilledShape[] {
+  return [
     shadePath(createEllipsePath(226, 290, 50, 4), 0.16),
     fillPath('M204 279q0-19 12-19h24q12 0 12 19Z', roofColor, 0.1),
     fillPath(
@@ -130,6 +142,27 @@ export function createCanalHouses(
       roofColor,
       -0.04,
     ),
+  ];
+}
+
+export function createCanalHouses(
+  wallColor: string,
+  roofColor: string,
+  mistColor: string,
+  lanternColor: string,
+): FilledShape[] {
+  return [
+    fillBelow(mistColor),
+    fillPath('M0 70Q60 0 130 44T260 40T360 56V226H0Z', mistColor, -0.035),
+    ...createTiledHall(wallColor, roofColor),
+    ...createSteppedGable(18, 44, wallColor, roofColor, 0),
+    ...createSteppedGable(208, 82, wallColor, roofColor, -0.035),
+    ...WINDOW_POSITIONS.flatMap(([x, y]) => createLatticeWindow(x, y, wallColor, roofColor)),
+    shadePath('M18 226v-16q20-12 36-2t44 0t64-4v22ZM208 226v-12q30-8 60 0t84-4v16Z', 0.07),
+    ...createDoorWithLanterns(roofColor, lanternColor),
+    ...createQuay(roofColor),
+    ...createCanalWater(mistColor, wallColor, lanternColor),
+    ...createCoveredBoat(roofColor),
     createWillow(),
   ];
 }

@@ -2,23 +2,26 @@ import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath } from '../filledShape';
 import { createFoliagePath } from '../foliage';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import type { Point } from '../points';
+import { fillBelow, shadePath } from './fills';
 
 const STONE_COLOR = '#dcd0ba';
 const IRON_COLOR = '#33343a';
 
+function createRaisedPanel(color: string, [x, y]: Point, height: number): FilledShape[] {
+  return [
+    fillPath(createRectanglePath(x, y, 34, height), color, -0.13),
+    fillPath(createRectanglePath(x + 2, y + 2, 32, height - 2), color, 0.06),
+    fillPath(createRectanglePath(x + 7, y + 7, 22, height - 12), color, -0.07),
+    fillPath(createRectanglePath(x + 6, y + 6, 21.5, height - 12.5), color),
+  ];
+}
+
 function createDoor(color: string): FilledShape[] {
-  const panels = [156, 210].flatMap((x) =>
-    [
-      [96, 84],
-      [198, 52],
-    ].flatMap(([y, height]) => [
-      fillPath(createRectanglePath(x, y, 34, height), color, -0.13),
-      fillPath(createRectanglePath(x + 2, y + 2, 32, height - 2), color, 0.06),
-      fillPath(createRectanglePath(x + 7, y + 7, 22, height - 12), color, -0.07),
-      fillPath(createRectanglePath(x + 6, y + 6, 21.5, height - 12.5), color),
-    ]),
-  );
+  const panels = [156, 210].flatMap((x) => [
+    ...createRaisedPanel(color, [x, 96], 84),
+    ...createRaisedPanel(color, [x, 198], 52),
+  ]);
   return [
     fillPath('M133 264V78a67 67 0 0 1 134 0V264Z', STONE_COLOR),
     shadePath([
@@ -78,10 +81,8 @@ function createLemonTree(): FilledShape[] {
   ];
 }
 
-export function createDoorway(doorColor: string, wallColor: string): FilledShape[] {
+function createPaving(): FilledShape[] {
   return [
-    fillBelow(wallColor),
-    fillBelow(wallColor, 244, -0.06),
     fillBelow('#bfb4a3', 288),
     shadePath(
       [304, 326, 354].flatMap((y, row) => [
@@ -90,14 +91,27 @@ export function createDoorway(doorColor: string, wallColor: string): FilledShape
       ]),
       0.14,
     ),
-    ...createDoor(doorColor),
+  ];
+}
+
+function createDoorsteps(): FilledShape[] {
+  return [
     shadePath('M276 264l12 6v6l14 10v9H122l-6-5Z'),
     fillPath('M126 264h150v13h10v14H116v-14h10Z', STONE_COLOR, 0.03),
     shadePath('M126 267h150v2H126ZM116 280h170v2H116Z'),
-    ...createLemonTree(),
+  ];
+}
+
+function createWallLantern(): FilledShape[] {
+  return [
     shadePath('M312 100h22l-4 28h-14Z', 0.16),
     fillPath('M306 70h2v10l13 8h-2l-4 29h-16l-4-29h-2l13-8Z', IRON_COLOR),
     fillPath('M298 90h8v24h-5ZM308 90h8l-3 24h-5Z', '#f6ebcb'),
+  ];
+}
+
+function createOverhangingFoliage(): FilledShape[] {
+  return [
     shadePath(
       [createFoliagePath({ center: [300, -30], radii: [95, 46], leafCount: 150, leafLength: 15, seed: 5 })],
       0.16,
@@ -110,5 +124,18 @@ export function createDoorway(doorColor: string, wallColor: string): FilledShape
       createFoliagePath({ center: [280, -58], radii: [96, 44], leafCount: 90, leafLength: 14, seed: 6 }),
       '#7a9955',
     ),
+  ];
+}
+
+export function createDoorway(doorColor: string, wallColor: string): FilledShape[] {
+  return [
+    fillBelow(wallColor),
+    fillBelow(wallColor, 244, -0.06),
+    ...createPaving(),
+    ...createDoor(doorColor),
+    ...createDoorsteps(),
+    ...createLemonTree(),
+    ...createWallLantern(),
+    ...createOverhangingFoliage(),
   ];
 }

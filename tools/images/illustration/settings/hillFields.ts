@@ -1,9 +1,10 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createEllipsePath, createLeafPath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import type { Point } from '../points';
+import { fillBelow, shadePath } from './fills';
 
-function createCypress(x: number, y: number, height: number): FilledShape[] {
+function createCypress([x, y]: Point, height: number): FilledShape[] {
   return [
     shadePath(createLeafPath([x, y - 1], { length: height * 0.7, width: 3, angle: 16 })),
     fillPath(
@@ -27,18 +28,7 @@ function createFarmhouse(): FilledShape[] {
   ];
 }
 
-export function createHillFields(farColor: string, middleColor: string, nearColor: string): FilledShape[] {
-  const furrows = mapRange(
-    13,
-    (index) =>
-      `M${index * 22 - 10} ${214 + index ** 2 * 0.26}Q${index * 30 - 60} 280 ${index * 50 - 220} 372h15Q${index * 30 - 54} 280 ${index * 22 - 9} ${214 + index ** 2 * 0.26}Z`,
-  );
-  const bales = [
-    [236, 196],
-    [286, 184],
-    [318, 210],
-    [176, 180],
-  ];
+function createSunnySky(): FilledShape[] {
   return [
     fillBelow('#eee5cd'),
     fillPath(createEllipsePath(84, 30, 24), '#fffdf4'),
@@ -47,25 +37,23 @@ export function createHillFields(farColor: string, middleColor: string, nearColo
       '#ffffff',
       0.7,
     ),
-    fillPath('M0 92Q60 58 140 84T360 66V370H0Z', farColor, 0.12),
-    fillPath('M0 108Q50 100 120 128Q230 112 360 132V370H0Z', farColor),
-    fillPath('M0 136Q70 124 120 128Q220 136 360 164V370H0Z', farColor, -0.06),
-    ...createFarmhouse(),
-    ...[
-      [180, 128, 48],
-      [276, 130, 54],
-      [294, 132, 40],
-    ].flatMap(([x, y, height]) => createCypress(x, y, height)),
+  ];
+}
+
+function createHayField(middleColor: string): FilledShape[] {
+  const mownRows = mapRange(6, (row) => {
+    const [leftY, controlY, rightY] = [198 + row * 16, 150 + row * 15, 166 + row * 16];
+    return `M0 ${leftY}Q170 ${controlY} 360 ${rightY}v4Q170 ${controlY + 3} 0 ${leftY + 1}Z`;
+  });
+  const bales = [
+    [236, 196],
+    [286, 184],
+    [318, 210],
+    [176, 180],
+  ];
+  return [
     fillPath('M0 186Q170 140 360 156V370H0Z', middleColor),
-    fillPath(
-      mapRange(
-        6,
-        (row) =>
-          `M0 ${198 + row * 16}Q170 ${150 + row * 15} 360 ${166 + row * 16}v4Q170 ${153 + row * 15} 0 ${199 + row * 16}Z`,
-      ),
-      middleColor,
-      -0.045,
-    ),
+    fillPath(mownRows, middleColor, -0.045),
     shadePath(bales.map(([x, y]) => createEllipsePath(x + 10, y + 6, 13, 2))),
     fillPath(
       bales.map(([x, y]) => `M${x} ${y - 7}h8a6 7 0 0 1 0 14h-8Z`),
@@ -77,12 +65,33 @@ export function createHillFields(farColor: string, middleColor: string, nearColo
       middleColor,
       0.09,
     ),
-    fillPath('M0 204Q170 196 360 268V370H0Z', nearColor),
-    fillPath(furrows, nearColor, -0.08),
-    ...[
-      [34, 206, 84],
-      [62, 206, 66],
-      [86, 208, 50],
-    ].flatMap(([x, y, height]) => createCypress(x, y, height)),
+  ];
+}
+
+function createPloughedField(nearColor: string): FilledShape[] {
+  const furrows = mapRange(13, (index) => {
+    const [topX, topY] = [index * 22 - 10, 214 + index ** 2 * 0.26];
+    const controlX = index * 30 - 60;
+    const bottomX = index * 50 - 220;
+    return `M${topX} ${topY}Q${controlX} 280 ${bottomX} 372h15Q${controlX + 6} 280 ${topX + 1} ${topY}Z`;
+  });
+  return [fillPath('M0 204Q170 196 360 268V370H0Z', nearColor), fillPath(furrows, nearColor, -0.08)];
+}
+
+export function createHillFields(farColor: string, middleColor: string, nearColor: string): FilledShape[] {
+  return [
+    ...createSunnySky(),
+    fillPath('M0 92Q60 58 140 84T360 66V370H0Z', farColor, 0.12),
+    fillPath('M0 108Q50 100 120 128Q230 112 360 132V370H0Z', farColor),
+    fillPath('M0 136Q70 124 120 128Q220 136 360 164V370H0Z', farColor, -0.06),
+    ...createFarmhouse(),
+    ...createCypress([180, 128], 48),
+    ...createCypress([276, 130], 54),
+    ...createCypress([294, 132], 40),
+    ...createHayField(middleColor),
+    ...createPloughedField(nearColor),
+    ...createCypress([34, 206], 84),
+    ...createCypress([62, 206], 66),
+    ...createCypress([86, 208], 50),
   ];
 }

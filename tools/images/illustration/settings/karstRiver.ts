@@ -3,41 +3,48 @@ import { createRandom } from '../../random';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createCurvePath, createEllipsePath } from '../pathData';
 import type { Point } from '../points';
-import { fillBelow } from './defineSetting';
+import { fillBelow } from './fills';
 
 const WATER_LEVEL = 196;
-type Peak = [x: number, height: number, halfWidth: number];
+
+interface Peak {
+  x: number;
+  height: number;
+  halfWidth: number;
+}
 
 const FAR_PEAKS: Peak[] = [
-  [30, 120, 36],
-  [118, 178, 36],
-  [180, 118, 30],
-  [246, 150, 34],
-  [330, 124, 40],
+  { x: 30, height: 120, halfWidth: 36 },
+  { x: 118, height: 178, halfWidth: 36 },
+  { x: 180, height: 118, halfWidth: 30 },
+  { x: 246, height: 150, halfWidth: 34 },
+  { x: 330, height: 124, halfWidth: 40 },
 ];
 const MIDDLE_PEAKS: Peak[] = [
-  [72, 128, 32],
-  [142, 72, 30],
-  [216, 58, 28],
-  [292, 116, 32],
+  { x: 72, height: 128, halfWidth: 32 },
+  { x: 142, height: 72, halfWidth: 30 },
+  { x: 216, height: 58, halfWidth: 28 },
+  { x: 292, height: 116, halfWidth: 32 },
 ];
 const NEAR_PEAKS: Peak[] = [
-  [6, 104, 36],
-  [66, 44, 34],
-  [306, 36, 28],
-  [358, 80, 30],
+  { x: 6, height: 104, halfWidth: 36 },
+  { x: 66, height: 44, halfWidth: 34 },
+  { x: 306, height: 36, halfWidth: 28 },
+  { x: 358, height: 80, halfWidth: 30 },
 ];
+
+/** A bell curve with a flatter top and steeper sides than a Gaussian. */
+function getPeakElevation(peak: Peak, x: number): number {
+  const distance = Math.abs(x - peak.x) / peak.halfWidth;
+  return peak.height * Math.exp(-0.7 * distance ** 2.6);
+}
 
 /** A `direction` of -1 gives the ridge, and a positive one gives its reflection. */
 function createRidgePath(peaks: Peak[], direction: number): string {
   const random = createRandom(peaks.length);
   const skyline = mapRange(46, (index): Point => {
     const x = index * 8;
-    const height = Math.max(
-      ...peaks.map(
-        ([peakX, peakHeight, halfWidth]) => peakHeight * Math.exp(-(Math.abs((x - peakX) / halfWidth) ** 2.6) * 0.7),
-      ),
-    );
+    const height = Math.max(...peaks.map((peak) => getPeakElevation(peak, x)));
     return [x, WATER_LEVEL + direction * height * random(0.975, 1.025)];
   });
   return `${createCurvePath(skyline)}V${WATER_LEVEL}H0Z`;

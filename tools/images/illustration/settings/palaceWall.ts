@@ -3,7 +3,7 @@ import { createRandom } from '../../random';
 import { type FilledShape, fillPath } from '../filledShape';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
 import type { Point } from '../points';
-import { fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './fills';
 
 const MARBLE_COLOR = '#ece6d8';
 const BLOSSOM_POINTS: Point[] = [
@@ -20,8 +20,9 @@ const BLOSSOM_POINTS: Point[] = [
   [338, 160],
 ];
 
-function createEaves(tileColor: string, beamColor: string): FilledShape[] {
-  const ridgeXValues = mapRange(25, (index) => index * 15);
+const RIDGE_X_VALUES = mapRange(25, (index) => index * 15);
+
+function createPaintedBeam(beamColor: string): FilledShape[] {
   const panelXValues = mapRange(4, (index) => 8 + index * 90);
   return [
     fillPath(createRectanglePath(0, 66, 360, 38), beamColor),
@@ -43,30 +44,35 @@ function createEaves(tileColor: string, beamColor: string): FilledShape[] {
     ),
     shadePath(createRectanglePath(0, 66, 360, 14), 0.4),
     fillPath(
-      ridgeXValues.map((x) => createRectanglePath(x + 4, 72, 7, 6)),
+      RIDGE_X_VALUES.map((x) => createRectanglePath(x + 4, 72, 7, 6)),
       beamColor,
       0.1,
     ),
+  ];
+}
+
+function createGlazedRoof(tileColor: string): FilledShape[] {
+  return [
     fillPath(
-      [createRectanglePath(0, 16, 360, 48), ...ridgeXValues.map((x) => `M${x} 63h15q-3 6-7.5 8q-4.5-2-7.5-8Z`)],
+      [createRectanglePath(0, 16, 360, 48), ...RIDGE_X_VALUES.map((x) => `M${x} 63h15q-3 6-7.5 8q-4.5-2-7.5-8Z`)],
       tileColor,
       -0.14,
     ),
     fillPath(
-      [createRectanglePath(0, 8, 360, 11), ...ridgeXValues.map((x) => createRectanglePath(x - 4, 22, 8, 40))],
+      [createRectanglePath(0, 8, 360, 11), ...RIDGE_X_VALUES.map((x) => createRectanglePath(x - 4, 22, 8, 40))],
       tileColor,
     ),
     fillPath(
       [
         createRectanglePath(0, 8, 360, 2.5),
-        ...ridgeXValues.map((x) => createRectanglePath(x - 3, 22, 2, 36) + createEllipsePath(x, 62, 5.2)),
+        ...RIDGE_X_VALUES.map((x) => createRectanglePath(x - 3, 22, 2, 36) + createEllipsePath(x, 62, 5.2)),
       ],
       tileColor,
       0.08,
     ),
     fillPath(
       [
-        ...ridgeXValues.map((x) => createEllipsePath(x, 62, 2.8)),
+        ...RIDGE_X_VALUES.map((x) => createEllipsePath(x, 62, 2.8)),
         createRectanglePath(0, 34, 360, 0.7),
         createRectanglePath(0, 46, 360, 0.7),
       ],
@@ -98,17 +104,18 @@ function createPetalPaths([offsetX, offsetY]: Point, turns: number[]): string[] 
   });
 }
 
-export function createPalaceWall(wallColor: string, tileColor: string, beamColor: string): FilledShape[] {
-  const postXValues = mapRange(5, (index) => 14 + index * 80);
+function createMagnoliaBranch(): FilledShape[] {
   return [
-    fillBelow('#b4cfdc'),
-    fillBelow(wallColor, 100),
-    shadePath(`M0 100h360v20${'q-7.5 7-15 0'.repeat(24)}Z`, 0.26),
-    ...createEaves(tileColor, beamColor),
     shadePath([createBranchPath([360, 268]), ...createPetalPaths([-8, 20], [-34, 0, 34])], 0.16),
     fillPath(createBranchPath([360, 246]), '#3d2a24'),
     fillPath(createPetalPaths([0, 0], [-42, 42]), '#e8d9c8'),
     fillPath(createPetalPaths([0, 0], [-15, 14]), '#fdf8ec'),
+  ];
+}
+
+function createBalustrade(): FilledShape[] {
+  const postXValues = mapRange(5, (index) => 14 + index * 80);
+  return [
     fillPath(
       [
         createRectanglePath(0, 284, 360, 7),
@@ -127,5 +134,17 @@ export function createPalaceWall(wallColor: string, tileColor: string, beamColor
       MARBLE_COLOR,
     ),
     fillBelow(MARBLE_COLOR, 344, -0.12),
+  ];
+}
+
+export function createPalaceWall(wallColor: string, tileColor: string, beamColor: string): FilledShape[] {
+  return [
+    fillBelow('#b4cfdc'),
+    fillBelow(wallColor, 100),
+    shadePath(`M0 100h360v20${'q-7.5 7-15 0'.repeat(24)}Z`, 0.26),
+    ...createPaintedBeam(beamColor),
+    ...createGlazedRoof(tileColor),
+    ...createMagnoliaBranch(),
+    ...createBalustrade(),
   ];
 }

@@ -1,7 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createEllipsePath, createLeafPath, createRectanglePath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './fills';
 
 const WOOD_COLOR = '#7d5636';
 const LINEN_COLOR = '#f1eadb';
@@ -56,7 +56,7 @@ function createSideTable(vaseColor: string): FilledShape[] {
   ];
 }
 
-export function createReadingCorner(wallColor: string, chairColor: string, accentColor: string): FilledShape[] {
+function createSunlitWall(wallColor: string): FilledShape[] {
   return [
     fillBelow(wallColor),
     fillPath(
@@ -64,6 +64,11 @@ export function createReadingCorner(wallColor: string, chairColor: string, accen
       wallColor,
       0.055,
     ),
+  ];
+}
+
+function createFloorWithRug(): FilledShape[] {
+  return [
     fillBelow(LINEN_COLOR, 244),
     fillBelow('#b99468', 255),
     shadePath(
@@ -73,9 +78,11 @@ export function createReadingCorner(wallColor: string, chairColor: string, accen
     fillPath(createEllipsePath(190, 304, 150, 36), '#e4dac6'),
     tintPath(createEllipsePath(190, 303, 132, 30), WOOD_COLOR, 0.22),
     fillPath(createEllipsePath(190, 302.6, 128, 28.6), '#e4dac6'),
-    ...createPicture(accentColor),
-    ...createArmchair(chairColor, accentColor),
-    ...createSideTable(LINEN_COLOR),
+  ];
+}
+
+function createStandardLamp(): FilledShape[] {
+  return [
     shadePath('M304 78h34l12 46h-27v120h-2V124h-27Z', 0.14),
     fillPath(['M302 110h2.5v164H302Z', createEllipsePath(303, 275, 18, 3.5)], '#37343a'),
     fillPath('M286 66h34l12 48h-58Z', LINEN_COLOR),
@@ -83,5 +90,16 @@ export function createReadingCorner(wallColor: string, chairColor: string, accen
       mapRange(7, (index) => `M${288 + index * 5} 66h.6L${279 + index * 8.4} 114h-2Z`),
       0.1,
     ),
+  ];
+}
+
+export function createReadingCorner(wallColor: string, chairColor: string, accentColor: string): FilledShape[] {
+  return [
+    ...createSunlitWall(wallColor),
+    ...createFloorWithRug(),
+    ...createPicture(accentColor),
+    ...createArmchair(chairColor, accentColor),
+    ...createSideTable(LINEN_COLOR),
+    ...createStandardLamp(),
   ];
 }

@@ -1,7 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { type FilledShape, fillPath, tintPath } from '../filledShape';
 import { createEllipsePath, createRectanglePath } from '../pathData';
-import { fillBelow, shadePath } from './defineSetting';
+import { fillBelow, shadePath } from './fills';
 
 const TRIM_COLOR = '#f4eee0';
 const IRON_COLOR = '#33353d';
@@ -60,12 +60,8 @@ function createTram(color: string): FilledShape[] {
   ];
 }
 
-export function createTramStreet(tramColor: string, wallColor: string): FilledShape[] {
-  const cobbles = mapRange(7, (row) =>
-    mapRange(16, (column) => createEllipsePath(column * 24 + (row % 2) * 12, 288 + row * 13, 10, 4.4)),
-  );
+function createFacades(wallColor: string): FilledShape[] {
   return [
-    fillBelow('#dbe6ea'),
     fillBelow(wallColor, -56),
     fillPath('M120-66h120V256H120Z', wallColor, 0.05),
     fillPath('M0-62h120v7H0ZM116-73h128v8H116ZM240-62h120v7H240Z', '#a9694c'),
@@ -73,11 +69,22 @@ export function createTramStreet(tramColor: string, wallColor: string): FilledSh
     fillPath('M0 120h360v4H0ZM6 256V164a18 18 0 0 1 36 0v92ZM318 256V164a18 18 0 0 1 36 0v92Z', TRIM_COLOR),
     fillPath('M10 256V164a14 14 0 0 1 28 0v92ZM322 256V164a14 14 0 0 1 28 0v92Z', wallColor, -0.26),
     ...createBalconyWindows(),
+  ];
+}
+
+function createTramway(): FilledShape[] {
+  const cobbles = mapRange(7, (row) =>
+    mapRange(16, (column) => createEllipsePath(column * 24 + (row % 2) * 12, 288 + row * 13, 10, 4.4)),
+  );
+  return [
     fillPath(createRectanglePath(0, 26, 360, 0.9), IRON_COLOR),
     fillBelow('#cfc9bd', 250),
     fillBelow('#8f8c8a', 260),
     tintPath(cobbles.flat(), '#ffffff', 0.1),
     fillPath(createRectanglePath(0, 273, 360, 2), '#55555b'),
-    ...createTram(tramColor),
   ];
+}
+
+export function createTramStreet(tramColor: string, wallColor: string): FilledShape[] {
+  return [fillBelow('#dbe6ea'), ...createFacades(wallColor), ...createTramway(), ...createTram(tramColor)];
 }

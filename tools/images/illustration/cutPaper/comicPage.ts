@@ -1,7 +1,10 @@
 import { mapRange } from '../../mapRange';
-import { PAPER } from './pieces';
+import { COLLAGE_HEIGHT, COLLAGE_WIDTH } from './defineCollage';
+import { PAPER } from './palette';
 
 export type Bounds = readonly [x: number, y: number, width: number, height: number];
+
+export const FULL_VIEW: Bounds = [0, 0, COLLAGE_WIDTH, COLLAGE_HEIGHT];
 
 /** Fills `frame` with the part of the scene that `view` covers. */
 export function drawViewport([x, y, width, height]: Bounds, view: Bounds, layers: string[]): string {
@@ -21,8 +24,8 @@ const GUTTER = 10;
 
 /** Returns the frames of a comic page's equal panels, in reading order. */
 export function createPanelFrames(columnCount: number, rowCount: number): Bounds[] {
-  const columnPitch = (360 - 2 * MARGIN + GUTTER) / columnCount;
-  const rowPitch = (450 - 2 * MARGIN + GUTTER) / rowCount;
+  const columnPitch = (COLLAGE_WIDTH - 2 * MARGIN + GUTTER) / columnCount;
+  const rowPitch = (COLLAGE_HEIGHT - 2 * MARGIN + GUTTER) / rowCount;
   return mapRange(columnCount * rowCount, (index) => [
     MARGIN + (index % columnCount) * columnPitch,
     MARGIN + Math.floor(index / columnCount) * rowPitch,
@@ -38,5 +41,5 @@ export function drawComicPage(columnCount: number, view: Bounds, scenes: string[
 }
 
 export function drawBlankPage(): string {
-  return `<rect width="360" height="450" fill="${PAPER.white}"/>`;
+  return `<rect width="${COLLAGE_WIDTH}" height="${COLLAGE_HEIGHT}" fill="${PAPER.white}"/>`;
 }
