@@ -27,8 +27,11 @@ export interface RenderTarget extends RenderOptions {
 }
 
 export interface ImageProcessor {
-  /** Decodes an image of any format and writes it to targetPath as an upright, opaque JPEG without metadata. */
+  /**
+   * Decodes an image of any format and writes it to targetPath as an upright, opaque JPEG without metadata.
+   * It runs off the JavaScript thread, so use it for every resize that needs no crop or colour grade.
+   */
   normalizeImage(sourceUri: string, targetPath: string, maxDimension: number): Promise<Size>;
-  /** Decodes the JPEG at sourcePath once, writes one JPEG per target and returns their sizes. */
+  /** Decodes the JPEG at sourcePath once, writes one JPEG per target and returns their sizes. Blocks the JavaScript thread. */
   renderImages(sourcePath: string, targets: readonly RenderTarget[]): Promise<Size[]>;
 }

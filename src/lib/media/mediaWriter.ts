@@ -34,11 +34,13 @@ export function createMediaWriter(
   candidatePaths: Set<string>,
 ): MediaWriter {
   /** Files are staged and then moved, so that the media directory never holds a partly encoded image. */
-  async function storePhoto(writeFiles: (stagingPaths: PhotoPaths) => Promise<Size>): Promise<StoredPhoto> {
+  async function storePhoto(writeImage: (stagingPath: string) => Promise<Size>): Promise<StoredPhoto> {
     ensureFreeSpace(fileStore);
     const path = `${MEDIA_DIRECTORY}/${createUuid()}.jpg`;
     const thumbnailPath = `${MEDIA_DIRECTORY}/${createUuid()}.jpg`;
-    const size = await writeFiles({ path: getStagingPath(path), thumbnailPath: getStagingPath(thumbnailPath) });
+    const size = await writeImage(getStagingPath(path));
+    const stagedUri = fileStore.getUri(getStagingPath(path));
+    await imageProcessor.normalizeImage(stagedUri, getStagingPath(thumbnailPath), MAX_DIMENSIONS.thumbnail);
     for (const targetPath of [path, thumbnailPath]) {
       candidatePaths.add(targetPath);
       await fileStore.moveFile(getStagingPath(targetPath), targetPath);
@@ -46,7 +48,7 @@ export function createMediaWriter(
     return { path, thumbnailPath, ...size };
   }
 
-  async function normalizeImage(sourceUri: string, targetPath: string): Promise<Size> {
+  async function writeOriginal(sourceUri: string, targetPath: string): Promise<Size> {
     try {
       return await imageProcessor.normalizeImage(sourceUri, targetPath, MAX_DIMENSIONS.original);
     } catch (error) {
@@ -56,11 +58,7 @@ export function createMediaWriter(
   }
 
   function importPhoto(sourceUri: string): Promise<StoredPhoto> {
-    return storePhoto(async ({ path, thumbnailPath }) => {
-      const size = await normalizeImage(sourceUri, path);
-      await imageProcessor.renderImages(path, [{ path: thumbnailPath, maxDimension: MAX_DIMENSIONS.thumbnail }]);
-      return size;
-    });
+    return storePhoto((path) => writeOriginal(sourceUri, path));
   }
 
   async function storeSource(source: ImageSource): Promise<PickedPhoto> {
@@ -74,10 +72,9 @@ export function createMediaWriter(
   return {
     importPhoto,
     renderPhoto: (original, options) =>
-      storePhoto(async ({ path, thumbnailPath }) => {
+      storePhoto(async (path) => {
         const [size] = await imageProcessor.renderImages(original.path, [
           { ...options, path, maxDimension: MAX_DIMENSIONS.rendered },
-          { ...options, path: thumbnailPath, maxDimension: MAX_DIMENSIONS.thumbnail },
         ]);
         return size;
       }),

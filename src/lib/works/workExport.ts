@@ -29,7 +29,7 @@ export function createWorkPdf(
     const base64Images: string[] = [];
     for (const image of images) {
       const path = createTemporaryPath(services, 'page.jpg');
-      await imageProcessor.renderImages(image.path, [{ path, maxDimension: PDF_IMAGE_DIMENSION }]);
+      await imageProcessor.normalizeImage(fileStore.getUri(image.path), path, PDF_IMAGE_DIMENSION);
       base64Images.push(await fileStore.readBase64(path));
       onProgress(base64Images.length);
     }
