@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 
-import { runMediaOperation } from '@/lib/media/mediaOperation';
-
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
 import { createColorGrid, createFileSource, readPixel } from '../../../../tests/utils/mediaFiles';
+import { findDraft } from '../draftRepository';
 import { renderEffectPreview, writePreviewSource } from '../effectPreviews';
+import { createDraft } from '../journalOperations';
 
 let environment;
 
@@ -14,14 +14,10 @@ beforeEach(() => {
 
 async function renderRedPreview(width, height, effect) {
   const { services } = environment;
-  const { uri } = createFileSource(
-    environment,
-    await createColorGrid(width, height, [['red']])
-      .jpeg()
-      .toBuffer(),
-  );
-  const photo = await runMediaOperation(services, (media) => media.importPhoto(uri));
-  return renderEffectPreview(services, await writePreviewSource(services, photo), effect);
+  const image = createColorGrid(width, height, [['red']]);
+  const draftId = await createDraft(services, { source: createFileSource(environment, await image.jpeg().toBuffer()) });
+  const { original } = await findDraft(services.database, draftId);
+  return renderEffectPreview(services, await writePreviewSource(services, original), effect);
 }
 
 test('a Mono preview has equal channels', async () => {
