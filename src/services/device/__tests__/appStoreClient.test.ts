@@ -45,11 +45,24 @@ test('an unverified entitlement is not listed', async () => {
   expect(await listTransactions([{ ...transaction, isVerified: false }])).toEqual([]);
 });
 
-test('a grace period extends expiresAt', async () => {
-  const times = { expirationTime: Date.parse('2027-02-01'), gracePeriodExpirationTime: Date.parse('2027-02-17') };
-  expect(await listTransactions([{ ...transaction, ...times }])).toMatchObject([
-    { expiresAt: '2027-02-17T00:00:00.000Z' },
-  ]);
+test.each([
+  ['null for a course', {}, null],
+  ['the expiration time of a subscription', { expirationTime: Date.parse('2027-02-01') }, '2027-02-01T00:00:00.000Z'],
+  [
+    'the end of a grace period',
+    { expirationTime: Date.parse('2027-02-01'), gracePeriodExpirationTime: Date.parse('2027-02-17') },
+    '2027-02-17T00:00:00.000Z',
+  ],
+])('expiresAt is %s', async (_description, times, expiresAt) => {
+  expect(await listTransactions([{ ...transaction, ...times }])).toMatchObject([{ expiresAt }]);
+});
+
+test('a refunded transaction is listed as revoked', async () => {
+  expect(await listTransactions([], [{ ...transaction, isRevoked: true }])).toMatchObject([{ isRevoked: true }]);
+});
+
+test('a current entitlement that is not unfinished is listed as finished', async () => {
+  expect(await listTransactions([transaction])).toMatchObject([{ isFinished: true }]);
 });
 
 test('a current entitlement that is unfinished is listed once, as unfinished', async () => {

@@ -55,6 +55,14 @@ test('extractEntries passes the selected entries and the abort signal', async ()
   });
 });
 
+test('a progress event is passed to onProgress', async () => {
+  const result = archiver.zipDocuments('cache/backup.zip', control);
+  const [progressListener] = subscribe.mock.lastCall;
+  progressListener({ progress: 0.25 });
+  await result;
+  expect(control.onProgress).toHaveBeenCalledWith(0.25);
+});
+
 test('a failure removes the progress subscription', async () => {
   zip.mockRejectedValue(new Error('ERR_ZIP'));
   await expect(archiver.zipDocuments('cache/backup.zip', control)).rejects.toThrow('ERR_ZIP');

@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { launchCameraAsync } from 'expo-image-picker';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { camera } from '../camera';
 
@@ -10,6 +11,8 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn() }));
+
+afterEach(() => jest.restoreAllMocks());
 
 function renderPreview(props) {
   render(<camera.Preview facing="back" zoom={1} {...props} />);
@@ -27,10 +30,18 @@ test('the front camera mirrors the photo as it does the preview', () => {
 });
 
 test.each([
-  [1, 0],
-  [10, 0.5],
-])('on iOS, a magnification of %d is the zoom fraction %d', (zoom, expectedFraction) => {
+  ['ios', 1, 0],
+  ['ios', 10, 0.5],
+  ['android', 1, 0],
+  ['android', 4, 0.5],
+])('on %s, a magnification of %d is the zoom fraction %d', (platform, zoom, expectedFraction) => {
+  jest.replaceProperty(Platform, 'OS', platform);
   expect(renderPreview({ zoom }).zoom).toBeCloseTo(expectedFraction);
+});
+
+test('a permission that cannot be requested again is denied', async () => {
+  ExpoCamera.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: false });
+  expect(await camera.getPermission()).toBe('denied');
 });
 
 test('a permission that can be requested again is undetermined until this run has requested it', async () => {

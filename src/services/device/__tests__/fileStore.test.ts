@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { fileStore } from '../fileStore';
@@ -18,6 +18,7 @@ jest.mock('expo-file-system', () => {
   class MockDirectory extends Entry {
     list = () => [new MockFile(this.uri, 'a.jpg'), new MockDirectory(this.uri, 'nested')];
   }
+  MockDirectory.prototype.delete = jest.fn();
   Object.assign(MockFile.prototype, {
     delete: jest.fn(),
     move: jest.fn(),
@@ -31,6 +32,8 @@ jest.mock('expo-file-system', () => {
     Paths: { document: 'file:///Documents', cache: 'file:///Caches' },
   };
 });
+
+beforeEach(() => jest.clearAllMocks());
 
 test.each([
   ['media/a.jpg', 'file:///Documents/library/media/a.jpg'],
@@ -49,9 +52,19 @@ test('moveFile rejects if the asynchronous move fails', async () => {
   await expect(fileStore.moveFile('cache/a.jpg', 'media/a.jpg')).rejects.toThrow('ENOSPC');
 });
 
-test('deleteFile ignores a missing file', async () => {
-  await fileStore.deleteFile('media/missing.jpg');
-  expect(File.prototype.delete).not.toHaveBeenCalled();
+describe.each([
+  ['deleteFile', File],
+  ['deleteDirectory', Directory],
+])('%s', (methodName, EntryClass) => {
+  test('deletes an existing path', async () => {
+    await fileStore[methodName]('cache/existing');
+    expect(EntryClass.prototype.delete.mock.contexts).toMatchObject([{ uri: 'file:///Caches/existing' }]);
+  });
+
+  test('ignores a missing path', async () => {
+    await fileStore[methodName]('cache/missing');
+    expect(EntryClass.prototype.delete).not.toHaveBeenCalled();
+  });
 });
 
 test('getFileSize returns null for a missing file', async () => {
@@ -60,6 +73,10 @@ test('getFileSize returns null for a missing file', async () => {
 
 test('listFiles returns relative paths and omits directories', async () => {
   expect(await fileStore.listFiles('media')).toEqual(['media/a.jpg']);
+});
+
+test('listFiles returns no path for a missing directory', async () => {
+  expect(await fileStore.listFiles('missing')).toEqual([]);
 });
 
 test.each([

@@ -43,6 +43,16 @@ test('normalizeImage bounds the decoded size', async () => {
   expect(Image.loadAsync).toHaveBeenCalledWith({ uri: 'file:///photo.heic' }, { maxWidth: 4096, maxHeight: 4096 });
 });
 
+test('normalizeImage copies the transcoded JPEG into the file store', async () => {
+  await normalizeImage();
+  expect(File.prototype.copy).toHaveBeenCalledTimes(1);
+});
+
+test('normalizeImage deletes the temporary file of the manipulator', async () => {
+  await normalizeImage();
+  expect(File.prototype.delete).toHaveBeenCalledTimes(1);
+});
+
 test('normalizeImage rejects if the manipulator wrote an empty file', async () => {
   File.prototype.size = 0;
   await expect(normalizeImage()).rejects.toThrow('empty file');

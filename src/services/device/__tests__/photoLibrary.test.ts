@@ -1,10 +1,10 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { requestPermissionsAsync } from 'expo-media-library';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
 
 import { photoLibrary } from '../photoLibrary';
 
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn() }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 
 test('pickImages returns no URI on cancel', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -22,6 +22,16 @@ test.each([
 ])('getPendingImages maps %j to %j', async (result, expectedUris) => {
   getPendingResultAsync.mockResolvedValue(result);
   expect(await photoLibrary.getPendingImages()).toEqual(expectedUris);
+});
+
+test('getPendingImages rejects if the interrupted pick failed', async () => {
+  getPendingResultAsync.mockResolvedValue({ code: 'ERR_PICK', message: 'Cannot read the file' });
+  await expect(photoLibrary.getPendingImages()).rejects.toThrow('code=ERR_PICK');
+});
+
+test('saveImage passes a file URI', async () => {
+  await photoLibrary.saveImage('media/a.jpg');
+  expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/media\/a\.jpg$/));
 });
 
 test('requestSavePermission asks for no read access', async () => {

@@ -19,19 +19,22 @@ const purchase = {
   isSuspended: false,
 };
 
-let nativeModule, client;
+let nativeModule, client, removeListener;
 
 beforeEach(() => {
+  removeListener = jest.fn();
   nativeModule = {
     startConnection: jest.fn(async () => ({ responseCode: 0 })),
     queryProducts: jest.fn(async () => ({ responseCode: 0, products: [product] })),
     queryPurchases: jest.fn(),
     acknowledgePurchase: jest.fn(async () => ({ responseCode: 0 })),
     launchBillingFlow: jest.fn(),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
+    addListener: jest.fn(() => ({ remove: removeListener })),
   };
   client = createPlayStoreClient(nativeModule, createFakeClock('2027-01-09'));
 });
+
+afterEach(() => jest.useRealTimers());
 
 function setFlowResult(responseCode, purchases = []) {
   nativeModule.launchBillingFlow.mockImplementation(async () => {
@@ -41,10 +44,10 @@ function setFlowResult(responseCode, purchases = []) {
   });
 }
 
-function setSubscriptions(purchases) {
+function setPurchases(ownedProductType, purchases) {
   nativeModule.queryPurchases.mockImplementation(async (productType) => ({
     responseCode: 0,
-    purchases: productType === 'subs' ? purchases : [],
+    purchases: productType === ownedProductType ? purchases : [],
   }));
 }
 
@@ -58,6 +61,23 @@ test('plans and courses are queried with their own product type', async () => {
 
 test('the price is that of the offer without an offerId', async () => {
   expect(await client.getProducts([PRODUCT_ID])).toMatchObject([{ displayPrice: '£4.99' }]);
+});
+
+test('the price of a course is its one-time price', async () => {
+  const course = { productId: 'course_colour', oneTimePrice: '£9.99', subscriptionOffers: [] };
+  nativeModule.queryProducts.mockResolvedValue({ responseCode: 0, products: [course] });
+  expect(await client.getProducts(['course_colour'])).toMatchObject([{ id: 'course_colour', displayPrice: '£9.99' }]);
+});
+
+test('buying a product that the store omits rejects as unavailable', async () => {
+  nativeModule.queryProducts.mockResolvedValue({ responseCode: 0, products: [] });
+  await expect(client.purchaseProduct(PRODUCT_ID)).rejects.toMatchObject({ reason: 'unavailable' });
+});
+
+test('a completed flow removes its listener', async () => {
+  setFlowResult(0, [purchase]);
+  await client.purchaseProduct(PRODUCT_ID);
+  expect(removeListener).toHaveBeenCalledTimes(1);
 });
 
 test('a purchase uses the token of the base plan', async () => {
@@ -75,6 +95,7 @@ test.each([
   [4, 'unavailable'],
   [5, 'refused'],
   [6, 'refused'],
+  [8, 'refused'],
   [12, 'network'],
 ])('responseCode %d maps to %s', async (responseCode, reason) => {
   setFlowResult(responseCode);
@@ -88,29 +109,57 @@ test('a flow that fails to launch rejects without waiting for an event', async (
 
 test('responseCode 7 returns the purchase that is already owned', async () => {
   setFlowResult(7);
-  setSubscriptions([purchase]);
+  setPurchases('subs', [purchase]);
   expect(await client.purchaseProduct(PRODUCT_ID)).toMatchObject({ id: 'token' });
 });
 
-test('a pending purchase rejects as pending', async () => {
-  setFlowResult(0, [{ ...purchase, purchaseState: 2 }]);
-  await expect(client.purchaseProduct(PRODUCT_ID)).rejects.toMatchObject({ reason: 'pending' });
+test.each([
+  [{ purchaseState: 2 }, 'pending'],
+  [{ isSuspended: true }, 'unconfirmed'],
+])('a flow that returns a purchase with %j rejects as %s', async (fields, reason) => {
+  setFlowResult(0, [{ ...purchase, ...fields }]);
+  await expect(client.purchaseProduct(PRODUCT_ID)).rejects.toMatchObject({ reason });
 });
 
 test.each([{ purchaseState: 2 }, { isSuspended: true }])('a purchase with %j is not listed', async (fields) => {
-  setSubscriptions([{ ...purchase, ...fields }]);
+  setPurchases('subs', [{ ...purchase, ...fields }]);
   expect(await client.listTransactions()).toEqual([]);
 });
 
 test('a subscription expires at its next anniversary', async () => {
-  setSubscriptions([purchase]);
+  setPurchases('subs', [purchase]);
   expect(await client.listTransactions()).toMatchObject([{ expiresAt: '2027-01-31T00:00:00.000Z' }]);
 });
 
+test('a course is listed without an expiry', async () => {
+  setPurchases('inapp', [{ ...purchase, productId: 'course_colour' }]);
+  expect(await client.listTransactions()).toMatchObject([{ productId: 'course_colour', expiresAt: null }]);
+});
+
+test.each([false, true])('isAcknowledged=%s is listed as isFinished', async (isAcknowledged) => {
+  setPurchases('subs', [{ ...purchase, isAcknowledged }]);
+  expect(await client.listTransactions()).toMatchObject([{ isFinished: isAcknowledged }]);
+});
+
 test.each([-1, 6])('a request that fails with responseCode %d is retried', async (responseCode) => {
+  jest.useFakeTimers();
   nativeModule.acknowledgePurchase.mockResolvedValueOnce({ responseCode });
-  await client.finishTransaction('token');
-  expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(2);
+  await Promise.all([client.finishTransaction('token'), jest.runAllTimersAsync()]);
+  expect(nativeModule.acknowledgePurchase.mock.calls).toEqual([['token'], ['token']]);
+});
+
+test('a request that fails with a permanent responseCode is not retried', async () => {
+  nativeModule.acknowledgePurchase.mockResolvedValueOnce({ responseCode: 5 });
+  await expect(client.finishTransaction('token')).rejects.toMatchObject({ reason: 'refused' });
+});
+
+test('concurrent requests start one connection at a time', async () => {
+  jest.useFakeTimers();
+  nativeModule.startConnection.mockReturnValue(new Promise(() => {}));
+  void client.finishTransaction('first-token');
+  void client.finishTransaction('second-token');
+  await jest.runAllTimersAsync();
+  expect(nativeModule.startConnection).toHaveBeenCalledTimes(1);
 });
 
 test('a failed connection rejects instead of listing no purchases', async () => {

@@ -12,3 +12,8 @@ test('shareFile passes the type for each platform and an iPad anchor', async () 
     anchor: { width: 1, height: 1 },
   });
 });
+
+test('shareFile passes a file URI', async () => {
+  await shareSheet.shareFile('cache/work.pdf', 'application/pdf');
+  expect(shareAsync.mock.lastCall[0]).toMatch(/^file:.*\/work\.pdf$/);
+});
