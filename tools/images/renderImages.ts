@@ -6,19 +6,29 @@ import type { Browser } from 'playwright-core';
 import { globSync } from 'tinyglobby';
 
 import { launchChromium } from '../browser/launchChromium';
-import { findDefinitions } from './findDefinitions';
+import { writeContactSheet } from '../writeContactSheet';
 import type { ImageDefinition, Language } from './imageDefinition';
-import { writeContactSheet } from './output/writeContactSheet';
 import { DRAFT_DIRECTORY, FINAL_DIRECTORY, writeImage } from './output/writeImage';
+import { selectDefinitions } from './selectDefinitions';
 
 const USAGE = 'Usage: npm run render-images -- [--draft | --contact-sheet] <id or id prefix>...';
 const DRAFT_SCALE = 1 / 3;
+const SHEET_LAYOUT = { thumbnailWidth: 360, thumbnailHeight: 450, columnCount: 5, outputDirectory: DRAFT_DIRECTORY };
 
 let browser: Browser | undefined;
 
 async function getBrowser(): Promise<Browser> {
   browser ??= await launchChromium();
   return browser;
+}
+
+async function loadDefinitions(): Promise<ImageDefinition[]> {
+  const modulePaths = globSync('definitions/*/*.ts', { cwd: import.meta.dirname }).sort();
+  const modules: { default?: ImageDefinition[] }[] = await Promise.all(
+    modulePaths.map((modulePath) => import(`./${modulePath}`)),
+  );
+  // A module without a default export holds parts that its sibling modules share.
+  return modules.flatMap((definitionModule) => definitionModule.default ?? []);
 }
 
 async function renderFile(definition: ImageDefinition, language: Language, isDraft: boolean): Promise<string> {
@@ -65,8 +75,8 @@ async function runCommand(): Promise<void> {
   if (selectors.length === 0) throw new Error(USAGE);
   const imagePaths = values['contact-sheet']
     ? findFinalPaths(selectors)
-    : await renderFiles(findDefinitions(selectors), values.draft);
-  console.log(await writeContactSheet(imagePaths, `${values.draft ? 'draft' : 'final'}_${selectors[0]}`));
+    : await renderFiles(selectDefinitions(await loadDefinitions(), selectors), values.draft);
+  console.log(await writeContactSheet(imagePaths, `${values.draft ? 'draft' : 'final'}_${selectors[0]}`, SHEET_LAYOUT));
 }
 
 runCommand().catch((error: unknown) => {

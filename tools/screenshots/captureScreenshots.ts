@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { startAppSession, type AppSession } from '../browser/appSession';
-import { writeContactSheet } from '../images/output/writeContactSheet';
+import { writeContactSheet } from '../writeContactSheet';
 import { listLessonScenarios } from './lessonScenarios';
 import { VARIANTS, type Scenario } from './scenario';
 

@@ -12,7 +12,7 @@ import { serializeMaterials } from './serializeMaterials';
 import { serializeNodes } from './serializeNodes';
 
 const DEFAULT_SAMPLE_COUNT = 3;
-const ADAPTER_PATH = path.join(__dirname, 'adapter/render_scene.py');
+const ADAPTER_PATH = path.join(import.meta.dirname, 'adapter/render_scene.py');
 const BLENDER_ARGUMENTS = ['--background', '--factory-startup', '--python-exit-code', '1', '--python', ADAPTER_PATH];
 
 function serializeSky({ color, horizonColor = color, backdrop, ...sky }: Sky): object {

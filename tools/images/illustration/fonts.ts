@@ -1,4 +1,4 @@
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
 
@@ -32,7 +32,10 @@ export const FONTS = {
 
 function findStylesheets(family: string): string[] {
   const packageName = `@fontsource/${family.toLowerCase().replaceAll(' ', '-')}`;
-  return globSync('[1-9]00{,-italic}.css', { cwd: path.dirname(require.resolve(packageName)), absolute: true });
+  return globSync('[1-9]00{,-italic}.css', {
+    cwd: path.dirname(fileURLToPath(import.meta.resolve(packageName))),
+    absolute: true,
+  });
 }
 
 /** Returns <link> elements for every weight and style of the font families that markup names. */

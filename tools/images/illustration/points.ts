@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { getPolarPoint } from '../scene/transforms';
+import { getPolarPoint } from '../scene/points';
 
 export type Point = readonly [x: number, y: number];
 

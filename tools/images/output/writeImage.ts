@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import type { ImageOptions } from '../imageDefinition';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 export const FINAL_DIRECTORY = path.join(ROOT_DIRECTORY, 'content/images');
 export const DRAFT_DIRECTORY = path.join(ROOT_DIRECTORY, 'image-drafts');
 

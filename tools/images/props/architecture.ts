@@ -1,7 +1,10 @@
+import { MathUtils } from 'three';
+
 import { mapRange } from '../mapRange';
-import { repeatNode } from '../scene/assemblies';
-import { createBox, createExtrusion, createGroup, createTube, parsePoints } from '../scene/primitives';
-import { getPolarPoint, offsetPoint } from '../scene/transforms';
+import { createGroup, repeatNode } from '../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../scene/points';
+import { createBox, createExtrusion, createTube } from '../scene/primitives';
+import { offsetPoint } from '../scene/transforms';
 import type { GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
 
 const STEP_RUN = 0.27;
@@ -43,7 +46,24 @@ export function createArchOutline(width: number, height: number, centerX = 0): P
 
 /** A centred wall from y = 0 to y = depth, with [x, z] openings. It starts 1 m below z = 0. */
 export function createPiercedWall([width, depth, height]: Point3, openings: Point2[][], material: Material): MeshNode {
-  const outline = parsePoints(`${-width / 2},-1 ${width / 2},-1 ${width / 2},${height} ${-width / 2},${height}`);
+  const outline = parsePoints2(`${-width / 2},-1 ${width / 2},-1 ${width / 2},${height} ${-width / 2},${height}`, 'm');
   // The offset keeps the sill of an opening at z = 0 below the ground plane.
   return createExtrusion(outline, depth, material, { holes: openings, position: [0, 0, -0.005] });
+}
+
+/** A bar between two [x, z] points in the plane y = 0. */
+export function createLatticeBar(
+  [startX, startZ]: Point2,
+  [endX, endZ]: Point2,
+  [width, depth]: Point2,
+  material: Material,
+): MeshNode {
+  // Rounding lets bars of equal length share one mesh.
+  const length = Number(Math.hypot(endX - startX, endZ - startZ).toFixed(4));
+  const angle = MathUtils.radToDeg(Math.atan2(endX - startX, endZ - startZ));
+  // Overlapping coplanar faces render black, so y varies with the angle.
+  return createBox([width, depth, length], material, {
+    position: [startX, angle * 1e-6, startZ],
+    rotation: [0, angle, 0],
+  });
 }

@@ -1,14 +1,16 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createLatheGeometry, createSurfaceGeometry, sampleNoise } from '../scene/geometry';
+import { createLatheGeometry, createSurfaceGeometry } from '../scene/geometry';
 import { createGlaze, createMetal, createPaint, createStone, createWood } from '../scene/materials';
-import { createCylinder, createGroup, createLathe, createMesh, createSphere, parsePoints } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, createMesh } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../scene/points';
+import { createCylinder, createLathe, createSphere } from '../scene/primitives';
 import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 import { createVessel } from './vessels';
 
 function createPencilSection(profile: string, sideCount: number, material: Material): MeshNode {
-  return createMesh(createLatheGeometry(parsePoints(profile, 0.001), sideCount), material);
+  return createMesh(createLatheGeometry(parsePoints2(profile, 'mm'), sideCount), material);
 }
 
 /** 12 cm long. Its point is at the origin, and it lies along +X. */

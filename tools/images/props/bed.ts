@@ -1,9 +1,8 @@
-import { createRods, mirrorNodes } from '../scene/assemblies';
 import { createWood } from '../scene/materials';
-import { createBox, createGroup, placeNode } from '../scene/primitives';
+import { createGroup, mirrorNodes, placeNode } from '../scene/nodes';
+import { createBox, createRods } from '../scene/primitives';
 import type { GroupNode, Material } from '../scene/types';
-import { createCushion } from './sofa';
-import { createCoverlet } from './softFurnishings';
+import { createCoverlet, createCushion } from './softFurnishings';
 
 /** A double bed, 1.5 m wide and 2.05 m long, with its head against a wall at y = 0. The duvet is 0.52 m high. */
 export function createBed(duvet: Material, pillowcase: Material, wood = createWood('#b98a58')): GroupNode {

@@ -1,6 +1,6 @@
-import { createHoop, createRods, repeatNode, repeatRadially } from '../scene/assemblies';
 import { createMatte, createMetal, createPaint } from '../scene/materials';
-import { createBox, createCylinder, createGroup, createSphere, placeNode } from '../scene/primitives';
+import { createGroup, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
+import { createBox, createCylinder, createHoop, createRods, createSphere } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
 
 const STEEL = createMetal('#d5d5d2', 0.35);

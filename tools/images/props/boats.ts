@@ -1,10 +1,11 @@
 import { BufferGeometry } from 'three';
 
 import { mapRange } from '../mapRange';
-import { createRods, mirrorNodes } from '../scene/assemblies';
 import { createSurfaceGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createWood } from '../scene/materials';
-import { createBox, createGroup, createMesh, createTube, parsePath, placeNode } from '../scene/primitives';
+import { createGroup, createMesh, mirrorNodes, rotateNode } from '../scene/nodes';
+import { parsePoints3 } from '../scene/points';
+import { createBox, createRods, createTube } from '../scene/primitives';
 import { createVector } from '../scene/transforms';
 import type { Color, GroupNode, MeshNode, Point3 } from '../scene/types';
 
@@ -82,10 +83,13 @@ export function createSailingBoat(hullColor: Color, sailColor: Color): GroupNode
 
 /** A folded paper boat, 16 cm long, that lies along X on z = 0. */
 export function createPaperBoat(color: Color): GroupNode {
-  const triangles = parsePath(`
+  const triangles = parsePoints3(
+    `
     0,-14,0 44,0,0 0,-27,28  44,0,0 80,0,42 0,-27,28
-    0,-13,2 42,0,4 0,0,76`);
+    0,-13,2 42,0,4 0,0,76`,
+    'mm',
+  );
   const geometry = new BufferGeometry().setFromPoints(triangles.map(createVector));
   const half = mirrorNodes([createMesh(geometry, { ...createMatte(color), translucency: 0.2 }, { smoothAngle: 1 })]);
-  return createGroup([half, placeNode(half, [0, 0, 0], 180)]);
+  return createGroup([half, rotateNode(half, 180)]);
 }

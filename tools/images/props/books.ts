@@ -1,7 +1,7 @@
 import { createRandom } from '../random';
-import { repeatNode } from '../scene/assemblies';
 import { createMatte } from '../scene/materials';
-import { createBox, createGroup, placeNode } from '../scene/primitives';
+import { createGroup, placeNode, repeatNode } from '../scene/nodes';
+import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Point3 } from '../scene/types';
 
 const BOARD_THICKNESS = 0.0025;

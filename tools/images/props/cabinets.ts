@@ -1,6 +1,6 @@
-import { createRods, mirrorNodes, repeatNode } from '../scene/assemblies';
 import { createMetal, createPaint } from '../scene/materials';
-import { createBox, createGroup, createSphere, placeNode } from '../scene/primitives';
+import { createGroup, mirrorNodes, placeNode, repeatNode } from '../scene/nodes';
+import { createBox, createRods, createSphere } from '../scene/primitives';
 import type { GroupNode, Material, Point2, Point3 } from '../scene/types';
 
 const LEG_HEIGHT = 0.17;

@@ -1,7 +1,7 @@
 import { mapRange } from '../mapRange';
-import { createRods, mirrorNodes } from '../scene/assemblies';
 import { createWood } from '../scene/materials';
-import { createBox, createGroup } from '../scene/primitives';
+import { createGroup, mirrorNodes } from '../scene/nodes';
+import { createBox, createRods } from '../scene/primitives';
 import type { GroupNode, Material } from '../scene/types';
 
 /** A kitchen chair that faces the viewer. Its seat is 0.46 m high. */

@@ -1,6 +1,7 @@
 import { mapRange } from '../mapRange';
 import { createPaint, createWood } from '../scene/materials';
-import { createBox, createGroup, createLathe, placeNode } from '../scene/primitives';
+import { createGroup, placeNode } from '../scene/nodes';
+import { createBox, createLathe } from '../scene/primitives';
 import type { Color, GroupNode, MeshNode, Point3 } from '../scene/types';
 
 const SQUARE_WIDTH = 0.055;

@@ -1,10 +1,10 @@
 import { mapRange } from '../mapRange';
-import { createRods, repeatNode, repeatRadially } from '../scene/assemblies';
 import { mixColors } from '../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createStone } from '../scene/materials';
-import { createBox, createCylinder, createGroup, createLathe, createMesh, placeNode } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, createMesh, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createBox, createCylinder, createLathe, createRods } from '../scene/primitives';
 import type { Color, GroupNode } from '../scene/types';
 
 const ROOF_TILE = createStone('#4a4e54', 0.5);

@@ -3,7 +3,9 @@ import { MathUtils } from 'three';
 import { mapRange } from '../mapRange';
 import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
 import { createWood } from '../scene/materials';
-import { createBox, createExtrusion, createGroup, createMesh, createTube, parsePoints } from '../scene/primitives';
+import { createGroup, createMesh } from '../scene/nodes';
+import { parsePoints2 } from '../scene/points';
+import { createBox, createExtrusion, createTube } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
 // Each piece lies on z = 0, centred, with its eating end towards +Y.
@@ -17,7 +19,7 @@ const SPOON_SHAPES = {
 
 export function createSpoon(shape: keyof typeof SPOON_SHAPES, material: Material): MeshNode {
   const { outline, depth, thickness } = SPOON_SHAPES[shape];
-  const points = smoothProfile(parsePoints(outline));
+  const points = smoothProfile(parsePoints2(outline, 'm'));
   const maxHalfWidth = Math.max(...points.map(([halfWidth]) => halfWidth));
   const geometry = createSurfaceGeometry(
     (u, v) => {
@@ -44,18 +46,18 @@ function createFlatPiece(outline: Point2[], material: Material): GroupNode {
 }
 
 export function createFork(material: Material): GroupNode {
-  const rightSide = smoothProfile(parsePoints('1,-92 6,-87 6,-60 3,0 3.5,26 11,42 12,60', 0.001));
+  const rightSide = smoothProfile(parsePoints2('1,-92 6,-87 6,-60 3,0 3.5,26 11,42 12,60', 'mm'));
   const tines = mapRange(4, (index) => {
     const x = 10.2 - index * 6.8;
     return `${x + 0.6},92 ${x - 0.6},92 ${index < 3 ? `${x - 2.2},54 ${x - 4.6},54` : ''}`;
   });
   const leftSide = rightSide.map(([x, y]): Point2 => [-x, y]).reverse();
-  return createFlatPiece([...rightSide, ...parsePoints(tines.join(' '), 0.001), ...leftSide], material);
+  return createFlatPiece([...rightSide, ...parsePoints2(tines.join(' '), 'mm'), ...leftSide], material);
 }
 
 export function createTableKnife(material: Material): GroupNode {
   const outline = '0,-102 6,-97 6,-60 4.5,0 5,60 4,100 -3,99 -11,70 -12,25 -9,8 -3.5,-2 -6,-60 -6,-97 -1,-102';
-  return createFlatPiece(smoothProfile(parsePoints(outline, 0.001)), material);
+  return createFlatPiece(smoothProfile(parsePoints2(outline, 'mm')), material);
 }
 
 /** A pair, 22 cm long, whose tips lie on a rest. */

@@ -1,10 +1,11 @@
 import { MathUtils } from 'three';
 
-import { createRods, repeatRadially } from '../scene/assemblies';
-import { createSurfaceGeometry, sampleNoise } from '../scene/geometry';
+import { createSurfaceGeometry } from '../scene/geometry';
 import { createFabric, createWood } from '../scene/materials';
-import { createCylinder, createGroup, createLathe, createMesh } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, createMesh, repeatRadially } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { getPolarPoint } from '../scene/points';
+import { createCylinder, createLathe, createRods } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode } from '../scene/types';
 
 const WAIST_HEIGHT = 1.02;

@@ -1,7 +1,9 @@
 import { mapRange } from '../mapRange';
-import { deformGeometry, sampleNoise } from '../scene/geometry';
+import { deformGeometry } from '../scene/geometry';
 import { createFoliage, createMatte } from '../scene/materials';
-import { createGroup, createLathe, createTube } from '../scene/primitives';
+import { createGroup } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { createLathe, createTube } from '../scene/primitives';
 import { TILES } from '../scene/tiles';
 import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 import { createLeaf } from './leaves';

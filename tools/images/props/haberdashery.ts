@@ -1,9 +1,9 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createHoop } from '../scene/assemblies';
 import { createLatheGeometry } from '../scene/geometry';
 import { createFabric, createWood } from '../scene/materials';
-import { createGroup, createLathe, createMesh, createSphere, createTube } from '../scene/primitives';
+import { createGroup, createMesh } from '../scene/nodes';
+import { createHoop, createLathe, createSphere, createTube } from '../scene/primitives';
 import type { Color, GroupNode, Point2 } from '../scene/types';
 
 /** A wooden spool, 6 cm tall, whose loose thread runs towards the viewer. */

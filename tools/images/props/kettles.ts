@@ -2,7 +2,9 @@ import { CatmullRomCurve3, Vector3 } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createMatte, createMetal, createWood } from '../scene/materials';
-import { createGroup, createLathe, createSphere, createTube, parsePath } from '../scene/primitives';
+import { createGroup } from '../scene/nodes';
+import { parsePoints3 } from '../scene/points';
+import { createLathe, createSphere, createTube } from '../scene/primitives';
 import { createVector } from '../scene/transforms';
 import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 
@@ -11,7 +13,7 @@ const WRAP_TURN_COUNT = 38;
 
 /** A strip of cane wound round the middle of the handle. */
 function createCaneWrap(color: Color): MeshNode {
-  const curve = new CatmullRomCurve3(parsePath(HANDLE_PATH).map(createVector));
+  const curve = new CatmullRomCurve3(parsePoints3(HANDLE_PATH, 'mm').map(createVector));
   const points = mapRange(WRAP_TURN_COUNT * 6, (index, fraction) => {
     const position = 0.29 + 0.42 * fraction;
     const offset = new Vector3(0, 0.0056, 0).applyAxisAngle(curve.getTangentAt(position), (index * Math.PI) / 3);

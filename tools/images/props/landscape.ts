@@ -1,21 +1,17 @@
 import { MathUtils } from 'three';
 
 import { createGradient, mixColors } from '../scene/colors';
-import { createSurfaceGeometry, deformGeometry, paintGeometry, sampleNoise } from '../scene/geometry';
-import { createStone } from '../scene/materials';
-import { createMesh, createPlane, createSphere } from '../scene/primitives';
+import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
+import { createMesh } from '../scene/nodes';
+import { sampleFractalNoise, sampleNoise } from '../scene/noise';
+import { createPlane, createSphere } from '../scene/primitives';
 import { sampleTileNoise } from '../scene/tiles';
-import type { Color, Material, MeshNode, Point2, Point3, Tile } from '../scene/types';
+import type { Color, Material, MeshNode, Point2, Point3, TileSample } from '../scene/types';
 
 const UNLIT_PAINT: Material = { color: '#ffffff', isUnlit: true, hasVertexColors: true };
 const SKY_DISTANCE = 3000;
 
-/** Four octaves of Perlin noise, in about [-1, 1]. */
-function sampleFractalNoise(x: number, y: number, z: number): number {
-  return [1, 2.1, 4.3, 9.1].reduce((sum, octave) => sum + sampleNoise(x * octave, y * octave, z * octave) / octave, 0);
-}
-
-function sampleRipples(u: number, v: number): ReturnType<Tile> {
+function sampleRipples(u: number, v: number): TileSample {
   const height = 0.7 * sampleTileNoise(u, v, 7, 19) + 0.3 * sampleTileNoise(u + v, v, 13, 41);
   return [height, height];
 }
@@ -24,6 +20,12 @@ function sampleRipples(u: number, v: number): ReturnType<Tile> {
 export function createWater(color: Color, rippleHeight = 0.006): MeshNode {
   const pattern = { tile: sampleRipples, size: 7, bumpDepth: rippleHeight };
   return createPlane([6000, 6000], { color, roughness: 0.03 + rippleHeight * 4, specular: 0.6, pattern });
+}
+
+/** Water that is a pure mirror tinted by color, so that a reflection is as distinct as its subject. */
+export function createStillWater(color: Color, rippleHeight: number): MeshNode {
+  const water = createWater(color, rippleHeight);
+  return { ...water, material: { ...water.material, metallic: 1, roughness: 0.02 } };
 }
 
 interface SkyOptions {
@@ -60,16 +62,6 @@ export function createRidge([width, height]: Point2, color: Color, mistColor: Co
 }
 
 /** The visible disc of the sun or moon. It casts no light. */
-export function createSunDisc(position: Point3, radius: number, color: Color): MeshNode {
+export function createCelestialDisc(position: Point3, radius: number, color: Color): MeshNode {
   return createSphere(radius, { color, isUnlit: true, emission: 2.2 }, { position, visibility: 'no_shadow' });
-}
-
-/** A rough stone whose centre is the origin. */
-export function createBoulder(radii: Point3, color: Color, seed = 1): MeshNode {
-  const sphere = createSphere(1, createStone(color, radii[0] * 2), { smoothAngle: 22 });
-  const geometry = deformGeometry(sphere.geometry, ([x, y, z]) => {
-    const swell = 1 + 0.36 * sampleFractalNoise(x + seed * 3.3, y, z * 1.4);
-    return [x * swell * radii[0], y * swell * radii[1], z * swell * radii[2]];
-  });
-  return { ...sphere, geometry };
 }

@@ -1,6 +1,13 @@
+import { mapRange } from '../mapRange';
+import { createRandom } from '../random';
 import { createSurfaceGeometry } from '../scene/geometry';
-import { createMesh } from '../scene/primitives';
-import type { Material, MeshNode } from '../scene/types';
+import { createFoliage, createMatte } from '../scene/materials';
+import { createGroup, createMesh } from '../scene/nodes';
+import { parsePoints2 } from '../scene/points';
+import { createTube } from '../scene/primitives';
+import type { Color, GroupNode, Material, MeshNode, Point3 } from '../scene/types';
+
+export const GREEN_LEAF_COLORS = ['#35592a', '#7b9a3c'] as const;
 
 /** A pointed leaf that grows from the origin along +Y and faces +Z. Its tip drops by droop × length. */
 export function createLeaf(length: number, width: number, material: Material, droop = 0.2): MeshNode {
@@ -12,4 +19,26 @@ export function createLeaf(length: number, width: number, material: Material, dr
     [4, 14],
   );
   return createMesh(geometry, material, { smoothAngle: 28 });
+}
+
+/** Cut stems that fan out from the origin, for a vase. They are bare for the first 40% of their length. */
+export function createLeafyStems(length: number, color: Color, seed = 1): GroupNode {
+  const random = createRandom(seed);
+  const leaf = createLeaf(0.07, 0.03, createFoliage(color));
+  const stems = parsePoints2('-0.42,0.9 -0.12,1 0.3,0.8', 'm').map(([lean, lengthRatio]) => {
+    const points = mapRange(22, (_, fraction): Point3 => [
+      lean * length * fraction ** 2.5,
+      0,
+      fraction * length * lengthRatio,
+    ]);
+    const leaves = points.slice(10).map((position, index) =>
+      createGroup([leaf], {
+        position,
+        rotation: [random(50, 100), lean * 70 + (index % 2 ? 1 : -1) * random(30, 65), random(-40, 40)],
+        scale: random(0.75, 1.15),
+      }),
+    );
+    return createGroup([createTube(points, [0.003, 0.0012], createMatte('#4f3f2a')), ...leaves]);
+  });
+  return createGroup(stems);
 }

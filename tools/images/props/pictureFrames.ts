@@ -1,7 +1,7 @@
 import { drawSvg } from '../illustration/svg';
-import { mirrorNodes, repeatNode } from '../scene/assemblies';
 import { createPrint, createWood } from '../scene/materials';
-import { createBox, createGroup, createPlane } from '../scene/primitives';
+import { createGroup, mirrorNodes, repeatNode } from '../scene/nodes';
+import { createBox, createPlane } from '../scene/primitives';
 import type { GroupNode, Point2 } from '../scene/types';
 
 const MOULDING_WIDTH = 0.018;

@@ -1,21 +1,20 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createRods } from '../scene/assemblies';
+import { darkenColor } from '../scene/colors';
+import { TERRACOTTA } from '../scene/materialPresets';
 import { createFoliage, createMatte, createStone } from '../scene/materials';
-import { createCylinder, createGroup } from '../scene/primitives';
+import { createGroup, placeNode, rotateNode, scaleNode } from '../scene/nodes';
+import { createCylinder, createRods } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
-import { createLeaf } from './leaves';
+import { createLeaf, GREEN_LEAF_COLORS } from './leaves';
+import { createLeafCluster } from './trees';
 import { createVessel } from './vessels';
 
 const GOLDEN_ANGLE = 137.5;
 const SOIL_HEIGHT = 0.112;
 
 /** A leafy plant in a flowerpot, about 0.45 m tall. At scale 2.5 it is a rubber plant for the floor. */
-export function createPottedPlant(
-  pot: Material = createStone('#c4734a', 0.2),
-  leafColor: Color = '#4f7d3a',
-  seed = 2,
-): GroupNode {
+export function createPottedPlant(pot: Material = TERRACOTTA, leafColor: Color = '#4f7d3a', seed = 2): GroupNode {
   const random = createRandom(seed);
   const leaf = createLeaf(0.105, 0.055, createFoliage(leafColor), 0.35);
   const stems = [0.3, 0.22, 0.15].map((height, stemIndex) => {
@@ -34,4 +33,27 @@ export function createPottedPlant(
   });
   const soil = createCylinder(0.066, 0.004, createStone('#3a2a1e', 0.1), { position: [0, 0, SOIL_HEIGHT - 0.004] });
   return createGroup([createVessel('flowerpot', pot), soil, ...stems]);
+}
+
+/** A flowering bush in a terracotta pot, 0.65 m tall. */
+export function createPottedGeranium(flowerColor: Color): GroupNode {
+  const random = createRandom(6);
+  const head = createLeafCluster(0.035, [flowerColor, darkenColor(flowerColor, 0.1)], {
+    leafCount: 60,
+    leafLength: 0.025,
+    widthRatio: 0.9,
+  });
+  return createGroup([
+    scaleNode(createVessel('flowerpot', TERRACOTTA), 2.1),
+    placeNode(
+      createLeafCluster(0.18, GREEN_LEAF_COLORS, { leafCount: 380, leafLength: 0.06, widthRatio: 0.9 }),
+      [0, 0, 0.41],
+    ),
+    ...mapRange(13, (index, fraction) =>
+      rotateNode(
+        placeNode(head, [0.05 + 0.17 * Math.sqrt(fraction), 0, 0.63 - 0.17 * fraction + random(-0.02, 0.02)]),
+        index * 137,
+      ),
+    ),
+  ]);
 }

@@ -1,15 +1,8 @@
 import { mapRange } from '../mapRange';
-import { createHoop, repeatRadially } from '../scene/assemblies';
 import { createMetal, createPaint, createStone } from '../scene/materials';
-import {
-  createBox,
-  createCylinder,
-  createExtrusion,
-  createGroup,
-  createLathe,
-  createSphere,
-} from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, repeatRadially } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createBox, createCylinder, createExtrusion, createHoop, createLathe, createSphere } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
 const CHROME: Material = { ...createMetal('#e4e1da', 0.38), metallic: 0.8 };

@@ -1,5 +1,7 @@
 import { createPaint, createPlaster } from '../scene/materials';
-import { createBox, createGroup, parsePoints, placeNode } from '../scene/primitives';
+import { createGroup, placeNode } from '../scene/nodes';
+import { parsePoints2 } from '../scene/points';
+import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Point2 } from '../scene/types';
 import { createPiercedWall } from './architecture';
 import { createFloorboards, createWall } from './surfaces';
@@ -27,7 +29,10 @@ export function createRightWall(color: Color, x: number): GroupNode {
 
 /** createRoom with a four-pane window and a tree outside it. [x, z] is the centre of the sill. */
 export function createRoomWithWindow(wallColor: Color, [x, z]: Point2, [width, height]: Point2): GroupNode {
-  const opening = parsePoints('-0.5,0 0.5,0 0.5,1 -0.5,1').map(([u, v]): Point2 => [x + u * width, z + v * height]);
+  const opening = parsePoints2('-0.5,0 0.5,0 0.5,1 -0.5,1', 'm').map(([u, v]): Point2 => [
+    x + u * width,
+    z + v * height,
+  ]);
   const frame = createGroup([
     ...[-0.5, 0, 0.5].map((u) =>
       createBox([u ? 0.1 : 0.045, 0.05, height], WOODWORK, { position: [u * width, 0.1, 0] }),

@@ -1,13 +1,13 @@
 import type { BufferGeometry } from 'three';
 
 import { mapRange } from '../mapRange';
-import { createHoop, createRods, repeatRadially } from '../scene/assemblies';
 import { createGradient } from '../scene/colors';
 import { createLatheGeometry, createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createPointLight } from '../scene/lights';
 import { createGlow, createMatte, createPaint, createWood } from '../scene/materials';
-import { createGroup, createLathe, createMesh, createSphere, placeNode } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, createMesh, placeNode, repeatRadially } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createHoop, createLathe, createRods, createSphere } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
 
 const BULB_COLOR = '#ffd09c';

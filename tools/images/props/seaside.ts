@@ -1,17 +1,16 @@
 import { mapRange } from '../mapRange';
-import { createHoop, createRods, mirrorNodes, repeatNode, repeatRadially } from '../scene/assemblies';
 import { createSurfaceGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createPlaster, createWood } from '../scene/materials';
+import { createGroup, createMesh, mirrorNodes, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
+import { parsePoints2 } from '../scene/points';
 import {
   createBox,
   createCylinder,
   createExtrusion,
-  createGroup,
+  createHoop,
   createLathe,
-  createMesh,
+  createRods,
   createSphere,
-  parsePoints,
-  placeNode,
 } from '../scene/primitives';
 import type { Color, GroupNode } from '../scene/types';
 import { createFloorboards } from './surfaces';
@@ -70,10 +69,12 @@ export function createBeachHut(color: Color): GroupNode {
     return createBox([0.124, 0.03, 2.62 - Math.abs(x) * 0.7], paint, { position: [x, 0, 0.2] });
   });
   return createGroup([
-    createExtrusion(parsePoints('-1,0.2 1,0.2 1,2.1 0,2.8 -1,2.1'), 2.2, paint),
+    createExtrusion(parsePoints2('-1,0.2 1,0.2 1,2.1 0,2.8 -1,2.1', 'm'), 2.2, paint),
     ...boards,
     mirrorNodes([
-      createExtrusion(parsePoints('0,2.76 1.14,1.96 1.14,2.1 0,2.9'), 2.5, WHITE_PAINT, { position: [0, -0.16, 0] }),
+      createExtrusion(parsePoints2('0,2.76 1.14,1.96 1.14,2.1 0,2.9', 'm'), 2.5, WHITE_PAINT, {
+        position: [0, -0.16, 0],
+      }),
       createBox([0.07, 0.06, 1.72], WHITE_PAINT, { position: [0.43, -0.02, 0.22] }),
       repeatNode(createBox([0.1, 0.1, 0.2], createWood('#8d7358'), { position: [0.88, 0.08, 0] }), 2, [0, 2, 0]),
     ]),
@@ -91,8 +92,8 @@ export function createLighthouse(color: Color): GroupNode {
   const paint = createMatte(color);
   const iron = createMatte('#2c3338');
   return createGroup([
-    createLathe(parsePoints('1.7,0 1.1,8.5'), createPlaster(WHITE)),
-    createLathe(parsePoints('1.48,3.4 1.32,5.7'), paint),
+    createLathe(parsePoints2('1.7,0 1.1,8.5', 'm'), createPlaster(WHITE)),
+    createLathe(parsePoints2('1.48,3.4 1.32,5.7', 'm'), paint),
     createCylinder(1.9, 0.6, WHITE_PAINT),
     createCylinder(1.6, 0.25, WHITE_PAINT, { position: [0, 0, 8.4] }),
     createCylinder(0.9, 0.8, paint, { position: [0, 0, 8.65] }),
@@ -100,7 +101,7 @@ export function createLighthouse(color: Color): GroupNode {
     repeatRadially(createRods('0.85,0,9.4 0.85,0,10.6', 0.04, iron), 8),
     repeatRadially(createRods('1.52,0,8.6 1.52,0,9.5', 0.022, iron), 18),
     createHoop(1.52, 0.03, iron, { position: [0, 0, 9.5] }),
-    createLathe(parsePoints('0,10.55 1,10.55 1.05,10.6 0.7,11.1 0.14,11.5 0.12,11.8 0,12.1'), paint),
+    createLathe(parsePoints2('0,10.55 1,10.55 1.05,10.6 0.7,11.1 0.14,11.5 0.12,11.8 0,12.1', 'm'), paint),
     createBox([0.8, 0.5, 1.9], iron, { position: [0, -1.68, 0] }),
     createBox([0.36, 0.2, 0.65], iron, { position: [0, -1.16, 6.6] }),
   ]);

@@ -1,27 +1,14 @@
 import { BoxGeometry } from 'three';
 
 import { mapRange } from '../mapRange';
-import { createRods, mirrorNodes, repeatRadially } from '../scene/assemblies';
-import { createSurfaceGeometry, deformGeometry, sampleNoise } from '../scene/geometry';
+import { deformGeometry } from '../scene/geometry';
 import { createWood } from '../scene/materials';
-import { createBox, createGroup, createMesh, placeNode } from '../scene/primitives';
+import { createGroup, createMesh, mirrorNodes, placeNode } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { createBox, createRods } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point3, Transform } from '../scene/types';
 
 const SEAT_WIDTH = 0.72;
-
-/** A plump square cushion that faces the viewer. The origin is the centre of its bottom edge. */
-export function createCushion(size: number, material: Material, transform?: Transform): GroupNode {
-  const geometry = createSurfaceGeometry((u, v) => {
-    const [x, z] = [u, v].map((fraction) => -Math.cos(Math.PI * fraction));
-    const fullness = ((1 - x * x) * (1 - z * z)) ** 0.42 * (1 + 0.2 * sampleNoise(x * 2.2 + z, z * 1.6));
-    return [
-      (size / 2) * x * (0.93 + 0.07 * z * z),
-      -0.17 * size * fullness,
-      (size / 2) * (1 + z * (0.91 + 0.09 * x * x)),
-    ];
-  });
-  return createGroup([repeatRadially(createMesh(geometry, material, { smoothAngle: 180 }), 2)], transform);
-}
 
 /** An upholstered block with domed faces. The origin is the centre of its bottom face. */
 function createUpholsteredBlock([width, depth, height]: Point3, material: Material, transform: Transform): MeshNode {

@@ -1,7 +1,10 @@
-import { createSurfaceGeometry, sampleNoise, smoothProfile } from '../scene/geometry';
+import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
 import { createFabric } from '../scene/materials';
-import { createBox, createGroup, createMesh, parsePoints, placeNode } from '../scene/primitives';
-import type { Color, GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
+import { createGroup, createMesh, placeNode, repeatRadially } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { parsePoints2 } from '../scene/points';
+import { createBox } from '../scene/primitives';
+import type { Color, GroupNode, Material, MeshNode, Point2, Point3, Transform } from '../scene/types';
 
 const FOLD_RADIUS = 0.05;
 
@@ -40,7 +43,7 @@ export function createCoverlet([width, depth]: Point2, [sideDrop, endDrop]: Poin
 
 /** A blanket of the given width along X, which follows a side profile of "y,z …" points in metres. */
 export function createThrow(width: number, profile: string, material: Material): MeshNode {
-  const points = smoothProfile(parsePoints(profile), 8);
+  const points = smoothProfile(parsePoints2(profile, 'm'), 8);
   const geometry = createSurfaceGeometry(
     (u, v) => {
       const [y, z] = points[Math.round(v * (points.length - 1))];
@@ -57,4 +60,18 @@ export function createThrow(width: number, profile: string, material: Material):
 export function createFoldedCloth([width, depth, height]: Point3, material: Material): GroupNode {
   const layer = createBox([width, depth, height * 0.54], material, { bevelRadius: height * 0.26, subdivisionLevel: 1 });
   return createGroup([layer, placeNode(layer, [0.004, 0.003, height * 0.46], 1.5)]);
+}
+
+/** A plump square cushion that faces the viewer. The origin is the centre of its bottom edge. */
+export function createCushion(size: number, material: Material, transform?: Transform): GroupNode {
+  const geometry = createSurfaceGeometry((u, v) => {
+    const [x, z] = [u, v].map((fraction) => -Math.cos(Math.PI * fraction));
+    const fullness = ((1 - x * x) * (1 - z * z)) ** 0.42 * (1 + 0.2 * sampleNoise(x * 2.2 + z, z * 1.6));
+    return [
+      (size / 2) * x * (0.93 + 0.07 * z * z),
+      -0.17 * size * fullness,
+      (size / 2) * (1 + z * (0.91 + 0.09 * x * x)),
+    ];
+  });
+  return createGroup([repeatRadially(createMesh(geometry, material, { smoothAngle: 180 }), 2)], transform);
 }

@@ -1,8 +1,9 @@
 import { mapRange } from '../mapRange';
 import { darkenColor } from '../scene/colors';
 import { createWood } from '../scene/materials';
-import { createBox, createCylinder, createGroup, createLathe, createTube, placeNode } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, rotateNode } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createBox, createCylinder, createLathe, createTube } from '../scene/primitives';
 import type { GroupNode, Material } from '../scene/types';
 
 export const STOOL_HEIGHT = 0.44;
@@ -32,6 +33,6 @@ export function createStool(
   ]);
   return createGroup([
     createLathe('0,404 120,404 140,406 156,418 160,431 156,438 146,440 130,440 90,440 45,440 0,440', seat),
-    ...mapRange(3, (index) => placeNode(side, [0, 0, 0], index * 120)),
+    ...mapRange(3, (index) => rotateNode(side, index * 120)),
   ]);
 }

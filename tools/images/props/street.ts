@@ -1,45 +1,21 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createRods, mirrorNodes, repeatNode, repeatRadially } from '../scene/assemblies';
-import { darkenColor } from '../scene/colors';
 import { createLatheGeometry } from '../scene/geometry';
 import { createMatte, createMetal, createPaint, createStone } from '../scene/materials';
-import {
-  createBox,
-  createGroup,
-  createLathe,
-  createMesh,
-  createSphere,
-  parsePath,
-  parsePoints,
-  placeNode,
-} from '../scene/primitives';
+import { createGroup, createMesh, mirrorNodes, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
+import { parsePoints2, parsePoints3 } from '../scene/points';
+import { createBox, createLathe, createRods, createSphere } from '../scene/primitives';
 import { offsetPoint } from '../scene/transforms';
-import type { Color, GroupNode, Point2 } from '../scene/types';
-import { createTiling } from './surfaces';
+import type { Color, GroupNode } from '../scene/types';
+import { GREEN_LEAF_COLORS } from './leaves';
 import { createLeafCluster } from './trees';
-import { createVessel } from './vessels';
 
 const TRIM = createStone('#efe6d3');
 const IRON = createPaint('#23292a');
-const LEAF_COLORS = ['#35592a', '#7b9a3c'] as const;
-
-/** Centred flagstones in staggered rows, whose top is z = 0. */
-export function createPaving(color: Color, [width, depth]: Point2, stoneWidth = 0.6): GroupNode {
-  const stones = mapRange(4, (index) => createStone(darkenColor(color, index * 0.025), 1.2));
-  const stoneDepth = stoneWidth * 0.6;
-  const counts: Point2 = [Math.round(width / stoneWidth), Math.round(depth / stoneDepth)];
-  return createTiling(stones, [stoneWidth, stoneDepth], counts, {
-    groutColor: darkenColor(color, 0.3),
-    gap: 0.014,
-    rowOffset: 0.5,
-  });
-}
-
 /** A panelled double door with a step and a stone surround, 2.45 m tall, for a wall at y = 0. */
 export function createStreetDoor(color: Color): GroupNode {
   const paint = createPaint(color, 0.55);
-  const panels = parsePoints('0.28,0.5 0.88,0.24 1.22,0.94').map(([z, height]) =>
+  const panels = parsePoints2('0.28,0.5 0.88,0.24 1.22,0.94', 'm').map(([z, height]) =>
     createBox([0.33, 0.04, height], paint, { position: [0.255, -0.025, z], bevelRadius: 0.012 }),
   );
   return createGroup([
@@ -76,36 +52,12 @@ export function createShutteredWindow(color: Color): GroupNode {
   ]);
 }
 
-/** A flowering bush in a terracotta pot, 0.65 m tall. */
-export function createPottedGeranium(flowerColor: Color): GroupNode {
-  const random = createRandom(6);
-  const head = createLeafCluster(0.035, [flowerColor, darkenColor(flowerColor, 0.1)], {
-    leafCount: 60,
-    leafLength: 0.025,
-    widthRatio: 0.9,
-  });
-  return createGroup([
-    placeNode(createVessel('flowerpot', createStone('#c4734a', 0.2)), [0, 0, 0], 0, 2.1),
-    placeNode(
-      createLeafCluster(0.18, LEAF_COLORS, { leafCount: 380, leafLength: 0.06, widthRatio: 0.9 }),
-      [0, 0, 0.41],
-    ),
-    ...mapRange(13, (index, fraction) =>
-      placeNode(
-        placeNode(head, [0.05 + 0.17 * Math.sqrt(fraction), 0, 0.63 - 0.17 * fraction + random(-0.02, 0.02)]),
-        [0, 0, 0],
-        index * 137,
-      ),
-    ),
-  ]);
-}
-
 /** A climber whose stem follows path ("x,y,z …"). It is in leaf and flower from the third point on. */
 export function createClimber(path: string, flowerColors: readonly [Color, Color]): GroupNode {
   const random = createRandom(8);
-  const leaves = createLeafCluster(0.2, LEAF_COLORS, { leafCount: 90, leafLength: 0.07 });
+  const leaves = createLeafCluster(0.2, GREEN_LEAF_COLORS, { leafCount: 90, leafLength: 0.07 });
   const flowers = createLeafCluster(0.16, flowerColors, { leafCount: 130, leafLength: 0.045, widthRatio: 0.8 });
-  const clusters = parsePath(path, 1)
+  const clusters = parsePoints3(path, 'm')
     .slice(2)
     .flatMap((point) =>
       mapRange(14, (index) => {
@@ -124,8 +76,8 @@ export function createClimber(path: string, flowerColors: readonly [Color, Color
 export function createLampPost(): GroupNode {
   return createGroup([
     createLathe('120,0 120,60 85,110 78,600 92,640 52,720 42,1500 34,2480 58,2520 30,2570 80,2640 0,2650', IRON),
-    createMesh(createLatheGeometry(parsePoints('0.11,2.64 0.21,3.02'), 4), createPaint('#f3ecd6', 0.2)),
-    createMesh(createLatheGeometry(parsePoints('0,3.02 0.27,3.02 0.07,3.2 0,3.22'), 4), IRON),
+    createMesh(createLatheGeometry(parsePoints2('0.11,2.64 0.21,3.02', 'm'), 4), createPaint('#f3ecd6', 0.2)),
+    createMesh(createLatheGeometry(parsePoints2('0,3.02 0.27,3.02 0.07,3.2 0,3.22', 'm'), 4), IRON),
     repeatRadially(createRods('0.11,0,2.64 0.215,0,3.02', 0.012, IRON), 4),
     createSphere(0.04, IRON, { position: [0, 0, 3.25] }),
   ]);

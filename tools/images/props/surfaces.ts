@@ -1,8 +1,9 @@
 import { mapRange } from '../mapRange';
 import { createRandom, pickItem } from '../random';
 import { darkenColor } from '../scene/colors';
-import { createMatte, createWood } from '../scene/materials';
-import { createBox, createGroup } from '../scene/primitives';
+import { createMatte, createStone, createWood } from '../scene/materials';
+import { createGroup } from '../scene/nodes';
+import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
 /** A wall that faces the viewer from the given y, and extends from z = -1 up to height. */
@@ -49,4 +50,23 @@ export function createTiling(
   });
   const groutSize = [columnCount * tileWidth, rowCount * tileDepth, 0.01] as const;
   return createGroup([...tiles, createBox(groutSize, createMatte(groutColor), { position: [0, 0, -0.012] })]);
+}
+
+/** Centred flagstones in staggered rows, whose top is z = 0. */
+export function createPaving(color: Color, [width, depth]: Point2, stoneWidth = 0.6): GroupNode {
+  const stones = mapRange(4, (index) => createStone(darkenColor(color, index * 0.025), 1.2));
+  const stoneDepth = stoneWidth * 0.6;
+  const counts: Point2 = [Math.round(width / stoneWidth), Math.round(depth / stoneDepth)];
+  return createTiling(stones, [stoneWidth, stoneDepth], counts, {
+    groutColor: darkenColor(color, 0.3),
+    gap: 0.014,
+    rowOffset: 0.5,
+  });
+}
+
+/** A wall in running bond that faces the viewer from wallY. */
+export function createBrickWall(brickColor: Color, mortarColor: Color, wallY: number): GroupNode {
+  const bricks = mapRange(4, (index) => createStone(darkenColor(brickColor, index * 0.035), 0.3));
+  const tiling = createTiling(bricks, [0.2, 0.062], [10, 18], { groutColor: mortarColor, gap: 0.005, rowOffset: 0.5 });
+  return createGroup([tiling], { position: [0, wallY, 0.434], rotation: [90, 0, 0] });
 }

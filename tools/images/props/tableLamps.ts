@@ -2,7 +2,8 @@ import { createGradient } from '../scene/colors';
 import { paintGeometry } from '../scene/geometry';
 import { createPointLight } from '../scene/lights';
 import { createMetal, createWood } from '../scene/materials';
-import { createCylinder, createGroup, createLathe, createSphere, createTube } from '../scene/primitives';
+import { createGroup } from '../scene/nodes';
+import { createCylinder, createLathe, createSphere, createTube } from '../scene/primitives';
 import type { GroupNode, Material } from '../scene/types';
 
 const BRASS = createMetal('#dcb265', 0.3);

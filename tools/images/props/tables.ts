@@ -1,5 +1,5 @@
-import { createRods, mirrorNodes, repeatRadially } from '../scene/assemblies';
-import { createBox, createCylinder, createGroup } from '../scene/primitives';
+import { createGroup, mirrorNodes, repeatRadially } from '../scene/nodes';
+import { createBox, createCylinder, createRods } from '../scene/primitives';
 import type { GroupNode, Material, Point3 } from '../scene/types';
 
 /** A centred table, desk or bench with four tapered legs. */

@@ -1,15 +1,17 @@
-import { createDrapedCloth } from '../scene/cloth';
-import { createLatheGeometry, deformGeometry, paintGeometry, sampleNoise, smoothProfile } from '../scene/geometry';
+import { createLatheGeometry, deformGeometry, paintGeometry, smoothProfile } from '../scene/geometry';
 import { createFabric } from '../scene/materials';
-import { createMesh, parsePoints } from '../scene/primitives';
+import { createMesh } from '../scene/nodes';
+import { sampleNoise } from '../scene/noise';
+import { parsePoints2 } from '../scene/points';
 import type { Color, Material, MeshNode, Point2 } from '../scene/types';
+import { createDrapedCloth } from './textiles';
 
 const CENTER_TOLERANCE = 1e-6;
 
 /** A rectangular plate or tray with rounded corners. Its floor is at z = 0.006. */
 export function createRectangularDish([width, depth]: Point2, material: Material): MeshNode {
   const cornerRadius = 0.022;
-  const profile = smoothProfile(parsePoints('0,0 8,0 14,1 20,8 22,15 19,15 14,8 8,6 0,6', 0.001));
+  const profile = smoothProfile(parsePoints2('0,0 8,0 14,1 20,8 22,15 19,15 14,8 8,6 0,6', 'mm'));
   // Moving each quadrant of a round dish outwards stretches straight sides between its corners.
   const geometry = deformGeometry(createLatheGeometry(profile).rotateZ(Math.PI / 64), ([x, y, z]) => [
     x + Math.tanh(x / CENTER_TOLERANCE) * (width / 2 - cornerRadius),

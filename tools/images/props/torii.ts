@@ -1,6 +1,6 @@
-import { mirrorNodes } from '../scene/assemblies';
 import { createPaint } from '../scene/materials';
-import { createBox, createCylinder, createGroup } from '../scene/primitives';
+import { createGroup, mirrorNodes } from '../scene/nodes';
+import { createBox, createCylinder } from '../scene/primitives';
 import type { GroupNode } from '../scene/types';
 
 const VERMILION = createPaint('#e25a24', 0.38);

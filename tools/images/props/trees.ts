@@ -6,8 +6,10 @@ import { createRandom, type Random } from '../random';
 import { mixColors } from '../scene/colors';
 import { createSurfaceGeometry, createTubeGeometry, paintGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createStone } from '../scene/materials';
-import { createCylinder, createGroup, createMesh, createTube, placeNode } from '../scene/primitives';
-import { composeMatrix, createVector, getPolarPoint, offsetPoint } from '../scene/transforms';
+import { createGroup, createMesh, placeNode } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createCylinder, createTube } from '../scene/primitives';
+import { composeMatrix, createVector, offsetPoint } from '../scene/transforms';
 import type { Color, GroupNode, MeshNode, Point3 } from '../scene/types';
 
 type LeafColors = readonly [Color, Color];

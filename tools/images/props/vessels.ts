@@ -1,5 +1,9 @@
-import { createGroup, createCylinder, createLathe, createTube } from '../scene/primitives';
-import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
+import { MathUtils } from 'three';
+
+import { deformGeometry } from '../scene/geometry';
+import { createGroup } from '../scene/nodes';
+import { createLathe, createTube } from '../scene/primitives';
+import type { GroupNode, Material, MeshNode } from '../scene/types';
 
 /** Lathe profiles as "radius,height" in millimetres. Each vessel stands on z = 0. */
 const VESSEL_PROFILES = {
@@ -23,63 +27,23 @@ const VESSEL_PROFILES = {
   mug: '0,0 34,0 38,1 40,7 41,45 41,84 40,88 37,84 37,45 36,12 30,7 0,7',
 };
 
-export type VesselShape = keyof typeof VESSEL_PROFILES;
+type VesselShape = keyof typeof VESSEL_PROFILES;
 
 export function createVessel(shape: VesselShape, material: Material): MeshNode {
   return createLathe(VESSEL_PROFILES[shape], material);
 }
 
-/** The glossy surface of an opaque drink, at the given height. */
-export function createLiquidSurface(radius: number, height: number, color: Color): MeshNode {
-  return createCylinder(radius, 0.001, { color, roughness: 0.04 }, { position: [0, 0, height - 0.001] });
-}
-
-export function createFilledTeacup(material: Material, drinkColor: Color = '#b9741a'): GroupNode {
-  return createGroup([createVessel('teacup', material), createLiquidSurface(0.0372, 0.039, drinkColor)]);
-}
-
-/** The handle points towards +X. */
-export function createMug(material: Material, drinkColor?: Color): GroupNode {
-  const handle = createTube(
-    [
-      [0.039, 0, 0.071],
-      [0.06, 0, 0.073],
-      [0.07, 0, 0.052],
-      [0.06, 0, 0.028],
-      [0.039, 0, 0.02],
-    ],
-    0.0052,
-    material,
-  );
-  const drink = drinkColor ? [createLiquidSurface(0.0375, 0.072, drinkColor)] : [];
-  return createGroup([createVessel('mug', material), handle, ...drink]);
-}
-
-/** 12 cm tall. The spout points towards -X. */
-export function createTeapot(material: Material): GroupNode {
+/** 18 cm tall, with a neck 7 cm wide. The lip points towards -X. */
+export function createJug(material: Material): GroupNode {
+  const profile = '0,0 38,0 42,1 42,7 46,12 62,42 63,72 46,112 35,142 37,166 41,179 38,179 32,144 43,110 58,60 0,12';
+  const body = createLathe(profile, material);
+  const geometry = deformGeometry(body.geometry, ([x, y, z]) => {
+    const lipWeight = Math.exp(-((Math.atan2(y, -x) / 0.42) ** 2)) * MathUtils.smoothstep(z, 0.14, 0.2);
+    return [x - 0.026 * lipWeight, y, z + 0.007 * lipWeight];
+  });
+  const handle = createTube('35,0,152 62,0,163 90,0,145 91,0,108 60,0,70', [0.0065, 0.005, 0.005, 0.006], material);
   return createGroup([
-    createLathe('0,0 38,0 43,2 64,24 69,50 58,78 38,92 35,94 33,90 0,88', material),
-    createLathe('33,92 34,96 22,102 7,105 5,109 9,115 6,121 0,122', material),
-    createTube(
-      [
-        [-0.055, 0, 0.036],
-        [-0.085, 0, 0.048],
-        [-0.099, 0, 0.074],
-        [-0.116, 0, 0.09],
-      ],
-      [0.017, 0.011, 0.008, 0.006],
-      material,
-    ),
-    createTube(
-      [
-        [0.054, 0, 0.075],
-        [0.088, 0, 0.086],
-        [0.11, 0, 0.064],
-        [0.095, 0, 0.034],
-        [0.06, 0, 0.026],
-      ],
-      0.0058,
-      material,
-    ),
+    { ...body, geometry },
+    { ...handle, scale: [1, 1.6, 1] },
   ]);
 }

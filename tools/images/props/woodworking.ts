@@ -1,7 +1,8 @@
 import { createSurfaceGeometry } from '../scene/geometry';
 import { createMatte, createMetal, createWood } from '../scene/materials';
-import { createBox, createGroup, createMesh, createTube } from '../scene/primitives';
-import { getPolarPoint } from '../scene/transforms';
+import { createGroup, createMesh } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { createBox, createTube } from '../scene/primitives';
 import type { GroupNode, MeshNode } from '../scene/types';
 
 /** A helical wood shaving, 3 cm long, that lies along X on z = 0. */

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import type { Tile } from './types';
+import type { TileSample } from './types';
 
 const MAX_CELL_COUNT = 32;
 const random = createRandom(9);
@@ -28,12 +28,12 @@ function sampleCellBorder(u: number, v: number, cellCount: number, width: number
 }
 
 /** Coarse dark cracks over fine faint ones. */
-export function sampleCrackle(u: number, v: number): ReturnType<Tile> {
+export function sampleCrackle(u: number, v: number): TileSample {
   return [Math.max(sampleCellBorder(u, v, 7, 0.04), 0.5 * sampleCellBorder(v, u, 19, 0.07)), 0];
 }
 
 /** The shallow dents of hammered metal. */
-export function sampleDents(u: number, v: number): ReturnType<Tile> {
+export function sampleDents(u: number, v: number): TileSample {
   const height = Math.min(1, getCellDistances(u, v, 14)[0] ** 2);
   return [height, height];
 }

@@ -1,17 +1,9 @@
 import { type BufferGeometry, CatmullRomCurve3, Float32BufferAttribute, MathUtils, PlaneGeometry } from 'three';
-import { ImprovedNoise } from 'three/examples/jsm/math/ImprovedNoise.js';
 
 import { mapRange } from '../mapRange';
 import { parseLinearColor } from './colors';
 import { createVector } from './transforms';
 import type { Color, Point2, Point3 } from './types';
-
-const perlinNoise = new ImprovedNoise();
-
-/** Returns Perlin noise in about [-1, 1], with features about one unit wide. It is 0 at integer coordinates. */
-export function sampleNoise(x: number, y = 0.37, z = 0.71): number {
-  return perlinNoise.noise(x, y, z);
-}
 
 /** Interpolates linearly through evenly spaced values, for a fraction in [0, 1]. */
 export function interpolateValues(values: readonly number[], fraction: number): number {

@@ -1,7 +1,8 @@
 import { mapRange } from '../mapRange';
 import { createSun, type SunOptions } from './lights';
 import { createMatte } from './materials';
-import { createBox, createGroup } from './primitives';
+import { createGroup } from './nodes';
+import { createBox } from './primitives';
 import { createVector, offsetPoint } from './transforms';
 import type { GroupNode, LightNode, MeshNode, Point2, Point3, Sky } from './types';
 

@@ -1,30 +1,10 @@
-import {
-  BoxGeometry,
-  type BufferGeometry,
-  ExtrudeGeometry,
-  PlaneGeometry,
-  Shape,
-  SphereGeometry,
-  Vector2,
-} from 'three';
+import { BoxGeometry, ExtrudeGeometry, PlaneGeometry, Shape, SphereGeometry, Vector2 } from 'three';
 
+import { mapRange } from '../mapRange';
 import { createLatheGeometry, createTubeGeometry, smoothProfile } from './geometry';
-import type { GroupNode, Material, MeshNode, MeshOptions, Point2, Point3, SceneNode, Transform } from './types';
-
-/** Meshes with equal geometry, material and modifiers are rendered as instances of one mesh. */
-export function createMesh(geometry: BufferGeometry, material: Material, options: MeshOptions = {}): MeshNode {
-  return { kind: 'mesh', geometry, material, ...options };
-}
-
-/** A node can be the child of any number of groups. */
-export function createGroup(children: SceneNode[], transform: Transform = {}): GroupNode {
-  return { kind: 'group', children, ...transform };
-}
-
-/** Returns an instance of node at position, turned about Z by angle. */
-export function placeNode(node: SceneNode, position: Point3, angle = 0, scale: Transform['scale'] = 1): GroupNode {
-  return createGroup([node], { position, rotation: [0, 0, angle], scale });
-}
+import { createGroup, createMesh } from './nodes';
+import { getPolarPoint, parsePoints2, parsePoints3 } from './points';
+import type { GroupNode, Material, MeshNode, MeshOptions, Point2, Point3 } from './types';
 
 /** The origin is the centre of the bottom face. Raise bevelRadius for a rounded box. */
 export function createBox(size: Point3, material: Material, options: MeshOptions = {}): MeshNode {
@@ -45,20 +25,8 @@ export function createSphere(radius: number, material: Material, options?: MeshO
 
 /** The origin is the centre of the bottom face. */
 export function createCylinder(radius: number, height: number, material: Material, options?: MeshOptions): MeshNode {
-  const geometry = createLatheGeometry(parsePoints(`0,0 ${radius},0 ${radius},${height} 0,${height}`));
+  const geometry = createLatheGeometry(parsePoints2(`0,0 ${radius},0 ${radius},${height} 0,${height}`, 'm'));
   return createMesh(geometry, material, { bevelRadius: Math.min(0.003, radius / 6, height / 6), ...options });
-}
-
-/** Parses "x,y x,y …", the format of an SVG polygon's points, and multiplies each number by unit. */
-export function parsePoints(text: string, unit = 1): Point2[] {
-  return text
-    .trim()
-    .split(/\s+/)
-    .map((pair) => {
-      const [x, y] = pair.split(',').map(Number);
-      if (!Number.isFinite(x + y)) throw new Error(`Point "${pair}" is not in the form x,y.`);
-      return [x * unit, y * unit];
-    });
 }
 
 /**
@@ -66,30 +34,21 @@ export function parsePoints(text: string, unit = 1): Point2[] {
  * profile is [radius, height] points in metres, or the text "radius,height …" in millimetres.
  */
 export function createLathe(profile: string | readonly Point2[], material: Material, options?: MeshOptions): MeshNode {
-  const controlPoints = typeof profile === 'string' ? parsePoints(profile, 0.001) : profile;
+  const controlPoints = typeof profile === 'string' ? parsePoints2(profile, 'mm') : profile;
   return createMesh(createLatheGeometry(smoothProfile(controlPoints)), material, options);
 }
 
-/** Parses "x,y,z x,y,z …" and returns the points in metres. The default unit is one millimetre. */
-export function parsePath(text: string, unit = 0.001): Point3[] {
-  return text
-    .trim()
-    .split(/\s+/)
-    .map((triple) => {
-      const [x, y, z] = triple.split(',').map((value) => Number(value) * unit);
-      if (!Number.isFinite(x + y + z)) throw new Error(`Point "${triple}" is not in the form x,y,z.`);
-      return [x, y, z];
-    });
-}
-
-/** A smooth, capped tube through points, or through text for parsePath. Several radii taper it from start to end. */
+/**
+ * A smooth, capped tube. Several radii taper it from start to end.
+ * points are in metres, or the text "x,y,z …" in millimetres.
+ */
 export function createTube(
   points: string | readonly Point3[],
   radius: number | number[],
   material: Material,
   options?: MeshOptions,
 ): MeshNode {
-  const controlPoints = typeof points === 'string' ? parsePath(points) : points;
+  const controlPoints = typeof points === 'string' ? parsePoints3(points, 'mm') : points;
   return createMesh(createTubeGeometry(controlPoints, [radius].flat()), material, options);
 }
 
@@ -108,4 +67,20 @@ export function createExtrusion(
   shape.holes.push(...holes.map(createShape));
   const geometry = new ExtrudeGeometry(shape, { depth, bevelEnabled: false });
   return createMesh(geometry.rotateX(Math.PI / 2).translate(0, depth, 0), material, options);
+}
+
+/** One smooth tube for each path in the text "x,y,z x,y,z …; x,y,z x,y,z …", in metres. */
+export function createRods(paths: string, radius: number | number[], material: Material): GroupNode {
+  return createGroup(paths.split(';').map((path) => createTube(parsePoints3(path, 'm'), radius, material)));
+}
+
+/** A circular tube about the Z axis, from 0° to sweepAngle. */
+export function createHoop(
+  radius: number,
+  tubeRadius: number,
+  material: Material,
+  { sweepAngle = 360, ...options }: MeshOptions & { sweepAngle?: number } = {},
+): MeshNode {
+  const points = mapRange(33, (_, fraction): Point3 => [...getPolarPoint(radius, fraction * sweepAngle), 0]);
+  return createTube(points, tubeRadius, material, options);
 }

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import type { Tile } from './types';
+import type { Tile, TileSample } from './types';
 
 const { lerp, smoothstep } = MathUtils;
 
@@ -34,14 +34,14 @@ function sampleClouds(u: number, v: number, cellCount: number): number {
   );
 }
 
-function sampleWood(u: number, v: number): ReturnType<Tile> {
+function sampleWood(u: number, v: number): TileSample {
   const ringCount = v * 22 + 3.5 * sampleTileNoise(u, v, 2, 5) + 0.5 * sampleTileNoise(u, v, 7, 23);
   const pores = sampleTileNoise(u, v, 28, 470);
   const streaks = 0.35 * sampleTileNoise(u, v, 2, 13) + 0.2 * sampleTileNoise(u, v, 5, 150);
   return [0.26 * (ringCount % 1) ** 2 + 0.28 * pores + streaks, 1 - pores];
 }
 
-function sampleWeave(u: number, v: number): ReturnType<Tile> {
+function sampleWeave(u: number, v: number): TileSample {
   const threadCount = 96;
   const isWarp = (Math.floor(u * threadCount) + Math.floor(v * threadCount)) % 2 === 0;
   const height = Math.abs(Math.sin((isWarp ? u : v) * threadCount * Math.PI));

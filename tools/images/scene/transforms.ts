@@ -1,6 +1,6 @@
 import { Euler, MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
 
-import type { Point2, Point3, Transform } from './types';
+import type { Point3, Transform } from './types';
 
 // Intrinsic ZYX order equals rotating about the fixed X, Y and Z axes in turn.
 const EULER_ORDER = 'ZYX';
@@ -12,11 +12,6 @@ export function createVector(point: Point3): Vector3 {
 /** Returns point + offset × factor. */
 export function offsetPoint(point: Point3, offset: Point3, factor = 1): Point3 {
   return createVector(point).addScaledVector(createVector(offset), factor).toArray();
-}
-
-export function getPolarPoint(radius: number, angleDegrees: number): Point2 {
-  const angle = MathUtils.degToRad(angleDegrees);
-  return [radius * Math.cos(angle), radius * Math.sin(angle)];
 }
 
 /** Returns the rotation that turns a node's +Z axis towards direction. */

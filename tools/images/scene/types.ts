@@ -9,10 +9,13 @@ export type Point2 = readonly [number, number];
 /** Any CSS colour, in sRGB. */
 export type Color = string;
 
-/** A seamless tile over u and v in [0, 1). `mix` blends color into secondColor. Both results are in [0, 1]. */
-export type Tile = (u: number, v: number) => [mix: number, height: number];
+/** `mix` blends color into secondColor. Both values are in [0, 1]. */
+export type TileSample = [mix: number, height: number];
 
-export interface Pattern {
+/** A seamless tile over u and v in [0, 1). */
+export type Tile = (u: number, v: number) => TileSample;
+
+interface Pattern {
   tile: Tile;
   /** Width of one tile: in metres, or in UV units when projection is `uv`. */
   size: number;
@@ -64,7 +67,7 @@ export interface Transform {
   scale?: Point3 | number;
 }
 
-export interface Modifiers {
+interface Modifiers {
   /** Thickness given to an open surface. */
   thickness?: number;
   bevelRadius?: number;

@@ -1,25 +1,14 @@
 import { mapRange } from '../mapRange';
 import { createFloorboards, createTabletop, createTiling, createWall } from '../props/surfaces';
-import { createCurtain } from '../scene/cloth';
+import { createCurtain } from '../props/textiles';
 import { darkenColor } from '../scene/colors';
-import {
-  createFabric,
-  createGlow,
-  createMatte,
-  createPaint,
-  createPlaster,
-  createStone,
-  createWood,
-} from '../scene/materials';
-import { createBox, createGroup } from '../scene/primitives';
+import { ASH } from '../scene/materialPresets';
+import { createFabric, createGlow, createMatte, createPaint, createPlaster } from '../scene/materials';
+import { createGroup, repeatNode } from '../scene/nodes';
+import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
 
 // Each backdrop has its horizontal surface at z = 0 and its vertical surface at y = wallY.
-
-export const OAK = createWood('#c6a176', 0.4);
-export const ASH = createWood('#e6c99c');
-export const WALNUT = createWood('#86603f');
-export const LIMESTONE: Material = { ...createStone('#e2d9c8', 0.25), secondColor: '#d3c8b4' };
 
 function createWorktop(material: Material): GroupNode {
   return createGroup([createTabletop(material, [3, 1.6])]);
@@ -38,27 +27,14 @@ export function createTiledBackdrop(tileColor: Color, surface: Material, wallY =
   ]);
 }
 
-/** A wall in running bond that faces the viewer from wallY. */
-export function createBrickWall(brickColor: Color, mortarColor: Color, wallY: number): GroupNode {
-  const bricks = mapRange(4, (index) => createStone(darkenColor(brickColor, index * 0.035), 0.3));
-  const tiling = createTiling(bricks, [0.2, 0.062], [10, 18], { groutColor: mortarColor, gap: 0.005, rowOffset: 0.5 });
-  return createGroup([tiling], { position: [0, wallY, 0.434], rotation: [90, 0, 0] });
+export function createPaintedBackdrop(wallColor: Color, surface: Material, wallY = 0.2): GroupNode {
+  return createGroup([createWall(createMatte(wallColor), wallY), createWorktop(surface)]);
 }
 
-/** The boards join flush unless hasGrooves is true. */
-export function createPanelledBackdrop(
-  panelColor: Color,
-  surface: Material,
-  wallY = 0.2,
-  { hasGrooves = false } = {},
-): GroupNode {
-  const boardWidth = hasGrooves ? 0.1098 : 0.112;
-  const boards = mapRange(21, (index) =>
-    createBox([boardWidth, 0.02, 1.4], createMatte(panelColor), {
-      position: [(index - 10) * 0.11, wallY + 0.01, -0.1],
-    }),
-  );
-  return createGroup([...boards, createWall(createMatte(panelColor), wallY + 0.01), createWorktop(surface)]);
+/** Upright boards, 11 cm wide, with a hairline gap between neighbours. */
+export function createBoardedBackdrop(boardColor: Color, surface: Material, wallY = 0.2): GroupNode {
+  const board = createBox([0.1098, 0.02, 1.4], createMatte(boardColor), { position: [-1.1, wallY + 0.01, -0.1] });
+  return createGroup([repeatNode(board, 21, [0.11, 0, 0]), createPaintedBackdrop(boardColor, surface, wallY + 0.01)]);
 }
 
 /** A backlit paper screen in a wooden lattice. */

@@ -1,14 +1,15 @@
 import { createArchOutline, createPiercedWall } from '../props/architecture';
 import { createBookRow } from '../props/books';
 import { createRidge } from '../props/landscape';
-import { createFloorboards, createTabletop, createWall } from '../props/surfaces';
+import { createBrickWall, createFloorboards, createTabletop, createWall } from '../props/surfaces';
+import { createCurtain } from '../props/textiles';
 import { createChisel, createMallet, createWoodShaving } from '../props/woodworking';
-import { mirrorNodes } from '../scene/assemblies';
-import { createCurtain } from '../scene/cloth';
+import { ASH, LIMESTONE, OAK, WALNUT } from '../scene/materialPresets';
 import { createFabric, createMatte, createMetal, createPaint, createPlaster, createWood } from '../scene/materials';
-import { createBox, createCylinder, createGroup, createTube, parsePoints, placeNode } from '../scene/primitives';
+import { createGroup, mirrorNodes, placeNode } from '../scene/nodes';
+import { parsePoints2 } from '../scene/points';
+import { createBox, createCylinder, createTube } from '../scene/primitives';
 import type { GroupNode, Material, SceneNode } from '../scene/types';
-import { ASH, createBrickWall, LIMESTONE, OAK, WALNUT } from './backdrops';
 
 // In each setting the subject stands at the origin, on z = 0.
 
@@ -18,7 +19,7 @@ const BOOK_COLORS = ['#683c30', '#3c4c42', '#8c7048', '#343f50', '#523a30', '#74
 function scatterShavings(positions: string, scale = 1): GroupNode {
   const shaving = createWoodShaving();
   return createGroup(
-    parsePoints(positions, 0.001).map(([x, y], index) => placeNode(shaving, [x, y, 0], 35 + index * 110, scale)),
+    parsePoints2(positions, 'mm').map(([x, y], index) => placeNode(shaving, [x, y, 0], 35 + index * 110, scale)),
   );
 }
 

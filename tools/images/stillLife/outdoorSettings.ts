@@ -1,15 +1,15 @@
-import { createLeafyStems } from '../props/household';
 import { createRidge } from '../props/landscape';
-import { createFloorboards, createTiling, createWall } from '../props/surfaces';
+import { createLeafyStems } from '../props/leaves';
+import { createBrickWall, createFloorboards, createTiling, createWall } from '../props/surfaces';
 import { createVessel } from '../props/vessels';
-import { repeatNode } from '../scene/assemblies';
 import { createGradient, mixColors } from '../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createPointLight } from '../scene/lights';
+import { LIMESTONE, OAK, TERRACOTTA } from '../scene/materialPresets';
 import { createGlow, createMatte, createPaint, createPlaster, createStone, createWood } from '../scene/materials';
-import { createBox, createGroup, createLathe, createMesh, placeNode } from '../scene/primitives';
+import { createGroup, createMesh, placeNode, repeatNode, scaleNode } from '../scene/nodes';
+import { createBox, createLathe } from '../scene/primitives';
 import type { Color, GroupNode } from '../scene/types';
-import { createBrickWall, LIMESTONE, OAK } from './backdrops';
 
 // In each setting the subject stands at the origin, on z = 0.
 
@@ -55,7 +55,7 @@ export function createPatioBench(): GroupNode {
 export function createPottingBench(): GroupNode {
   const paint = { ...createWood('#5d7890'), secondColor: '#465e76', roughness: 0.8 };
   const weatherboard = createBox([2, 0.014, 0.125], paint, { position: [0, 0.23, -0.35], rotation: [-7, 0, 0] });
-  const flowerpot = placeNode(createVessel('flowerpot', createStone('#c4734a', 0.2)), [0, 0, 0], 0, 0.6);
+  const flowerpot = scaleNode(createVessel('flowerpot', TERRACOTTA), 0.6);
   return createGroup([
     repeatNode(weatherboard, 11, [0, 0, 0.11]),
     repeatNode(createBox([2, 0.082, 0.03], createWood('#b09a7c'), { position: [0, -0.11, -0.03] }), 4, [0, 0.094, 0]),

@@ -1,20 +1,8 @@
+import { createFramedCamera, type Framing } from '../scene/cameras';
 import { createIndoorSky, createWindowLight } from '../scene/lightRigs';
 import { createAreaLight, createSun } from '../scene/lights';
-import { createVector, getPolarPoint, offsetPoint } from '../scene/transforms';
-import type { Camera, Color, Point3, Scene, SceneNode } from '../scene/types';
-
-const FOCAL_LENGTH = 90;
-const SENSOR_SIZE = 36;
-
-export interface Framing {
-  target: Point3;
-  /** Metres shown across the image's longer side, at the distance of target. */
-  frameSize: number;
-  /** Camera angle above the horizontal. 90 looks straight down. */
-  elevation?: number;
-  /** Camera angle to the right of the front view. */
-  azimuth?: number;
-}
+import { createVector, offsetPoint } from '../scene/transforms';
+import type { Color, Point3, Scene, SceneNode } from '../scene/types';
 
 export interface StillLifeOptions extends Framing {
   /** `soft` is a large nearby window, `sun` is direct sun, and `window` is a patch of sun. */
@@ -26,13 +14,6 @@ export interface StillLifeOptions extends Framing {
   skyStrength?: number;
   exposure?: number;
   sampleCount?: number;
-}
-
-/** The aperture follows frameSize, so that depth of field looks alike at every scale. */
-export function createFramedCamera({ target, frameSize, elevation = 12, azimuth = 0 }: Framing): Camera {
-  const [groundDistance, height] = getPolarPoint((frameSize * FOCAL_LENGTH) / SENSOR_SIZE, elevation);
-  const position = offsetPoint(target, [...getPolarPoint(groundDistance, azimuth - 90), height]);
-  return { position, target, focalLength: FOCAL_LENGTH, fStop: 8 / frameSize };
 }
 
 function createKeyLight(options: StillLifeOptions, direction: Point3): SceneNode {

@@ -1,8 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { createTabletop } from '../../props/surfaces';
-import { createFilledTeacup } from '../../props/vessels';
+import { createFilledTeacup } from '../../props/teaware';
 import { createRandom, pickItem, type Random } from '../../random';
-import { mirrorNodes, repeatNode, repeatRadially } from '../../scene/assemblies';
 import {
   createFabric,
   createGlaze,
@@ -12,17 +11,9 @@ import {
   createPlaster,
   createWood,
 } from '../../scene/materials';
-import {
-  createBox,
-  createExtrusion,
-  createGroup,
-  createLathe,
-  createSphere,
-  createTube,
-  parsePath,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode, repeatNode, repeatRadially } from '../../scene/nodes';
+import { parsePoints2, parsePoints3 } from '../../scene/points';
+import { createBox, createExtrusion, createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, MeshNode, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
@@ -75,11 +66,11 @@ function createAbacus(): GroupNode {
   const random = createRandom(4);
   const cornerPlate = createGroup(
     [
-      createExtrusion(parsePoints('6,6 -26,6 -30,0 -26,-6 -6,-6 -6,-26 0,-30 6,-26', 0.001), 0.026, BRASS, {
+      createExtrusion(parsePoints2('6,6 -26,6 -30,0 -26,-6 -6,-6 -6,-26 0,-30 6,-26', 'mm'), 0.026, BRASS, {
         rotation: [-90, 0, 0],
         bevelRadius: 0.0005,
       }),
-      ...parsePath('0,0,0 -21,0,0 0,-21,0').map((position) => createSphere(0.0017, BRASS, { position })),
+      ...parsePoints3('0,0,0 -21,0,0 0,-21,0', 'mm').map((position) => createSphere(0.0017, BRASS, { position })),
     ],
     { position: [HALF_WIDTH, TOP_Y, 0.0268] },
   );

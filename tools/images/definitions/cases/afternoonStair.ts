@@ -1,11 +1,11 @@
-import { createPaving, createStreetDoor } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createStreetDoor } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
-import { repeatNode } from '../../scene/assemblies';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createPlaster } from '../../scene/materials';
-import { createBox, placeNode } from '../../scene/primitives';
+import { placeNode, repeatNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Point3, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 

@@ -1,17 +1,18 @@
 import { mapRange } from '../../mapRange';
+import { createLatticeBar } from '../../props/architecture';
 import { createPersimmon } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
+import { createFramedCamera } from '../../scene/cameras';
 import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
 import { createGlaze, createPlaster, createWood } from '../../scene/materials';
-import { createExtrusion, createGroup, createLathe, createMesh, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createExtrusion, createLathe } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Point2, Scene } from '../../scene/types';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
-import { createLatticeBar } from './latticeBars';
 
 const SIDE_LENGTH = 0.1;
 const COLUMN_WIDTH = (SIDE_LENGTH * Math.sqrt(3)) / 2;
@@ -50,7 +51,7 @@ function createKumikoWindow(): GroupNode {
   );
   const opening = mapRange(96, (index) => getPolarPoint(WINDOW_RADIUS, (index * 360) / 96));
   return createGroup([
-    createExtrusion(parsePoints('-2,-1 2,-1 2,2 -2,2'), 0.012, createPlaster('#6d7355'), { holes: [opening] }),
+    createExtrusion(parsePoints2('-2,-1 2,-1 2,2 -2,2', 'm'), 0.012, createPlaster('#6d7355'), { holes: [opening] }),
     createLathe('316,-14 316,8 314,11 300,11 298,8 298,-14', createWood('#7a4d2b'), { rotation: [90, 0, 0] }),
     createGroup(cells.flat(2), { position: [0, 0.021, 0] }),
     createMesh(paper, { color: '#ffffff', hasVertexColors: true, isUnlit: true, emission: 1.2 }),

@@ -1,25 +1,19 @@
 import { MathUtils } from 'three';
 
 import { mapRange } from '../../mapRange';
-import { repeatNode } from '../../scene/assemblies';
-import { createLatheGeometry, deformGeometry, sampleNoise, smoothProfile } from '../../scene/geometry';
+import { createBentBand, createBentWood } from '../../props/bentwood';
+import { createTwillWeave } from '../../props/weaving';
+import { createLatheGeometry, deformGeometry, smoothProfile } from '../../scene/geometry';
+import { WALNUT } from '../../scene/materialPresets';
 import { createMatte, createPaint, createWood } from '../../scene/materials';
-import {
-  createBox,
-  createCylinder,
-  createGroup,
-  createMesh,
-  createTube,
-  parsePath,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, createMesh, placeNode, repeatNode, rotateNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { parsePoints2, parsePoints3 } from '../../scene/points';
+import { createBox, createCylinder, createTube } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Scene } from '../../scene/types';
-import { createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createBentBand, createBentWood } from './bentwood';
 import { defineCaseScene } from './defineCaseImage';
-import { createTwillWeave } from './weaving';
 
 const RADIUS = 0.1;
 const TIER_HEIGHT = 0.048;
@@ -28,7 +22,7 @@ const BAMBOO_SKIN = createBentWood('#dfb873', '#a06f30');
 
 function createLacing(angle: number, count: number): GroupNode {
   const stitch = createTube('100,-6,14 102.4,-3,14.3 102.4,3,15 100,6,15.3', 0.0012, createPaint('#8f5423'));
-  return placeNode(repeatNode(stitch, count, [0, 0, 0.0036]), [0, 0, 0], angle);
+  return rotateNode(repeatNode(stitch, count, [0, 0, 0.0036]), angle);
 }
 
 function createSteamerWall(height: number): GroupNode {
@@ -49,14 +43,14 @@ function createTier(): GroupNode {
   });
   return createGroup([
     createSteamerWall(TIER_HEIGHT),
-    placeNode(createGroup(slats), [0, 0, 0], 52),
+    rotateNode(createGroup(slats), 52),
     createLacing(-100, 6),
     createLacing(-86, 6),
   ]);
 }
 
 function createPleatedBun(): MeshNode {
-  const profile = smoothProfile(parsePoints('0,0 19,0 26,6 26,15 19,25 9,31 5,34 5,37 2.5,37 0,33', 0.001));
+  const profile = smoothProfile(parsePoints2('0,0 19,0 26,6 26,15 19,25 9,31 5,34 5,37 2.5,37 0,33', 'mm'));
   const geometry = deformGeometry(createLatheGeometry(profile, 168), ([x, y, z]) => {
     const ridge = Math.abs(Math.sin(7 * (Math.atan2(y, x) + z * 32) + sampleNoise(x * 90, y * 90))) - 0.7;
     const pleat = ridge * MathUtils.smoothstep(z, 0.01, 0.03);
@@ -86,7 +80,9 @@ function createSteamerScene(): Scene {
       createGroup([lid], { position: [0.036, 0.176, 0.095], rotation: [65, 0, 0] }),
       placeNode(tier, [-0.02, -0.03, 0], 26),
       placeNode(tier, [-0.02, -0.03, TIER_HEIGHT]),
-      ...parsePath('-72,-16,72 -26,20,72 -22,-38,72').map((position, index) => placeNode(bun, position, index * 70)),
+      ...parsePoints3('-72,-16,72 -26,20,72 -22,-38,72', 'mm').map((position, index) =>
+        placeNode(bun, position, index * 70),
+      ),
     ],
     { target: [0.006, 0.04, 0.088], frameSize: 0.42, elevation: 36, lightDirection: [-1, -0.6, 0.85], exposure: 0.1 },
   );

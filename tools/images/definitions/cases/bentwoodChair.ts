@@ -1,24 +1,25 @@
-import { createHoop, mirrorNodes } from '../../scene/assemblies';
+import { createCaneWebbing } from '../../props/weaving';
 import { createMetal, createWood } from '../../scene/materials';
-import { createGroup, createLathe, createSphere, createTube, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createHoop, createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point3, Scene } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
-import { createCaneWebbing } from './weaving';
 
 const BEECH: Material = { ...createWood('#6e3b1e', 0.3), roughness: 0.28, specular: 0.5 };
 
 /** One rod that follows halfPath up to x = 0 and its mirror image down again. */
 function createSymmetricalRod(halfPath: string, radii: number[]): MeshNode {
-  const points = parsePath(halfPath);
+  const points = parsePoints3(halfPath, 'mm');
   const mirroredPoints = points.slice(0, -1).map(([x, y, z]): Point3 => [-x, y, z]);
   return createTube([...points, ...mirroredPoints.reverse()], radii, BEECH);
 }
 
 /** The six parts of a No. 14 chair: back hoop, inner loop, seat, two front legs and leg ring. */
 function createBentwoodChair(): GroupNode {
-  const screwHeads = parsePath('162,150,445 171,186,300 151,-141,300').map((position) =>
+  const screwHeads = parsePoints3('162,150,445 171,186,300 151,-141,300', 'mm').map((position) =>
     createSphere(0.005, createMetal('#c9a35c'), { position }),
   );
   return createGroup([

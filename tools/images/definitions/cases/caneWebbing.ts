@@ -2,22 +2,15 @@ import { mapRange } from '../../mapRange';
 import { createLemon } from '../../props/fruit';
 import { createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
+import { createCaneWebbing } from '../../props/weaving';
+import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createMetal, createPaint, createPlaster } from '../../scene/materials';
-import {
-  createBox,
-  createExtrusion,
-  createGroup,
-  createLathe,
-  createTube,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createBox, createExtrusion, createLathe, createTube } from '../../scene/primitives';
 import type { GroupNode, Point2, Point3, Scene } from '../../scene/types';
-import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';
-import { createCaneWebbing } from './weaving';
 
 const ARCH_RADIUS = 0.15;
 const PAINT = createPaint('#3f5d4b', 0.5);
@@ -30,11 +23,11 @@ function createCanedDoor(): GroupNode {
   );
   const opening = [...rightSide.reverse(), ...arch, ...leftSide];
   return createGroup([
-    createExtrusion(parsePoints('-205,-400 205,-400 205,190 -205,190', 0.001), 0.006, PAINT, {
+    createExtrusion(parsePoints2('-205,-400 205,-400 205,190 -205,190', 'mm'), 0.006, PAINT, {
       holes: [opening],
       bevelRadius: 0.0015,
     }),
-    createExtrusion(parsePoints('-600,-500 600,-500 600,205 -600,205', 0.001), 0.002, PAINT, {
+    createExtrusion(parsePoints2('-600,-500 600,-500 600,205 -600,205', 'mm'), 0.002, PAINT, {
       holes: [opening],
       position: [0, 0.005, 0],
     }),

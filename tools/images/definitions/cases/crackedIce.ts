@@ -1,6 +1,7 @@
-import { Vector2, ShapeUtils } from 'three';
+import { ShapeUtils, Vector2 } from 'three';
 
 import { mapRange } from '../../mapRange';
+import { createLatticeBar } from '../../props/architecture';
 import { createTiledCoping } from '../../props/chineseGarden';
 import { createWall } from '../../props/surfaces';
 import { createBamboo, createLeafCluster } from '../../props/trees';
@@ -8,11 +9,11 @@ import { createRandom, type Random } from '../../random';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlow, createMatte, createPlaster, createStone, createWood } from '../../scene/materials';
-import { createExtrusion, createGroup, createPlane, parsePath, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2, parsePoints3 } from '../../scene/points';
+import { createExtrusion, createPlane } from '../../scene/primitives';
 import type { GroupNode, Point2, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
-import { createLatticeBar } from './latticeBars';
 
 const WINDOW_RADIUS = 0.56;
 const MAX_PANE_AREA = 0.021;
@@ -65,7 +66,7 @@ function createWindowWall(): GroupNode {
     createRandom(11),
   );
   return createGroup([
-    createExtrusion(parsePoints('-3,-2 3,-2 3,0.86 -3,0.86'), 0.1, createPlaster('#f0ebe0'), {
+    createExtrusion(parsePoints2('-3,-2 3,-2 3,0.86 -3,0.86', 'm'), 0.1, createPlaster('#f0ebe0'), {
       holes: [createOctagon(WINDOW_RADIUS + 0.03)],
     }),
     createExtrusion(createOctagon(WINDOW_RADIUS + 0.075), 0.13, createStone('#858a8a'), {
@@ -97,7 +98,7 @@ function createGardenScene(): Scene {
       placeNode(createWindowWall(), [0, 0, 1.5]),
       createPlane([20, 20], createMatte('#b9b39c')),
       createWall(createGlow('#dfe6bf', 0.35), 2.6, [10, 5]),
-      ...parsePath('-500,1700,1150 450,1900,1000 650,1600,1750').map((position, index) =>
+      ...parsePoints3('-500,1700,1150 450,1900,1000 650,1600,1750', 'mm').map((position, index) =>
         placeNode(foliage, position, index * 80),
       ),
       placeNode(createBamboo(3, 4), [-0.62, -0.36, 0], 0, 0.36),

@@ -1,27 +1,25 @@
 import { CatmullRomCurve3, MathUtils } from 'three';
 
-import { createLiquidSurface } from '../../props/vessels';
+import { createLiquidSurface } from '../../props/liquids';
 import { mixColors } from '../../scene/colors';
-import {
-  createLatheGeometry,
-  createSurfaceGeometry,
-  paintGeometry,
-  sampleNoise,
-  smoothProfile,
-} from '../../scene/geometry';
+import { createLatheGeometry, createSurfaceGeometry, paintGeometry, smoothProfile } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
 import { createPaint } from '../../scene/materials';
-import { createGroup, createMesh, createSphere, createTube, parsePoints, placeNode } from '../../scene/primitives';
-import { createVector, getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode, rotateNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createSphere, createTube } from '../../scene/primitives';
+import { createVector } from '../../scene/transforms';
 import type { Color, GroupNode, Material, Point2, Scene } from '../../scene/types';
-import { createPanelledBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPaintedBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
 /** From the base, up the outside, round the rolled rim and down the inside. */
 const PROFILE = smoothProfile(
-  parsePoints(
+  parsePoints2(
     '0,0 20,0 36,0 42,2.5 44,9 44,25 44,45 44,65 44,74 44.4,76 46.6,77 47.6,79.5 46,82 43.6,81.6 42.6,78 42.6,70 42.6,40 42,8 34,2 0,2',
-    0.001,
+    'mm',
   ),
   8,
 );
@@ -79,7 +77,7 @@ function createEnamelMug(color: Color, rimColor: Color): GroupNode {
 
 function createMugScene(): Scene {
   const chippedMug = createGroup([
-    placeNode(createEnamelMug('#f1ead8', '#17337d'), [0, 0, 0], -14),
+    rotateNode(createEnamelMug('#f1ead8', '#17337d'), -14),
     createLiquidSurface(0.0427, 0.066, '#8a4d1e'),
     createChip(-112, 0.1215, [0.006, 0.005]),
     createChip(-58, 0.1235, [0.004, 0.002]),
@@ -88,7 +86,7 @@ function createMugScene(): Scene {
   ]);
   return createStillLifeScene(
     [
-      createPanelledBackdrop('#527a78', OAK, 0.21),
+      createPaintedBackdrop('#527a78', OAK, 0.21),
       placeNode(
         createGroup([createEnamelMug('#e5ad35', '#1c3a2e')], { position: [0, 0, 0.0822], rotation: [0, 180, 0] }),
         [0.04, 0.135, 0],

@@ -4,18 +4,12 @@ import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createTabletop } from '../../props/surfaces';
 import { createRandom } from '../../random';
-import { createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry } from '../../scene/geometry';
 import { createGlaze, createMetal, createPaint, createPlaster, createPrint, createWood } from '../../scene/materials';
-import {
-  createExtrusion,
-  createGroup,
-  createMesh,
-  createSphere,
-  createTube,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createExtrusion, createSphere, createTube } from '../../scene/primitives';
 import type { Color, GroupNode, MeshNode, Point2, Point3, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
@@ -67,7 +61,7 @@ function createPleatedLeaf(): MeshNode {
 
 /** A flat stick along +Y. halfOutline is its right edge, in millimetres. */
 function createStick(halfOutline: string, thickness: number, color: Color): MeshNode {
-  const rightEdge = parsePoints(halfOutline, 0.001);
+  const rightEdge = parsePoints2(halfOutline, 'mm');
   const leftEdge = rightEdge.map(([x, y]): Point2 => [-x, y]).reverse();
   return createExtrusion([...rightEdge, ...leftEdge], thickness, createWood(color, 0.15), {
     position: [0, 0, thickness],

@@ -1,9 +1,12 @@
-import { createFilledTeacup, createLiquidSurface } from '../../props/vessels';
-import { createHoop } from '../../scene/assemblies';
+import { createLiquidSurface } from '../../props/liquids';
+import { createFilledTeacup } from '../../props/teaware';
+import { WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createPaint } from '../../scene/materials';
-import { createGroup, createLathe, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createHoop, createLathe } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Scene } from '../../scene/types';
-import { createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -11,7 +14,7 @@ const PORCELAIN = createGlaze('#e9efe6', '#dbe6dc');
 
 /** Painted lines at each "radius,height" of rings, in millimetres. */
 function createCobaltLines(rings: string): MeshNode[] {
-  return parsePoints(rings, 0.001).map(([radius, z]) =>
+  return parsePoints2(rings, 'mm').map(([radius, z]) =>
     createHoop(radius, 0.00055, createPaint('#27468f', 0.2), { position: [0, 0, z] }),
   );
 }

@@ -4,14 +4,14 @@ import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createApple } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
+import { createDrapedCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
-import { createDrapedCloth } from '../../scene/cloth';
 import { darkenColor } from '../../scene/colors';
 import { deformGeometry } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createPrint } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
-import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';
 
@@ -36,7 +36,7 @@ function drawGinghamRepeat(): string {
 function createTableScene(): Scene {
   const cotton = createPrint({ markup: drawGinghamRepeat(), size: [REPEAT_SIZE, REPEAT_SIZE], repeat: [8.5, 8.5] });
   const plate = createGroup([
-    placeNode(createVessel('plate', createGlaze('#f3efe4', '#ebe5d6')), [0, 0, 0], 0, 0.8),
+    scaleNode(createVessel('plate', createGlaze('#f3efe4', '#ebe5d6')), 0.8),
     placeNode(createApple(), [-0.026, 0.018, 0.006], 30, 0.9),
     placeNode(createApple(), [0.034, -0.016, 0.006], 140, 0.84),
   ]);

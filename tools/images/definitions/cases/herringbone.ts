@@ -1,10 +1,12 @@
 import { mapRange } from '../../mapRange';
 import { createLeaf } from '../../props/leaves';
-import { createPottedGeranium } from '../../props/street';
+import { createPottedGeranium } from '../../props/pottedPlants';
 import { createLeafCluster } from '../../props/trees';
 import { createRandom, pickItem } from '../../random';
 import { createFoliage, createMatte, createStone } from '../../scene/materials';
-import { createBox, createGroup, createPlane, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createBox, createPlane } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode, MeshNode, Point3, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -44,7 +46,7 @@ function createHerringbonePaving(): GroupNode {
 function createCourtyardScene(): Scene {
   const random = createRandom(4);
   const mossySand = { ...createMatte('#b9a788'), secondColor: '#55702a', pattern: { tile: TILES.clouds, size: 1.6 } };
-  const fallenLeaves = parsePath('-330,-420,12 -250,-500,12 300,-180,12 60,260,12').map((position) =>
+  const fallenLeaves = parsePoints3('-330,-420,12 -250,-500,12 300,-180,12 60,260,12', 'mm').map((position) =>
     placeNode(createLeaf(0.085, 0.042, createFoliage('#efc13c'), 0.1), position, random(0, 360)),
   );
   return createStillLifeScene(

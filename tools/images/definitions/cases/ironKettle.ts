@@ -1,13 +1,15 @@
 import { CatmullRomCurve3 } from 'three';
 
 import { mapRange } from '../../mapRange';
-import { createFilledTeacup } from '../../props/vessels';
-import { createHoop, mirrorNodes, repeatRadially } from '../../scene/assemblies';
+import { createFilledTeacup } from '../../props/teaware';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createStone } from '../../scene/materials';
-import { createGroup, createLathe, createSphere, createTube, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode, repeatRadially, rotateNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createHoop, createLathe, createSphere, createTube } from '../../scene/primitives';
 import { createVector } from '../../scene/transforms';
 import type { GroupNode, Material, Scene } from '../../scene/types';
-import { createPlasterBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -22,14 +24,14 @@ const SHOULDER_PROFILE = '88,36 89,52 84,74 71,95 50,109';
 
 /** Staggered rows with a fixed number of studs, so that studs and rows shrink with the radius of profile. */
 function createStudRows(profile: string, studCount: number): GroupNode {
-  const curve = new CatmullRomCurve3(parsePoints(profile, 0.001).map(([radius, z]) => createVector([radius, 0, z])));
+  const curve = new CatmullRomCurve3(parsePoints2(profile, 'mm').map(([radius, z]) => createVector([radius, 0, z])));
   const stud = createSphere(0.001, { color: '#4a433d', metallic: 0.6, roughness: 0.38 });
   const rows: GroupNode[] = [];
   for (let distance = 0.004; distance < curve.getLength();) {
     const point = curve.getPointAt(distance / curve.getLength());
     const spacing = (2 * Math.PI * point.x) / studCount;
     const row = repeatRadially(placeNode(stud, point.toArray(), 0, spacing * 310), studCount);
-    rows.push(placeNode(row, [0, 0, 0], (rows.length * 180) / studCount));
+    rows.push(rotateNode(row, (rows.length * 180) / studCount));
     distance += spacing * 0.72;
   }
   return createGroup(rows);

@@ -1,13 +1,16 @@
 import { createBicycle } from '../../props/bicycle';
 import { createTiledCoping } from '../../props/chineseGarden';
-import { createSunDisc } from '../../props/landscape';
-import { createPaving, createPottedGeranium, createShutteredWindow, createStreetDoor } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createCelestialDisc } from '../../props/landscape';
+import { createPottedGeranium } from '../../props/pottedPlants';
+import { createShutteredWindow, createStreetDoor } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createPointLight, createSun } from '../../scene/lights';
 import { createPlaster } from '../../scene/materials';
-import { createBox, createGroup, createMesh, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createBox } from '../../scene/primitives';
 import type { GroupNode, Point3, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -36,13 +39,13 @@ function createDuskScene(): Scene {
       createBox([0.5, 0.4, 0.9], createPlaster('#a9a29c'), { position: [-1.5, 0.6, 5] }),
       createBox([0.62, 0.5, 0.08], createPlaster('#77736f'), { position: [-1.5, 0.6, 5.9] }),
       createPaving('#9c9a98', [10, 12]),
-      ...[...parsePath('-1.1,0,3.3 1,0,1.15', 1), LIT_WINDOW_POSITION].map((position) =>
+      ...[...parsePoints3('-1.1,0,3.3 1,0,1.15', 'm'), LIT_WINDOW_POSITION].map((position) =>
         placeNode(shutteredWindow, position),
       ),
       placeNode(createLamplight(), LIT_WINDOW_POSITION),
       placeNode(createStreetDoor('#35586b'), [-1.1, 0, 0]),
       placeNode(createBicycle('#22303c'), [0.95, -0.42, 0]),
-      createSunDisc([7, 60, 25.2], 0.62, '#e9eefb'),
+      createCelestialDisc([7, 60, 25.2], 0.62, '#e9eefb'),
       createSun({ direction: [-0.7, -0.6, 1], strength: 0.14, color: '#7fa6ff', angularSize: 40 }),
     ],
     sky: { color: '#5f8cf0', horizonColor: '#7894dc', strength: 0.42, backdrop: ['#7f9ad6', '#142a6b'] },

@@ -1,9 +1,12 @@
 import { drawSvg } from '../../illustration/svg';
 import { createLatheGeometry, smoothProfile } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
 import { createPaint } from '../../scene/materials';
-import { createGroup, createLathe, createMesh, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createLathe } from '../../scene/primitives';
 import type { MeshNode, Scene, Texture } from '../../scene/types';
-import { createPlasterBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -20,7 +23,7 @@ const UNIT_MARKUP = drawSvg(
 /** A painted band on the surface of revolution through profile. unitCount is whole, so that the line closes. */
 function createMeanderBand(profile: string, unitCount: number): MeshNode {
   const texture: Texture = { markup: UNIT_MARKUP, size: UNIT_SIZE, repeat: [unitCount, 1] };
-  return createMesh(createLatheGeometry(smoothProfile(parsePoints(profile, 0.001), 8), 256), { ...PORCELAIN, texture });
+  return createMesh(createLatheGeometry(smoothProfile(parsePoints2(profile, 'mm'), 8), 256), { ...PORCELAIN, texture });
 }
 
 function createDresserScene(): Scene {

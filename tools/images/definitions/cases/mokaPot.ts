@@ -1,18 +1,13 @@
-import { createMug } from '../../props/vessels';
+import { createMug } from '../../props/teaware';
 import { createLatheGeometry, deformGeometry } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createMetal, createPaint } from '../../scene/materials';
-import {
-  createBox,
-  createCylinder,
-  createExtrusion,
-  createGroup,
-  createMesh,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, createMesh, placeNode, rotateNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createBox, createCylinder, createExtrusion } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode, Material, MeshNode, Scene } from '../../scene/types';
-import { createTiledBackdrop, OAK } from '../../stillLife/backdrops';
+import { createTiledBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -26,7 +21,7 @@ const ALUMINIUM: Material = {
 const BAKELITE = createPaint('#141313', 0.3);
 
 function createOctagonalSection(profile: string, material = ALUMINIUM): MeshNode {
-  return createMesh(createLatheGeometry(parsePoints(profile, 0.001), 8), material, {
+  return createMesh(createLatheGeometry(parsePoints2(profile, 'mm'), 8), material, {
     bevelRadius: 0.0008,
     smoothAngle: 20,
   });
@@ -41,7 +36,7 @@ function createUpperChamber(): MeshNode {
 
 function createSafetyValve(): GroupNode {
   const brass = createMetal('#e0b45c', 0.35);
-  const nut = createMesh(createLatheGeometry(parsePoints('6.5,0 6.5,4 3,4 3,2 0,2', 0.001), 6), brass, {
+  const nut = createMesh(createLatheGeometry(parsePoints2('6.5,0 6.5,4 3,4 3,2 0,2', 'mm'), 6), brass, {
     bevelRadius: 0.0004,
   });
   return createGroup([nut, createCylinder(0.0014, 0.006, brass)], {
@@ -51,7 +46,7 @@ function createSafetyValve(): GroupNode {
 }
 
 function createMokaPot(): GroupNode {
-  const handleOutline = parsePoints('58,151 88,151 96,143 101,98 97,90 89,92 87,100 83,132 78,137 58,135', 0.001);
+  const handleOutline = parsePoints2('58,151 88,151 96,143 101,98 97,90 89,92 87,100 83,132 78,137 58,135', 'mm');
   return createGroup([
     createOctagonalSection('0,0 51,0 53,3 39.5,62 0,62'),
     createCylinder(0.0385, 0.005, ALUMINIUM, { position: [0, 0, 0.062] }),
@@ -62,7 +57,7 @@ function createMokaPot(): GroupNode {
     createBox([0.018, 0.011, 0.02], ALUMINIUM, { position: [0.055, 0, 0.134] }),
     createCylinder(0.0032, 0.017, ALUMINIUM, { position: [0.056, 0.0085, 0.156], rotation: [90, 0, 0] }),
     createExtrusion(handleOutline, 0.013, BAKELITE, { position: [0.003, -0.0065, 0], bevelRadius: 0.0025 }),
-    placeNode(createSafetyValve(), [0, 0, 0], 22.5),
+    rotateNode(createSafetyValve(), 22.5),
   ]);
 }
 

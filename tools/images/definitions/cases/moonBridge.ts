@@ -3,14 +3,14 @@ import { createRowingBoat } from '../../props/boats';
 import { createPaintedSky, createRidge, createWater } from '../../props/landscape';
 import { createTree } from '../../props/trees';
 import { createRandom } from '../../random';
-import { repeatNode } from '../../scene/assemblies';
 import { mixColors } from '../../scene/colors';
 import { createSun } from '../../scene/lights';
 import { createMatte, createStone } from '../../scene/materials';
-import { createBox, createExtrusion, createGroup, createTube, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
+import { getPolarPoint } from '../../scene/points';
+import { createBox, createExtrusion, createTube } from '../../scene/primitives';
 import { sampleTileNoise, TILES } from '../../scene/tiles';
-import { getPolarPoint } from '../../scene/transforms';
-import type { GroupNode, Point2, Point3, Scene, Tile } from '../../scene/types';
+import type { GroupNode, Point2, Point3, Scene, TileSample } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 
 const ARCH_RADIUS = 3;
@@ -41,7 +41,7 @@ function createArchRing(): GroupNode {
   return createGroup(stones);
 }
 
-function sampleMasonry(u: number, v: number): ReturnType<Tile> {
+function sampleMasonry(u: number, v: number): TileSample {
   const row = Math.floor(v * 12);
   const column = u * 5 + (row % 2) / 2;
   const isJoint = (v * 12) % 1 < 0.08 || column % 1 < 0.035;

@@ -1,15 +1,18 @@
 import { mapRange } from '../../mapRange';
-import { createFilledTeacup, createTeapot } from '../../props/vessels';
+import { createBentBand } from '../../props/bentwood';
+import { createFilledTeacup, createTeapot } from '../../props/teaware';
+import { createFramedCamera } from '../../scene/cameras';
 import { createGradient } from '../../scene/colors';
-import { createSurfaceGeometry, paintGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createPointLight } from '../../scene/lights';
+import { OAK } from '../../scene/materialPresets';
 import { createPaint, createStoneware } from '../../scene/materials';
-import { createGroup, createMesh, createTube, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createTube } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Point3, Scene } from '../../scene/types';
-import { createPlasterBackdrop, OAK } from '../../stillLife/backdrops';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
-import { createBentBand } from './bentwood';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { defineCaseScene } from './defineCaseImage';
 
 const TURN_COUNT = 26;
@@ -61,7 +64,9 @@ function createLanternScene(): Scene {
       createPlasterBackdrop('#3f5573', OAK, 0.36),
       placeNode(createPaperLantern(), [0, 0, 0.5]),
       placeNode(createTeapot(stoneware), [0.18, 0.14, 0], 15),
-      ...parsePath('-20,80,0 -150,130,0').map((position) => placeNode(createFilledTeacup(stoneware), position)),
+      ...parsePoints3('-20,80,0 -150,130,0', 'mm').map((position) =>
+        placeNode(createFilledTeacup(stoneware), position),
+      ),
     ],
     sky: { color: '#6f8fdd', strength: 0.34 },
     camera: createFramedCamera({ target: [0, 0, 0.39], frameSize: 0.98, elevation: 4 }),

@@ -1,16 +1,16 @@
 import { mapRange } from '../../mapRange';
+import { createBentBand, createBentWood } from '../../props/bentwood';
 import { createYarnBall } from '../../props/haberdashery';
 import { createTabletop } from '../../props/surfaces';
-import { mirrorNodes } from '../../scene/assemblies';
-import { createDrapedCloth } from '../../scene/cloth';
-import { sampleNoise } from '../../scene/geometry';
+import { createDrapedCloth } from '../../props/textiles';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createMatte, createMetal } from '../../scene/materials';
-import { createBox, createCylinder, createGroup, createSphere, createTube, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint } from '../../scene/points';
+import { createBox, createCylinder, createSphere, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, Point2, Scene, SceneNode } from '../../scene/types';
-import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createBentBand, createBentWood } from './bentwood';
 import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';
 
 const CIRCLE_RADIUS = 0.027;

@@ -1,11 +1,12 @@
 import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createWall } from '../../props/surfaces';
-import { mirrorNodes, repeatNode } from '../../scene/assemblies';
 import { darkenColor } from '../../scene/colors';
-import { createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry } from '../../scene/geometry';
 import { createFabric, createMatte, createPaint, createWood } from '../../scene/materials';
-import { createBox, createGroup, createMesh, createTube } from '../../scene/primitives';
+import { createGroup, createMesh, mirrorNodes, repeatNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { createBox, createTube } from '../../scene/primitives';
 import type { MeshNode, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene, DENSE_PATTERN_QUALITY } from './defineCaseImage';

@@ -1,13 +1,15 @@
 import { mapRange } from '../../mapRange';
+import { createBentBand, createBentWood, setUvRegion } from '../../props/bentwood';
 import { darkenColor } from '../../scene/colors';
 import { createSurfaceGeometry } from '../../scene/geometry';
+import { WALNUT } from '../../scene/materialPresets';
 import { createMatte, createMetal, createWood } from '../../scene/materials';
-import { createCylinder, createGroup, createMesh, createSphere, createTube, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { getPolarPoint } from '../../scene/points';
+import { createCylinder, createSphere, createTube } from '../../scene/primitives';
 import type { Color, GroupNode, Material, Point2, Point3, Scene } from '../../scene/types';
-import { createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createBentBand, createBentWood, setUvRegion } from './bentwood';
 import { defineCaseScene } from './defineCaseImage';
 
 const BAND_THICKNESS = 0.002;

@@ -7,9 +7,10 @@ import { createVessel } from '../../props/vessels';
 import { createRandom, pickItem } from '../../random';
 import { darkenColor } from '../../scene/colors';
 import { createGlaze, createMatte, createPlaster, createStoneware } from '../../scene/materials';
-import { createExtrusion, createGroup, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createExtrusion } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
-import { getPolarPoint } from '../../scene/transforms';
 import type { Color, GroupNode, MeshNode, Point2, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
@@ -54,7 +55,7 @@ function createTiledWallScene(): Scene {
   const orange = createOrange();
   const bowl = createGroup([
     createVessel('shallowBowl', createStoneware('#efe7d6')),
-    ...parsePath('-40,-18,10 36,-24,10 4,42,10 0,0,60').map((position, index) =>
+    ...parsePoints3('-40,-18,10 36,-24,10 4,42,10 0,0,60', 'mm').map((position, index) =>
       placeNode(orange, position, index * 100),
     ),
   ]);

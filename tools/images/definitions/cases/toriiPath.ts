@@ -1,19 +1,12 @@
 import { createTiling, createWall } from '../../props/surfaces';
 import { createTorii } from '../../props/torii';
 import { createLeafCluster } from '../../props/trees';
-import { repeatNode } from '../../scene/assemblies';
 import { createLatheGeometry } from '../../scene/geometry';
 import { createSun } from '../../scene/lights';
 import { createMatte, createStone } from '../../scene/materials';
-import {
-  createBox,
-  createGroup,
-  createMesh,
-  createPlane,
-  parsePath,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, createMesh, placeNode, repeatNode } from '../../scene/nodes';
+import { parsePoints2, parsePoints3 } from '../../scene/points';
+import { createBox, createPlane } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -21,9 +14,9 @@ const GATE_COUNT = 24;
 const GATE_SPACING = 0.62;
 
 function createStoneLantern(): GroupNode {
-  const profile = parsePoints(
+  const profile = parsePoints2(
     '0,0 340,0 340,140 140,220 120,800 300,920 300,1000 190,1000 190,1300 440,1300 440,1350 90,1540 60,1580 110,1660 0,1790',
-    0.001,
+    'mm',
   );
   return createGroup([
     createMesh(createLatheGeometry(profile, 6), createStone('#d3cfc0'), { rotation: [0, 0, 30], smoothAngle: 10 }),
@@ -48,7 +41,7 @@ function createPathScene(): Scene {
       ),
       repeatNode(createTorii(), GATE_COUNT, [0, GATE_SPACING, 0]),
       placeNode(createStoneLantern(), [0, pathLength + 2.2, 0]),
-      ...parsePath('-1,19.5,0.8 1,19.8,0.9 0,20.5,2.4 -1.8,20,2.6 1.6,20,2.6', 1).map((position, index) =>
+      ...parsePoints3('-1,19.5,0.8 1,19.8,0.9 0,20.5,2.4 -1.8,20,2.6 1.6,20,2.6', 'm').map((position, index) =>
         placeNode(shrub, position, index * 70),
       ),
       createWall(createMatte('#35502a'), 22, [14, 6]),

@@ -2,13 +2,13 @@ import { mapRange } from '../../mapRange';
 import { createOrange } from '../../props/fruit';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createWall } from '../../props/surfaces';
-import { repeatNode } from '../../scene/assemblies';
 import { mixColors } from '../../scene/colors';
+import { OAK } from '../../scene/materialPresets';
 import { createMatte, createPlaster, createStone } from '../../scene/materials';
-import { createBox, createExtrusion, createGroup, createPlane, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
+import { createBox, createExtrusion, createPlane } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode, Point2, Scene } from '../../scene/types';
-import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 

@@ -3,16 +3,18 @@ import { createWall } from '../../props/surfaces';
 import { createPeggedCloth, createRumpledCloth } from '../../props/textiles';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
+import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createFabric, createMatte, createPlaster } from '../../scene/materials';
-import { createBox, createCylinder, createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { createBox, createCylinder } from '../../scene/primitives';
 import { sampleTileNoise } from '../../scene/tiles';
-import type { Color, Material, Scene, Tile } from '../../scene/types';
-import { createFloorBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import type { Color, Material, Scene, Tile, TileSample } from '../../scene/types';
+import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const SWATCH_COLOR = '#5f8f80';
 
-function sampleKnitTile(u: number, v: number): ReturnType<Tile> {
+function sampleKnitTile(u: number, v: number): TileSample {
   const distanceFromCenter = Math.abs(((u * 8) % 1) * 2 - 1);
   const loop = Math.abs(Math.sin((v * 10 - distanceFromCenter * 0.9) * Math.PI));
   const height =
@@ -20,7 +22,7 @@ function sampleKnitTile(u: number, v: number): ReturnType<Tile> {
   return [1 - height, height];
 }
 
-function sampleCorduroyTile(u: number, v: number): ReturnType<Tile> {
+function sampleCorduroyTile(u: number, v: number): TileSample {
   const height = Math.sqrt(Math.abs(Math.sin(u * 16 * Math.PI))) * (0.8 + 0.2 * sampleTileNoise(u, v, 180));
   return [1 - height, height];
 }

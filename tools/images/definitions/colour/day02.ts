@@ -7,11 +7,11 @@ import { createKarstRiver } from '../../illustration/settings/karstRiver';
 import { mapRange } from '../../mapRange';
 import { createSpindleChair } from '../../props/chairs';
 import { createLemon } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
-import { createMug, createVessel } from '../../props/vessels';
+import { createMug } from '../../props/teaware';
+import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createPaint } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, rotateNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -30,7 +30,7 @@ function createCrockery(saturation: number): Scene {
 function createGreenChair(): Scene {
   const nodes = [
     createFloorBackdrop('#c4806c', '#6a4a36', 0.34),
-    placeNode(createSpindleChair(createPaint('#5f9178', 0.6)), [0, 0, 0], -18),
+    rotateNode(createSpindleChair(createPaint('#5f9178', 0.6)), -18),
     placeNode(createJug(createGlaze('#f7f3e8', '#f0ebdd')), [0, -0.04, 0.46], 0, 1.15),
   ];
   return createStillLifeScene(nodes, { target: [0, 0, 0.52], frameSize: 1.4, elevation: 9, exposure: 0.3 });

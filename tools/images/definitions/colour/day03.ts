@@ -5,13 +5,13 @@ import { createQuarterCircles } from '../../illustration/plates/tilings';
 import { createBeachHuts } from '../../illustration/settings/beachHuts';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createBicycle } from '../../props/bicycle';
-import { createPaving, createShutteredWindow } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createShutteredWindow } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createHangingCloth } from '../../props/textiles';
-import { createRods } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createPlaster, createWood } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { createRods } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 

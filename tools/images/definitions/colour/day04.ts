@@ -5,15 +5,15 @@ import { createFrond } from '../../illustration/plates/motifs';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createReadingCorner } from '../../illustration/settings/readingCorner';
 import { createSpindleChair } from '../../props/chairs';
-import { createClimber, createPaving } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createClimber } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
-import { repeatNode } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
+import { ASH } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createPlaster } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, repeatNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { ASH, createPanelledBackdrop } from '../../stillLife/backdrops';
+import { createBoardedBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createTwoWalls(): Scene {
@@ -47,7 +47,7 @@ function createYellowBowls(): Scene {
       0,
     ]),
   );
-  return createStillLifeScene([createPanelledBackdrop('#a9aaa6', ASH, 0.16, { hasGrooves: true }), ...stacks], {
+  return createStillLifeScene([createBoardedBackdrop('#a9aaa6', ASH, 0.16), ...stacks], {
     target: [0, 0, 0.1],
     frameSize: 0.48,
     elevation: 18,

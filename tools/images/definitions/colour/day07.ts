@@ -15,12 +15,12 @@ import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createTramStreet } from '../../illustration/settings/tramStreet';
 import { createPaintTin } from '../../props/artSupplies';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../scene/cloth';
+import { createDrapedCloth } from '../../props/textiles';
 import { defineScene } from '../../scene/defineScene';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { OAK } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createPaintTins(): Scene {

@@ -10,16 +10,17 @@ import { createYarnBall } from '../../props/haberdashery';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { ASH } from '../../scene/materialPresets';
 import { createFabric, createStoneware } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, scaleNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
-import { ASH, createPlasterBackdrop } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createFruitPlate(): Scene {
   const nodes = [
     createTabletop(createFabric('#77787a')),
-    placeNode(createVessel('plate', createStoneware('#ece6d8')), [0, 0, 0], 0, [1.15, 1.8, 1]),
+    scaleNode(createVessel('plate', createStoneware('#ece6d8')), [1.15, 1.8, 1]),
     placeNode(createApple('#6fa232', '#8cb53c'), [-0.036, 0.125, 0.009]),
     placeNode(createPear('#aebb40', '#b9b53a'), [0.04, 0.095, 0.008]),
     placeNode(createLemon(), [-0.046, 0.025, 0.007], 30),

@@ -9,7 +9,7 @@ import { createKettle } from '../../props/kettles';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createStone } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, scaleNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
 import { createPlasterBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -25,7 +25,7 @@ function createOrangeBowl(): Scene {
   ];
   const nodes = [
     createPlasterBackdrop('#3c76c0', createFabric('#4d86cc'), 0.2),
-    placeNode(createVessel('bowl', createGlaze('#1d448f')), [0, 0, 0], 0, [1.42, 1.42, 1.1]),
+    scaleNode(createVessel('bowl', createGlaze('#1d448f')), [1.42, 1.42, 1.1]),
     ...positions.map((position, index) => placeNode(orange, position, index * 70)),
   ];
   return createStillLifeScene(nodes, {

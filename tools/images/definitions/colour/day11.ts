@@ -10,10 +10,11 @@ import { createDomeLamp } from '../../props/tableLamps';
 import { createRoundTable } from '../../props/tables';
 import { createTree } from '../../props/trees';
 import { defineScene } from '../../scene/defineScene';
+import { ASH } from '../../scene/materialPresets';
 import { createFabric, createPaint } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
-import { ASH, createFloorBackdrop } from '../../stillLife/backdrops';
+import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CREAM = '#efe5cf';

@@ -4,25 +4,23 @@ import { definePlate } from '../../illustration/plates/definePlate';
 import { createBands } from '../../illustration/plates/motifs';
 import { createSilkLantern, createTiledCoping } from '../../props/chineseGarden';
 import { createLemon } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
-import { createPaving } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createBamboo } from '../../props/trees';
-import { createVessel } from '../../props/vessels';
-import { createRods } from '../../scene/assemblies';
+import { createJug, createVessel } from '../../props/vessels';
+import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createPointLight, createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { createRods } from '../../scene/primitives';
 import type { Scene, SceneNode, Sky } from '../../scene/types';
-import { createPanelledBackdrop } from '../../stillLife/backdrops';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
+import { createPaintedBackdrop } from '../../stillLife/backdrops';
 
 function createWhiteJug(light: SceneNode, sky: Sky): Scene {
   const whiteGlaze = createPaint('#f1efea', 0.35);
   return {
     nodes: [
-      createPanelledBackdrop('#e6e4df', createFabric('#ebe9e4'), 0.17),
+      createPaintedBackdrop('#e6e4df', createFabric('#ebe9e4'), 0.17),
       placeNode(createJug(whiteGlaze), [-0.055, 0.03, 0]),
       placeNode(createVessel('teacup', createGlaze('#4f7fb8')), [0.085, -0.04, 0]),
       placeNode(createLemon(), [-0.02, -0.11, 0], -20),

@@ -13,10 +13,11 @@ import { createInkBrush, createPigmentDish } from '../../props/artSupplies';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { WALNUT } from '../../scene/materialPresets';
 import { createGlaze } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { createScreenBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createScreenBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const PIGMENTS = [

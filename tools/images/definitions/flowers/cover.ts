@@ -1,9 +1,10 @@
 import { createPoppy, createPoppyBud } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE } from '../../scene/materialPresets';
 import { createStoneware } from '../../scene/materials';
 import type { Scene } from '../../scene/types';
-import { createPlasterBackdrop, LIMESTONE } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createCoverScene(): Scene {

@@ -3,10 +3,11 @@ import { createSmallBottle } from '../../props/flowers/containers';
 import { createPoppy } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE, OAK } from '../../scene/materialPresets';
 import { createGlass, createGlaze, createStoneware } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { createShelfBackdrop, createTiledBackdrop, LIMESTONE, OAK } from '../../stillLife/backdrops';
+import { createShelfBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createWallNiche } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 

@@ -3,14 +3,16 @@ import { CAMELLIA_LEAF, createCamelliaHead } from '../../props/flowers/branches'
 import { createTulip } from '../../props/flowers/bulbs';
 import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum } from '../../props/flowers/gardenFlowers';
-import { createClearLiquid } from '../../props/food/clearLiquid';
+import { createShallowLiquid } from '../../props/liquids';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createStoneware } from '../../scene/materials';
-import { createGroup, createLathe, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
+import { createLathe } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
-import { createCurtainBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
+import { createCurtainBackdrop } from '../../stillLife/backdrops';
 import { createPottingBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -52,7 +54,7 @@ function createHeightScene(length: number): Scene {
   return createStillLifeScene(
     [
       createCurtainBackdrop('#e8e0cf', WALNUT, 0.22),
-      placeNode(createVessel('moonJar', createGlaze('#35527c')), [0, 0, 0], 0, 0.62),
+      scaleNode(createVessel('moonJar', createGlaze('#35527c')), 0.62),
       ...poses.map((pose) => createChrysanthemum(pose, '#ee8a3c', [0.58])),
     ],
     { target: [0, 0, 0.205], frameSize: 0.53, elevation: 9, lightDirection: [-1, -0.7, 0.55] },
@@ -65,7 +67,7 @@ function createFloatingScene(): Scene {
     [
       createTabletop(LIMESTONE),
       createVessel('shallowBowl', createGlaze('#2f4a52')),
-      createClearLiquid(0.096, 0.033, '#12262c', '#28444a'),
+      createShallowLiquid(0.096, 0.033, '#12262c', '#28444a'),
       placeNode(createCamelliaHead('#d42a3c'), [-0.03, 0.028, 0.033]),
       placeNode(createCamelliaHead('#f7c2c8'), [0.038, -0.012, 0.033], 30, 0.85),
       placeNode(leaf, [-0.025, 0.005, 0.036], 150),

@@ -3,10 +3,11 @@ import { createCalla, createIris, createStrapLeaf } from '../../props/flowers/bu
 import { createIkebanaDish } from '../../props/flowers/containers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { ASH, LIMESTONE, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createStoneware } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, scaleNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { ASH, createPlasterBackdrop, createScreenBackdrop, LIMESTONE, WALNUT } from '../../stillLife/backdrops';
+import { createPlasterBackdrop, createScreenBackdrop } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
 import { createTokonoma } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -41,7 +42,7 @@ function createCallaScene(paths: string[]): Scene {
   return createStillLifeScene(
     [
       createPlasterBackdrop('#a5644a', LIMESTONE, 0.24),
-      placeNode(createVessel('cylinderVase', createGlaze('#2c3634')), [0, 0, 0], 0, 0.8),
+      scaleNode(createVessel('cylinderVase', createGlaze('#2c3634')), 0.8),
       ...paths.map((path, index) => createCalla({ path, facing: [(index - 1) * 0.5, -0.45, 1] }, (index - 1) * 15)),
     ],
     { target: [0, 0, 0.25], frameSize: 0.63, elevation: 9 },

@@ -3,13 +3,13 @@ import { CAMELLIA_LEAF, createCamellia, createEucalyptus } from '../../props/flo
 import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum, createCosmos } from '../../props/flowers/gardenFlowers';
 import type { StemPose } from '../../props/flowers/stem';
-import { createJug } from '../../props/jugs';
-import { createVessel } from '../../props/vessels';
+import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { ASH } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { ASH, createScreenBackdrop } from '../../stillLife/backdrops';
+import { createScreenBackdrop } from '../../stillLife/backdrops';
 import { createWindowsill } from '../../stillLife/indoorSettings';
 import { createHillView, createPatioBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -26,7 +26,7 @@ function createPrunedScene(): Scene {
   return createStillLifeScene(
     [
       createScreenBackdrop(ASH, 0.24),
-      placeNode(createVessel('pearVase', createGlaze('#3a3430')), [0, 0, 0], 0, 0.68),
+      scaleNode(createVessel('pearVase', createGlaze('#3a3430')), 0.68),
       createCamellia(
         { path: '0,0,110 -3,0,165 -26,0,222 -80,0,262 -108,0,325 -150,0,360' },
         '#d42a3c',
@@ -67,7 +67,7 @@ function createClusterScene(): Scene {
   return createStillLifeScene(
     [
       placeNode(createPatioBench(), [-0.17, 0.06, 0], 0, 1.15),
-      placeNode(createVessel('moonJar', createStoneware('#5c4a40', '#2a1e18')), [0, 0, 0], 0, 0.6),
+      scaleNode(createVessel('moonJar', createStoneware('#5c4a40', '#2a1e18')), 0.6),
       createChrysanthemum({ path: '0,0,70 -16,-8,125 -42,-22,150', facing: [-0.6, -0.8, 0.6] }, '#a82c48', [0.7]),
       createChrysanthemum({ path: '0,0,70 8,-14,122 24,-36,138', facing: [0.3, -1, 0.5] }, '#e88c94', [0.7]),
       createChrysanthemum({ path: '0,0,70 0,0,130 -4,-4,195', facing: [0, -0.8, 0.8] }, '#c8506a', []),

@@ -3,16 +3,11 @@ import { createIkebanaDish, createSmallBottle } from '../../props/flowers/contai
 import { createPoppy, createSunflower } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createStoneware } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { GroupNode, Point3, Scene } from '../../scene/types';
-import {
-  createCurtainBackdrop,
-  createShelfBackdrop,
-  createTiledBackdrop,
-  OAK,
-  WALNUT,
-} from '../../stillLife/backdrops';
+import { createCurtainBackdrop, createShelfBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const NARCISSUS_PATHS = [

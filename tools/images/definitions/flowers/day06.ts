@@ -4,10 +4,11 @@ import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum, createPoppy } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
 import type { Color, GroupNode, Scene } from '../../scene/types';
-import { createTiledBackdrop, OAK } from '../../stillLife/backdrops';
+import { createTiledBackdrop } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
 import { createWindowsill } from '../../stillLife/indoorSettings';
 import { createCourtyardStep, createHillView } from '../../stillLife/outdoorSettings';
@@ -18,7 +19,7 @@ function createAutumnScene(): Scene {
   return createStillLifeScene(
     [
       createCourtyardStep(),
-      placeNode(createVessel('storageJar', createStoneware('#b08c62')), [0, 0, 0], 0, [0.32, 0.32, 0.29]),
+      scaleNode(createVessel('storageJar', createStoneware('#b08c62')), [0.32, 0.32, 0.29]),
       createGinkgo('10,0,60 -16,6,150 -50,10,250 -110,10,335 -150,5,430', 11),
       createGinkgo('-10,0,60 20,10,150 78,16,205 165,16,262', 7),
       createChrysanthemum({ path: '0,0,90 -12,-14,148 -30,-32,178', facing: [-0.5, -1, 0.5] }, '#c4501e', [0.75]),
@@ -50,7 +51,7 @@ function createTulipScene(colors: Color[]): Scene {
   return createStillLifeScene(
     [
       createTiledBackdrop('#8f9c98', OAK, 0.24),
-      placeNode(createVessel('cylinderVase', createStoneware('#efe7d6')), [0, 0, 0], 0, [1, 1, 0.89]),
+      scaleNode(createVessel('cylinderVase', createStoneware('#efe7d6')), [1, 1, 0.89]),
       ...poses.map(({ path }, index) =>
         createTulip({ path }, colors[index % colors.length], index > 2 ? [0.2] : [], index * 137 - 30),
       ),

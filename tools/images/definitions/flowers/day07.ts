@@ -4,10 +4,11 @@ import { createSmallBottle } from '../../props/flowers/containers';
 import { createChrysanthemum, createCosmos, createPoppy, createPoppyBud } from '../../props/flowers/gardenFlowers';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE } from '../../scene/materialPresets';
 import { createGlass, createGlaze, createStoneware } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
 import type { Scene, SceneNode } from '../../scene/types';
-import { createCurtainBackdrop, LIMESTONE } from '../../stillLife/backdrops';
+import { createCurtainBackdrop } from '../../stillLife/backdrops';
 import { createWallNiche } from '../../stillLife/indoorSettings';
 import { createDuskTerrace } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -62,7 +63,7 @@ function createArrangementScene(layerCount: number): Scene {
   return createStillLifeScene(
     [
       createDuskTerrace(),
-      placeNode(createVessel('moonJar', createStoneware('#efe7d6')), [0, 0, 0], 0, 0.68),
+      scaleNode(createVessel('moonJar', createStoneware('#efe7d6')), 0.68),
       ...createStemLayers().slice(0, layerCount).flat(),
     ],
     {
@@ -80,7 +81,7 @@ function createBalanceScene({ eucalyptusPaths, tulipPaths }: Layout): Scene {
   return createStillLifeScene(
     [
       placeNode(createWallNiche(), [0, 0.015, 0], 0, [1.11, 1, 1.015]),
-      placeNode(createVessel('moonJar', createGlaze('#3c5a50')), [0, 0, 0], 0, 0.6),
+      scaleNode(createVessel('moonJar', createGlaze('#3c5a50')), 0.6),
       ...eucalyptusPaths.map((path) => createEucalyptus(path, 10)),
       ...tulipPaths.map((path) => createTulip({ path }, '#dc4660', [])),
       createChrysanthemum({ path: '0,0,70 0,-16,125 0,-34,148', facing: [0, -1, 0.55] }, '#f2b0a8', [0.7, 0.72]),

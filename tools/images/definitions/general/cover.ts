@@ -1,22 +1,26 @@
+import { createPlumBranch, type Twig } from '../../props/flowers/plumBranch';
 import { createFramedPrint } from '../../props/pictureFrames';
-import { createPlumBranch, type Twig } from '../../props/plumBranch';
-import { createCushion, createSofa } from '../../props/sofa';
+import { createSofa } from '../../props/sofa';
+import { createCushion } from '../../props/softFurnishings';
 import { createRoundTable } from '../../props/tables';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createPaint } from '../../scene/materials';
-import { createBox, createGroup, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createBox } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { createFloorBackdrop, OAK } from '../../stillLife/backdrops';
+import { createFloorBackdrop } from '../../stillLife/backdrops';
 
 const ARTWORK =
   '<circle cx="300" cy="290" r="165" fill="#dd6630"/><rect x="100" y="490" width="400" height="170" fill="#2f4a63"/>';
 
 const TWIGS: Twig[] = [
-  { points: parsePath('0,0,100 -15,0,200 -70,0,290 -90,0,370'), radius: 0.003, bareFraction: 0.4 },
-  { points: parsePath('0,0,100 15,0,210 60,0,300 65,0,400'), radius: 0.003, bareFraction: 0.4 },
-  { points: parsePath('15,0,210 -10,0,280 -5,0,340'), radius: 0.002 },
+  { points: parsePoints3('0,0,100 -15,0,200 -70,0,290 -90,0,370', 'mm'), radius: 0.003, bareFraction: 0.4 },
+  { points: parsePoints3('0,0,100 15,0,210 60,0,300 65,0,400', 'mm'), radius: 0.003, bareFraction: 0.4 },
+  { points: parsePoints3('15,0,210 -10,0,280 -5,0,340', 'mm'), radius: 0.002 },
 ];
 
 function createSofaCorner(): Scene {

@@ -1,14 +1,14 @@
 import { mapRange } from '../../mapRange';
 import { createChopsticks, createSpoon } from '../../props/cutlery';
 import { createLemon, createPersimmon } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
 import { createLeaf } from '../../props/leaves';
 import { createTabletop } from '../../props/surfaces';
-import { createFilledTeacup, createVessel } from '../../props/vessels';
-import { repeatRadially } from '../../scene/assemblies';
-import { createDrapedCloth } from '../../scene/cloth';
+import { createFilledTeacup } from '../../props/teaware';
+import { createDrapedCloth } from '../../props/textiles';
+import { createJug, createVessel } from '../../props/vessels';
+import type { Framing } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
-import { sampleNoise } from '../../scene/geometry';
+import { ASH, OAK } from '../../scene/materialPresets';
 import {
   createFabric,
   createFoliage,
@@ -17,11 +17,13 @@ import {
   createMetal,
   createStoneware,
 } from '../../scene/materials';
-import { createGroup, createSphere, createTube, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode, repeatRadially } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createSphere, createTube } from '../../scene/primitives';
 import type { GroupNode, Point3, Scene } from '../../scene/types';
-import { ASH, createTiledBackdrop, OAK } from '../../stillLife/backdrops';
-import { createStillLifeScene, type Framing } from '../../stillLife/stillLifeScene';
+import { createTiledBackdrop } from '../../stillLife/backdrops';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createOsmanthusFlower(): GroupNode {
   const petal = createSphere(0.0022, createMatte('#ffd75e'), {
@@ -57,7 +59,7 @@ function createTeaTable(framing: Framing): Scene {
         placeNode(persimmon, [-0.062, 0.022, 0.008], 20),
         placeNode(persimmon, [0.007, -0.03, 0.008], 58, 0.94),
         placeNode(createFilledTeacup(createGlaze('#a9c7b4'), '#b06e16'), [0.105, 0.155, 0]),
-        ...parsePath('96,160,39 112,146,39 116,166,39 30,178,0').map((position, index) =>
+        ...parsePoints3('96,160,39 112,146,39 116,166,39 30,178,0', 'mm').map((position, index) =>
           placeNode(flower, position, index * 25, 1.25),
         ),
         placeNode(createChopsticks(OAK, createGlaze('#ece4d4')), [0.005, -0.185, 0], 90),

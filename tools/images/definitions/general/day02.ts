@@ -4,13 +4,13 @@ import { createPear } from '../../props/fruit';
 import { createTabletop, createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
+import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { Material, Scene } from '../../scene/types';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
 
 function createCourtyard(jarMaterial?: Material): Scene {
   const whitewash = createMatte('#f1e9dc');

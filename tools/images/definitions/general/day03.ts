@@ -1,29 +1,29 @@
 import { createSpindleChair } from '../../props/chairs';
+import { createPlumBranch, type Twig } from '../../props/flowers/plumBranch';
 import { createPersimmon } from '../../props/fruit';
-import { createPlumBranch, type Twig } from '../../props/plumBranch';
-import { createPaving } from '../../props/street';
-import { createTabletop, createWall } from '../../props/surfaces';
+import { createPaving, createTabletop, createWall } from '../../props/surfaces';
 import { createBamboo } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky, createSoftLight, createWindowLight } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createPaint, createPlaster, createStoneware, createWood } from '../../scene/materials';
-import { createGroup, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
 import type { Color, Point3, Scene, SceneNode, Sky } from '../../scene/types';
 
 const SUN_DIRECTION: Point3 = [-1, -0.8, 0.5];
 
 const TWIGS: Twig[] = [
   {
-    points: parsePath('4,0,170 -12,0,270 -45,0,320 -60,0,400 -130,0,470 -190,0,550'),
+    points: parsePoints3('4,0,170 -12,0,270 -45,0,320 -60,0,400 -130,0,470 -190,0,550', 'mm'),
     radius: 0.0052,
     bareFraction: 0.55,
   },
-  { points: parsePath('-50,0,350 -12,10,420 -4,10,510'), radius: 0.0024 },
-  { points: parsePath('-43,0,318 -100,-20,335 -150,-30,380'), radius: 0.0022 },
-  { points: parsePath('-115,0,455 -100,0,520 -108,0,585'), radius: 0.0018 },
-  { points: parsePath('-4,0,190 18,-4,250 50,-10,280 75,-10,335'), radius: 0.0028, bareFraction: 0.45 },
+  { points: parsePoints3('-50,0,350 -12,10,420 -4,10,510', 'mm'), radius: 0.0024 },
+  { points: parsePoints3('-43,0,318 -100,-20,335 -150,-30,380', 'mm'), radius: 0.0022 },
+  { points: parsePoints3('-115,0,455 -100,0,520 -108,0,585', 'mm'), radius: 0.0018 },
+  { points: parsePoints3('-4,0,190 18,-4,250 50,-10,280 75,-10,335', 'mm'), radius: 0.0028, bareFraction: 0.45 },
 ];
 
 function createVaseScene(light: SceneNode, sky: Sky): Scene {

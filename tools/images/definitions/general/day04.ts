@@ -1,29 +1,19 @@
 import { mapRange } from '../../mapRange';
 import { createSailingBoat } from '../../props/boats';
-import { createPaintedSky, createRidge, createSunDisc } from '../../props/landscape';
-import { createFilledTeacup, createTeapot } from '../../props/vessels';
-import { createRods } from '../../scene/assemblies';
+import { createCelestialDisc, createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
+import { createFilledTeacup, createTeapot } from '../../props/teaware';
+import { createFramedCamera, createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
-import { createSurfaceGeometry, deformGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry, deformGeometry } from '../../scene/geometry';
 import { createClearSky, createWindowLight } from '../../scene/lightRigs';
 import { createSpotLight, createSun } from '../../scene/lights';
 import { createGlaze, createGlow, createMatte, createWood } from '../../scene/materials';
-import {
-  createBox,
-  createExtrusion,
-  createGroup,
-  createLathe,
-  createMesh,
-  createPlane,
-  parsePath,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { parsePoints2, parsePoints3 } from '../../scene/points';
+import { createBox, createExtrusion, createLathe, createPlane, createRods } from '../../scene/primitives';
 import type { Color, Scene } from '../../scene/types';
-import { createPanelledBackdrop } from '../../stillLife/backdrops';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
-import { createStillWater } from './stillWater';
+import { createBoardedBackdrop } from '../../stillLife/backdrops';
 
 function createSnowyCabin(): Scene {
   const snow = createMatte('#f2f4f8');
@@ -51,13 +41,13 @@ function createSnowyCabin(): Scene {
   return {
     nodes: [
       createMesh(ground, snow),
-      createExtrusion(parsePoints('-1.3,-0.3 1.3,-0.3 1.3,1.9 0,2.9 -1.3,1.9'), 3, createMatte('#303a48')),
+      createExtrusion(parsePoints2('-1.3,-0.3 1.3,-0.3 1.3,1.9 0,2.9 -1.3,1.9', 'm'), 3, createMatte('#303a48')),
       ...mapRange(17, (index) =>
         createBox([0.14, 0.04, 2.85 - Math.abs(index - 8) * 0.118], createMatte('#5e6c80'), {
           position: [(index - 8) * 0.153, 0, 0],
         }),
       ),
-      createExtrusion(parsePoints('-1.6,1.66 0,2.86 1.6,1.66 1.66,1.92 0,3.2 -1.66,1.92'), 3.4, snow, {
+      createExtrusion(parsePoints2('-1.6,1.66 0,2.86 1.6,1.66 1.66,1.92 0,3.2 -1.66,1.92', 'm'), 3.4, snow, {
         position: [0, -0.25, 0],
         bevelRadius: 0.08,
       }),
@@ -72,10 +62,10 @@ function createSnowyCabin(): Scene {
         strength: 2.6,
         color: '#ff9a30',
       }),
-      ...parsePath('-2.9,3,0 -1.9,7,0 3.3,5,0 5,9,0 -4.4,9,0', 1).map((position, index) =>
+      ...parsePoints3('-2.9,3,0 -1.9,7,0 3.3,5,0 5,9,0 -4.4,9,0', 'm').map((position, index) =>
         placeNode(fir, position, index * 50, 1 + (index % 3) * 0.2),
       ),
-      createSunDisc([-4, 60, 21.5], 0.55, '#dfe6f5'),
+      createCelestialDisc([-4, 60, 21.5], 0.55, '#dfe6f5'),
     ],
     sky: { color: '#6f9edc', horizonColor: '#93bae6', strength: 0.62, backdrop: ['#6f95cf', '#10245c'] },
     camera: { position: [-2.4, -17, 2.6], target: [0, 0, 2.6], focalLength: 66 },
@@ -85,7 +75,7 @@ function createSnowyCabin(): Scene {
 function createBreakfastScene(lightColor: Color, skyColor: Color): Scene {
   const china = createGlaze('#ece9e2', '#e4e1da');
   const nodes = [
-    createPanelledBackdrop('#b9b8b4', createWood('#bfae98')),
+    createBoardedBackdrop('#b9b8b4', createWood('#bfae98')),
     placeNode(createTeapot(china), [0.03, 0.07, 0], 12, 1.15),
     placeNode(createFilledTeacup(china), [-0.095, -0.06, 0]),
     placeNode(createFilledTeacup(china), [0.03, -0.14, 0]),

@@ -1,19 +1,13 @@
 import { MathUtils } from 'three';
 
 import { createOrange } from '../../props/fruit';
-import { createBoulder } from '../../props/landscape';
+import { createBoulder } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
+import { createDrapedCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
-import { createDrapedCloth } from '../../scene/cloth';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import {
-  createLatheGeometry,
-  createSurfaceGeometry,
-  deformGeometry,
-  sampleNoise,
-  smoothProfile,
-} from '../../scene/geometry';
+import { createLatheGeometry, createSurfaceGeometry, deformGeometry, smoothProfile } from '../../scene/geometry';
 import { createSun } from '../../scene/lights';
 import {
   createFabric,
@@ -24,8 +18,9 @@ import {
   createStoneware,
   createWood,
 } from '../../scene/materials';
-import { createMesh, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
 import type { Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -62,7 +57,7 @@ function createRakedSand(sunElevation: number): Scene {
 
 function createJarScene(isCarved: boolean): Scene {
   const color = '#b9683f';
-  const profile = smoothProfile(parsePoints('0,0 46,1 82,42 102,100 86,158 52,188 49,204 44,200 44,180', 0.001), 26);
+  const profile = smoothProfile(parsePoints2('0,0 46,1 82,42 102,100 86,158 52,188 49,204 44,200 44,180', 'mm'), 26);
   const geometry = deformGeometry(createLatheGeometry(profile, 240), ([x, y, z]) => {
     const angle = Math.atan2(y, x) + 0.05 * sampleNoise(x * 30, y * 30, z * 30);
     const dimple = Math.abs(Math.sin(angle * 11 + z * 130) * Math.sin(angle * 11 - z * 130));

@@ -1,30 +1,20 @@
 import { mapRange } from '../../mapRange';
 import { createArchOutline, createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
-import { createPaintedSky, createRidge } from '../../props/landscape';
-import { createPaving } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
+import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createLatheGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
-import {
-  createBox,
-  createExtrusion,
-  createGroup,
-  createLathe,
-  createMesh,
-  createSphere,
-  createTube,
-  parsePoints,
-  placeNode,
-} from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createBox, createExtrusion, createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
-import { createStillWater } from './stillWater';
 
 function createMoonBridge(): Scene {
   const stone = createPlaster('#b5a88e', 0.01);
@@ -65,12 +55,14 @@ function createMoonBridge(): Scene {
 }
 
 function createNicheScene(isRounded: boolean): Scene {
-  const opening = isRounded ? createArchOutline(0.36, 0.52) : parsePoints('0.18,0 0.18,0.38 0,0.53 -0.18,0.38 -0.18,0');
+  const opening = isRounded
+    ? createArchOutline(0.36, 0.52)
+    : parsePoints2('0.18,0 0.18,0.38 0,0.53 -0.18,0.38 -0.18,0', 'm');
   const blue = createPaint('#2c5080', 0.55);
   const ochre = createPaint('#dda032', 0.55);
   const vase = isRounded
     ? createLathe('0,0 36,1 72,45 78,95 50,155 22,195 22,240 18,240 16,200', blue)
-    : createMesh(createLatheGeometry(parsePoints('0,0 46,0 96,85 24,195 32,240 26,240 18,195', 0.001), 4), blue, {
+    : createMesh(createLatheGeometry(parsePoints2('0,0 46,0 96,85 24,195 32,240 26,240 18,195', 'mm'), 4), blue, {
         smoothAngle: 5,
       });
   const ornament = isRounded

@@ -3,19 +3,21 @@ import { createOrange } from '../../props/fruit';
 import { createKettle } from '../../props/kettles';
 import { createPottedPlant } from '../../props/pottedPlants';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
-import { createPaving, createStreetDoor } from '../../props/street';
-import { createWall } from '../../props/surfaces';
-import { createMug, createVessel } from '../../props/vessels';
+import { createStreetDoor } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
+import { createMug } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
+import { createFramedCamera, createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createPointLight, createSun } from '../../scene/lights';
+import { ASH, WALNUT } from '../../scene/materialPresets';
 import { createFabric, createPaint, createPlaster, createStoneware } from '../../scene/materials';
-import { parsePath, placeNode } from '../../scene/primitives';
+import { placeNode, scaleNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
 import { offsetPoint } from '../../scene/transforms';
 import type { Scene } from '../../scene/types';
-import { ASH, createFloorBackdrop, createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
+import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 
 function createBlindScene(): Scene {
   const orange = createOrange();
@@ -25,7 +27,7 @@ function createBlindScene(): Scene {
       placeNode(createKettle(createPaint('#efe9dc', 0.2)), [0.075, 0.07, 0], 15),
       placeNode(createMug(createStoneware('#35597a'), '#3a2010'), [0.11, -0.16, 0], -25),
       placeNode(createVessel('plate', WALNUT), [-0.115, -0.1, 0]),
-      ...parsePath('-155,-85,8 -82,-72,8 -108,-142,8').map((position, index) =>
+      ...parsePoints3('-155,-85,8 -82,-72,8 -108,-142,8', 'mm').map((position, index) =>
         placeNode(orange, position, index * 70),
       ),
       createWindowLight({
@@ -59,13 +61,13 @@ function createPlantScene(angularSize: number): Scene {
 }
 
 function createLanternWall(): Scene {
-  const lanternPositions = parsePath('-0.95,-0.42,2.62 0.95,-0.42,2.62', 1);
+  const lanternPositions = parsePoints3('-0.95,-0.42,2.62 0.95,-0.42,2.62', 'm');
   return {
     nodes: [
       createPaving('#9a9a98', [10, 12]),
       createWall(createPlaster('#e9e6de', 0.006), 0, [10, 2.75]),
       placeNode(createTiledCoping(8), [0, -0.04, 2.62]),
-      placeNode(createStreetDoor('#3d3430'), [0, 0, 0], 0, 0.88),
+      scaleNode(createStreetDoor('#3d3430'), 0.88),
       ...lanternPositions.flatMap((position) => [
         placeNode(createSilkLantern('#f0481e', 1.2), position),
         createPointLight({

@@ -1,15 +1,15 @@
 import { createApple, createLemon, createPear } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
-import { createRidge, createSunDisc } from '../../props/landscape';
-import { createVessel } from '../../props/vessels';
+import { createCelestialDisc, createRidge } from '../../props/landscape';
+import { createJug, createVessel } from '../../props/vessels';
+import { createFramedCamera } from '../../scene/cameras';
 import { mixColors } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createFabric, createGlaze, createPaint, createStoneware, createWood } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Color, Point3, Scene } from '../../scene/types';
 import { createCurtainBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
-import { createFramedCamera, createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createDarkStillLife(): Scene {
   const target: Point3 = [0, 0, 0.13];
@@ -56,7 +56,7 @@ function createMistyHills(): Scene {
     ]),
   );
   return {
-    nodes: [...ridges, createSunDisc([-13, 20, 62], 3, '#fffaf0')],
+    nodes: [...ridges, createCelestialDisc([-13, 20, 62], 3, '#fffaf0')],
     sky: { color: '#dcdcd2', strength: 1 },
     camera: { position: [0, -100, 38], target: [0, 0, 38], orthographicSize: 76 },
   };

@@ -1,22 +1,23 @@
 import type { ImageDefinition, ImageSize } from '../../imageDefinition';
 import { createPear } from '../../props/fruit';
-import { createSunDisc } from '../../props/landscape';
+import { createCelestialDisc } from '../../props/landscape';
 import { createFramedPrint } from '../../props/pictureFrames';
 import { createWall } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
-import { createRods } from '../../scene/assemblies';
+import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createSurfaceGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
+import { OAK } from '../../scene/materialPresets';
 import { createMatte, createMetal, createPlaster, createStoneware } from '../../scene/materials';
-import { createCylinder, createGroup, createLathe, createMesh, createTube, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { createCylinder, createLathe, createRods, createTube } from '../../scene/primitives';
 import type { Color, GroupNode, MeshNode, Point2, Point3, Scene, SceneNode } from '../../scene/types';
-import { createShelfBackdrop, OAK } from '../../stillLife/backdrops';
+import { createShelfBackdrop } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
 
 const WALL_COLOR = '#7f9488';
 const LIGHT_DIRECTION: Point3 = [-0.5, -1, 0.6];
@@ -94,7 +95,7 @@ function createTreeAndMoon(): Scene {
     nodes: [
       createMesh(hill, createPlaster('#8a8a4c', 0.03)),
       placeNode(createTree(['#2f4a2c', '#66803a'], { leafCount: 170 }), [-1.5, 0, -0.05]),
-      createSunDisc([5.4, 20, 11.6], 0.62, '#fff3d6'),
+      createCelestialDisc([5.4, 20, 11.6], 0.62, '#fff3d6'),
       createSun({ direction: [-1, -0.7, 0.3], strength: 1.2, color: '#ffc890', angularSize: 10 }),
     ],
     sky: { ...createClearSky(0.45), backdrop: ['#eab9a0', '#1f4a8c'] },

@@ -3,12 +3,13 @@ import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
 import { createArchOutline, createPiercedWall } from '../../props/architecture';
 import { createTabletop, createWall } from '../../props/surfaces';
-import { createMug, createVessel } from '../../props/vessels';
-import { repeatNode } from '../../scene/assemblies';
+import { createMug } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createMatte, createPlaster } from '../../scene/materials';
-import { createBox, createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, repeatNode, scaleNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Color, GroupNode, Point3, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -34,7 +35,7 @@ function createArcade(isSunny: boolean): Scene {
 function createCupOnSaucer(color: Color): GroupNode {
   const glaze = createGlaze(color);
   return createGroup([
-    placeNode(createVessel('plate', glaze), [0, 0, 0], 0, 0.58),
+    scaleNode(createVessel('plate', glaze), 0.58),
     placeNode(createMug(glaze, '#3a1c0a'), [0, 0, 0.004], 0, [0.95, 0.95, 0.65]),
   ]);
 }

@@ -3,24 +3,25 @@ import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createSpindleChair } from '../../props/chairs';
 import { createPear } from '../../props/fruit';
-import { createBoulder } from '../../props/landscape';
+import { createBoulder } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
-import { createFilledTeacup } from '../../props/vessels';
+import { createFilledTeacup } from '../../props/teaware';
+import { createFrontalCamera } from '../../scene/cameras';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
+import { WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import { sampleTileNoise } from '../../scene/tiles';
-import type { Material, Scene, SceneNode, Tile } from '../../scene/types';
-import { createFloorBackdrop, createPlasterBackdrop, WALNUT } from '../../stillLife/backdrops';
+import type { Material, Scene, SceneNode, TileSample } from '../../scene/types';
+import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
 
 const ARCH_COLOR = '#c8603c';
 
-function sampleBrickwork(u: number, v: number): ReturnType<Tile> {
+function sampleBrickwork(u: number, v: number): TileSample {
   const row = v * 14;
   const column = u * 6 + (Math.floor(row) % 2) / 2;
   const isMortar = row % 1 < 0.13 || column % 1 < 0.055;

@@ -4,25 +4,21 @@ import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createTiledCoping } from '../../props/chineseGarden';
 import { createLemon } from '../../props/fruit';
-import { createBoulder } from '../../props/landscape';
+import { createPottedGeranium } from '../../props/pottedPlants';
 import { createBeachHut, createDeckchair, createParasol } from '../../props/seaside';
-import {
-  createClimber,
-  createPaving,
-  createPottedGeranium,
-  createShutteredWindow,
-  createStreetDoor,
-} from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createBoulder } from '../../props/stones';
+import { createClimber, createShutteredWindow, createStreetDoor } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
+import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPlaster, createStone } from '../../scene/materials';
-import { createBox, createExtrusion, createPlane, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { placeNode, rotateNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createBox, createExtrusion, createPlane } from '../../scene/primitives';
 import type { Camera, Point2, Point3, Scene } from '../../scene/types';
-import { createFrontalCamera } from './frontalCamera';
 
 /** The opening is a regular polygon, which reads as a circle when sideCount is high. */
 function createGardenGate(sideCount: number, radius: number): Scene {
@@ -59,9 +55,9 @@ function createBeach(camera: Camera): Scene {
     nodes: [
       createBox([80, 50, 0.1], createPlaster('#ecd9b2', 0.02), { position: [0, -17, -0.1] }),
       createPlane([6000, 6000], createMatte('#4a93a6'), { position: [0, 0, -0.05] }),
-      placeNode(createDeckchair('#d9482a'), [0, 0, 0], 25),
+      rotateNode(createDeckchair('#d9482a'), 25),
       ...huts,
-      ...parsePath('-2.6,-0.4,0 -3.9,-2.6,0 -5.2,-1,0 -2,-4.6,0', 1).map((position, index) =>
+      ...parsePoints3('-2.6,-0.4,0 -3.9,-2.6,0 -5.2,-1,0 -2,-4.6,0', 'm').map((position, index) =>
         placeNode(createDeckchair(index % 2 ? '#2f5f8f' : '#e0a530'), position, 30 - index * 14),
       ),
       placeNode(createParasol('#2f5f8f'), [-4.5, -1.6, 0]),
@@ -84,7 +80,7 @@ function createHouseFront(): Scene {
       createPaving('#cfc4ae', [10, 10]),
       createWall(createPlaster('#efd3a0', 0.004), 0, [10, 7]),
       placeNode(createStreetDoor('#2f5a80'), [-1.1, 0, 0]),
-      ...parsePath('-1.1,0,3.5 1.2,0,3.5 1.2,0,1.4', 1).map((position) => placeNode(shutteredWindow, position)),
+      ...parsePoints3('-1.1,0,3.5 1.2,0,3.5 1.2,0,1.4', 'm').map((position) => placeNode(shutteredWindow, position)),
       placeNode(createBicycle('#b8382a'), [1.25, -0.4, 0]),
       placeNode(createPottedGeranium('#e0402e'), [-0.08, -0.4, 0]),
       createClimber('-2.1,-0.1,0 -2.05,-0.05,1.2 -2.1,-0.05,2 -1.9,-0.05,2.6 -1.3,-0.05,2.85 -0.7,-0.05,2.85', [

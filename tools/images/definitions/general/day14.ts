@@ -1,20 +1,21 @@
 import { mapRange } from '../../mapRange';
 import { createRowingBoat } from '../../props/boats';
-import { createPaintedSky, createRidge } from '../../props/landscape';
+import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
+import { createPottedGeranium } from '../../props/pottedPlants';
 import { createJetty, createParasol } from '../../props/seaside';
-import { createPaving, createPottedGeranium, createStreetDoor } from '../../props/street';
-import { createWall } from '../../props/surfaces';
-import { createHoop } from '../../scene/assemblies';
+import { createStreetDoor } from '../../props/street';
+import { createPaving, createWall } from '../../props/surfaces';
+import { createFrontalCamera } from '../../scene/cameras';
 import { createGradient, mixColors } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import { createSurfaceGeometry, paintGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createCylinder, createGroup, createMesh, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { createCylinder, createHoop } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { createFrontalCamera } from './frontalCamera';
-import { createStillWater } from './stillWater';
 
 function createParasolRows(): Scene {
   const parasol = createParasol('#d9512e');

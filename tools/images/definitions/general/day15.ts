@@ -1,13 +1,15 @@
 import { createSpindleChair } from '../../props/chairs';
-import { createJug } from '../../props/jugs';
 import { createRoundTable } from '../../props/tables';
-import { createMug, createVessel } from '../../props/vessels';
+import { createMug } from '../../props/teaware';
+import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createSoftLight, createWindowLight } from '../../scene/lightRigs';
+import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createPaint } from '../../scene/materials';
-import { createBox, placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Color, GroupNode, Scene, SceneNode } from '../../scene/types';
-import { createFloorBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 /** Colours of the wall, table, bottle, jug, tin, small vase and bowl. */

@@ -5,11 +5,12 @@ import { createApple, createLemon, createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
-import { mirrorNodes, repeatRadially } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createMatte, createPaint } from '../../scene/materials';
-import { createCylinder, createGroup, createLathe, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint, offsetPoint } from '../../scene/transforms';
+import { createGroup, mirrorNodes, placeNode, repeatRadially, rotateNode, scaleNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createCylinder, createLathe } from '../../scene/primitives';
+import { offsetPoint } from '../../scene/transforms';
 import type { Color, GroupNode, Point2, Point3, Scene, SceneNode } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -17,11 +18,9 @@ const BUTTON_COLORS = ['#c9502e', '#2f5584', '#e2b040'];
 
 function createCitrusPlates(): Scene {
   const fruits = [createOrange(), createLemon(), createApple('#9cb83e', '#b9c45a')];
-  const plate = placeNode(createVessel('plate', createGlaze('#f1ece0')), [0, 0, 0], 0, 1.08);
-  const servings = parsePath('-85,195,0 105,5,0 -75,-195,0').map((position, plateIndex) => {
-    const contents = fruits.map((fruit, index) =>
-      placeNode(placeNode(fruit, [0, 0.046, 0.008]), [0, 0, 0], index * 120),
-    );
+  const plate = scaleNode(createVessel('plate', createGlaze('#f1ece0')), 1.08);
+  const servings = parsePoints3('-85,195,0 105,5,0 -75,-195,0', 'mm').map((position, plateIndex) => {
+    const contents = fruits.map((fruit, index) => rotateNode(placeNode(fruit, [0, 0.046, 0.008]), index * 120));
     return placeNode(createGroup([plate, ...contents]), position, plateIndex * 100);
   });
   const nodes = [createTabletop(createFabric('#56707f', 0.25), [2, 2]), ...servings];
@@ -44,7 +43,7 @@ function createSewingButton(color: Color): GroupNode {
 function arrangeButtons(isClustered: boolean): SceneNode[] {
   const random = createRandom(12);
   const buttons = BUTTON_COLORS.map(createSewingButton);
-  const clusterCenters = parsePath('-55,112,0 68,5,0 -48,-112,0');
+  const clusterCenters = parsePoints3('-55,112,0 68,5,0 -48,-112,0', 'mm');
   return mapRange(20, (index) => {
     const member = Math.floor(index / 3);
     const position: Point3 = isClustered

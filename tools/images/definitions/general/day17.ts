@@ -1,21 +1,21 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
-import { createJug } from '../../props/jugs';
 import { createPaintedSky } from '../../props/landscape';
 import { createBeachHut } from '../../props/seaside';
 import { createWall } from '../../props/surfaces';
-import { createTeapot, createVessel } from '../../props/vessels';
-import { repeatNode } from '../../scene/assemblies';
+import { createTeapot } from '../../props/teaware';
+import { createJug, createVessel } from '../../props/vessels';
+import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
+import { WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createPlaster } from '../../scene/materials';
-import { createBox, placeNode } from '../../scene/primitives';
+import { placeNode, repeatNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Color, Material, Scene } from '../../scene/types';
-import { WALNUT } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createFrontalCamera } from './frontalCamera';
 
 const TILE_SIZE = 270;
 

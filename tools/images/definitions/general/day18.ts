@@ -1,26 +1,28 @@
 import { createBookStack } from '../../props/books';
 import { createArmchair } from '../../props/chairs';
 import { createPavilion } from '../../props/chineseGarden';
-import { createBoulder } from '../../props/landscape';
+import { createStillWater } from '../../props/landscape';
+import { createBoulder } from '../../props/stones';
 import { createRoundTable } from '../../props/tables';
 import { createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
+import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createPointLight, createSun } from '../../scene/lights';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createGlow } from '../../scene/materials';
-import { createGroup, createLathe, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
+import { createLathe } from '../../scene/primitives';
 import { offsetPoint } from '../../scene/transforms';
 import type { Color, Point3, Scene, SceneNode, Sky } from '../../scene/types';
-import { createFloorBackdrop, OAK } from '../../stillLife/backdrops';
-import { createFrontalCamera } from './frontalCamera';
-import { createStillWater } from './stillWater';
+import { createFloorBackdrop } from '../../stillLife/backdrops';
 
 const LAMP_POSITION: Point3 = [0.58, 0.12, 0.52];
 
 function createReadingCorner(light: SceneNode, sky: Sky, lampEmission = 0): Scene {
   const lamp = createGroup([
-    placeNode(createVessel('budVase', createGlaze('#35597a')), [0, 0, 0], 0, 1.9),
+    scaleNode(createVessel('budVase', createGlaze('#35597a')), 1.9),
     createLathe('170,250 100,470', createGlow(lampEmission ? '#ffc878' : '#f3ead6', lampEmission)),
   ]);
   return {

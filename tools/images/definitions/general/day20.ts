@@ -1,30 +1,35 @@
-import { createCushion } from '../../props/sofa';
+import { createLiquidSurface } from '../../props/liquids';
+import { createCushion } from '../../props/softFurnishings';
 import { createTabletop } from '../../props/surfaces';
-import { createLiquidSurface, createTeapot, createVessel } from '../../props/vessels';
+import { createTeapot } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import { createLatheGeometry, createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
+import { createLatheGeometry, createSurfaceGeometry } from '../../scene/geometry';
+import { ASH, OAK } from '../../scene/materialPresets';
 import { createFoliage, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createExtrusion, createGroup, createMesh, createTube, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createExtrusion, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, Scene, SceneNode, Tile } from '../../scene/types';
-import { ASH, createPanelledBackdrop, createPlasterBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPaintedBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CLAY = createPaint('#7c4a36', 0.42);
 
 function createFacetedTeapot(): GroupNode {
-  const body = parsePoints('0,0 56,0 76,40 50,92 42,92 42,99 10,104 12,120 0,120', 0.001);
+  const body = parsePoints2('0,0 56,0 76,40 50,92 42,92 42,99 10,104 12,120 0,120', 'mm');
   const options = { position: [0, -0.007, 0], bevelRadius: 0.0006 } as const;
   return createGroup([
     createMesh(createLatheGeometry(body, 6), CLAY, { smoothAngle: 5, rotation: [0, 0, 30] }),
-    createExtrusion(parsePoints('-60,24 -92,40 -118,92 -104,92 -84,60 -56,56', 0.001), 0.014, CLAY, options),
-    createExtrusion(parsePoints('50,84 114,84 102,24 62,24 62,33 95,33 103,75 50,75', 0.001), 0.014, CLAY, options),
+    createExtrusion(parsePoints2('-60,24 -92,40 -118,92 -104,92 -84,60 -56,56', 'mm'), 0.014, CLAY, options),
+    createExtrusion(parsePoints2('50,84 114,84 102,24 62,24 62,33 95,33 103,75 50,75', 'mm'), 0.014, CLAY, options),
   ]);
 }
 
 function createTeapotScene(teapot: SceneNode): Scene {
-  const nodes = [createPlasterBackdrop('#d5d9c8', ASH), placeNode(teapot, [0, 0, 0], 14)];
+  const nodes = [createPlasterBackdrop('#d5d9c8', ASH), rotateNode(teapot, 14)];
   return createStillLifeScene(nodes, { target: [0, 0, 0.075], frameSize: 0.36, elevation: 15 });
 }
 
@@ -48,7 +53,7 @@ function createVeinedGinkgoLeaf(): GroupNode {
 function createLeafBowl(): Scene {
   const nodes = [
     createTabletop(createPlaster('#b9b5a8')),
-    placeNode(createVessel('bowl', createGlaze('#1c3050')), [0, 0, 0], 0, [1.5, 1.5, 0.9]),
+    scaleNode(createVessel('bowl', createGlaze('#1c3050')), [1.5, 1.5, 0.9]),
     createLiquidSurface(0.099, 0.047, '#12223c'),
     placeNode(createVeinedGinkgoLeaf(), [0.018, 0, 0.048], -30, 1.15),
   ];
@@ -76,7 +81,7 @@ function createCushionScene(isKnitted: boolean): Scene {
       }
     : { color, roughness: 0.36, metallic: 0.45 };
   const nodes = [
-    createPanelledBackdrop('#5f7684', OAK, 0.16),
+    createPaintedBackdrop('#5f7684', OAK, 0.16),
     createCushion(0.42, material, { position: [0, -0.01, -0.004], rotation: [-18, 0, 0] }),
   ];
   return createStillLifeScene(nodes, { target: [0, 0, 0.22], frameSize: 0.68, skyStrength: 0.55 });

@@ -1,25 +1,30 @@
+import { createWickerBasket } from '../../props/baskets';
 import { createBookStack } from '../../props/books';
 import { createCabinet, createWallShelf } from '../../props/cabinets';
 import { createApple, createLemon, createOrange } from '../../props/fruit';
-import { createLaptop, createPacket, createToteBag, createWickerBasket } from '../../props/household';
+import { createLaptop, createPacket, createToteBag } from '../../props/household';
 import { createKettle } from '../../props/kettles';
 import { createPottedPlant } from '../../props/pottedPlants';
 import { createRoom } from '../../props/room';
 import { createTabletop, createTiling } from '../../props/surfaces';
 import { createDomeLamp } from '../../props/tableLamps';
 import { createTable } from '../../props/tables';
-import { createMug, createVessel } from '../../props/vessels';
-import { createRods, mirrorNodes, repeatNode, repeatRadially } from '../../scene/assemblies';
+import { createMug } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
+import { createLevelCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createMatte, createPaint, createStoneware } from '../../scene/materials';
-import { createBox, createGroup, createLathe, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode, repeatNode, repeatRadially, scaleNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createBox, createLathe, createRods } from '../../scene/primitives';
 import type { GroupNode, Scene, SceneNode } from '../../scene/types';
-import { createDaylitScene, createRoomCamera, createSunlitScene, LINEN, OAK, WALNUT } from './settings';
+import { FURNITURE_OAK, FURNITURE_WALNUT, LINEN } from './materials';
+import { createDaylitScene, createSunlitScene } from './roomScenes';
 
 type CounterState = 'everything' | 'grouped' | 'essentials';
 
 function createDeskScene(): Scene {
-  const notes = parsePath('-0.12,1.2,8 0.02,1.27,-6 0.13,1.14,12 -0.02,1.1,-10 0.24,1.3,4', 1).map(
+  const notes = parsePoints3('-0.12,1.2,8 0.02,1.27,-6 0.13,1.14,12 -0.02,1.1,-10 0.24,1.3,4', 'm').map(
     ([x, z, angle], index) =>
       createBox([0.075, 0.002, 0.075], createMatte(['#f6d83c', '#f58aa5', '#7fd0c0'][index % 3]), {
         position: [x, -0.002, z],
@@ -32,7 +37,7 @@ function createDeskScene(): Scene {
     0.33,-0.5,0.735 0.36,-0.62,0.72 0.33,-0.6,0.35 0.22,-0.61,0.07 0.14,-0.62,0.012 0.05,-0.65,0.006 -0.12,-0.7,0.006`;
   const nodes = [
     createRoom('#e6e0d4'),
-    placeNode(createTable([1.2, 0.56, 0.73], OAK), [0, -0.33, 0]),
+    placeNode(createTable([1.2, 0.56, 0.73], FURNITURE_OAK), [0, -0.33, 0]),
     placeNode(createLaptop(), [0, -0.36, 0.73], -6),
     placeNode(createDomeLamp(createPaint('#e9e2d2')), [-0.42, -0.22, 0.73], 0, 1.25),
     placeNode(createBookStack(['#d9d0bc', '#b9b4a2']), [0.4, -0.24, 0.73]),
@@ -48,7 +53,7 @@ function createDeskScene(): Scene {
     createRods(cables, 0.0045, createPaint('#1f1f20')),
     ...notes,
   ];
-  return createDaylitScene(nodes, createRoomCamera([0.1, -3.8, 1.1], [0, -0.3, 0.72], 1.85));
+  return createDaylitScene(nodes, createLevelCamera([0.1, -3.8, 1.1], [0, -0.3, 0.72], 1.85));
 }
 
 function createKitchenCounter(): GroupNode {
@@ -60,9 +65,9 @@ function createKitchenCounter(): GroupNode {
   );
   return createGroup([
     createGroup([tiles], { position: [0, 0, 0.7], rotation: [90, 0, 0] }),
-    placeNode(createTabletop(OAK, [2, 0.58]), [0, -0.29, 0]),
+    placeNode(createTabletop(FURNITURE_OAK, [2, 0.58]), [0, -0.29, 0]),
     placeNode(createCabinet([1.6, 0.54, 0.86], [3, 4], createPaint('#e9e2d2')), [0, -0.28, -0.9]),
-    placeNode(createWallShelf(0.94, OAK), [0, 0, 0.54]),
+    placeNode(createWallShelf(0.94, FURNITURE_OAK), [0, 0, 0.54]),
     placeNode(createKettle(createGlaze('#f0e9da')), [-0.29, -0.24, 0]),
     placeNode(createMug(createGlaze('#35566b')), [-0.11, -0.36, 0]),
     placeNode(createPottedPlant(), [0.33, -0.11, 0.54], 0, 0.7),
@@ -75,9 +80,9 @@ function createGroceries(state: CounterState): SceneNode[] {
   const groceries = [
     createPacket([0.15, 0.055, 0.24], '#f0b82c', '#c8321c'),
     createPacket([0.1, 0.06, 0.18], '#2a62a8', '#f4eee0'),
-    placeNode(createVessel('bottle', createGlaze('#3f5a22')), [0, 0, 0], 0, 0.95),
+    scaleNode(createVessel('bottle', createGlaze('#3f5a22')), 0.95),
     createPacket([0.085, 0.07, 0.12], '#d23a22', '#f4eee0'),
-    placeNode(createVessel('bottle', createGlaze('#7a2a14')), [0, 0, 0], 0, 0.68),
+    scaleNode(createVessel('bottle', createGlaze('#7a2a14')), 0.68),
     createPacket([0.08, 0.05, 0.1], '#2f8a6a', '#f8d848'),
     createPacket([0.07, 0.05, 0.15], '#ee8aa0', '#5a2a3a'),
     createLemon(),
@@ -88,7 +93,7 @@ function createGroceries(state: CounterState): SceneNode[] {
     '-110,-80,540 400,-140,0 -70,-90,0 170,-110,540 250,-330,0 -440,-420,0 130,-150,0 70,-450,0 45,-120,540 410,-440,0';
   const groupedPositions =
     '170,-110,10 300,-110,10 400,-120,10 150,-200,10 400,-215,10 240,-205,10 322,-195,10 160,-300,10 260,-300,10 350,-300,10';
-  const positions = parsePath(state === 'grouped' ? groupedPositions : scatteredPositions);
+  const positions = parsePoints3(state === 'grouped' ? groupedPositions : scatteredPositions, 'mm');
   const placedGroceries = groceries.map((item, index) =>
     placeNode(item, positions[index], state === 'grouped' ? 0 : 22 * Math.sin(index * 2 + 1)),
   );
@@ -97,16 +102,16 @@ function createGroceries(state: CounterState): SceneNode[] {
 
 function createTray(): GroupNode {
   const sides = createGroup([
-    createBox([0.4, 0.01, 0.04], WALNUT, { position: [0, 0.15, 0] }),
-    createBox([0.01, 0.29, 0.04], WALNUT, { position: [0.195, 0, 0] }),
+    createBox([0.4, 0.01, 0.04], FURNITURE_WALNUT, { position: [0, 0.15, 0] }),
+    createBox([0.01, 0.29, 0.04], FURNITURE_WALNUT, { position: [0.195, 0, 0] }),
   ]);
-  return createGroup([createBox([0.39, 0.3, 0.01], WALNUT), repeatRadially(sides, 2)]);
+  return createGroup([createBox([0.39, 0.3, 0.01], FURNITURE_WALNUT), repeatRadially(sides, 2)]);
 }
 
 function createCounterScene(state: CounterState): Scene {
   return createDaylitScene(
     [createKitchenCounter(), ...createGroceries(state)],
-    createRoomCamera([0, -3, 0.62], [0, -0.2, 0.35], 1.4),
+    createLevelCamera([0, -3, 0.62], [0, -0.2, 0.35], 1.4),
   );
 }
 
@@ -123,16 +128,16 @@ function createHallScene(): Scene {
       [0.12, 0, 0],
     ),
     createBox([4, 0.05, 0.09], createPaint('#8fa39a', 0.6), { position: [0, 0, 1.52] }),
-    repeatNode(createRods('-0.44,0,1.56 -0.44,-0.1,1.575', [0.009, 0.014], OAK), 3, [0.44, 0, 0]),
+    repeatNode(createRods('-0.44,0,1.56 -0.44,-0.1,1.575', [0.009, 0.014], FURNITURE_OAK), 3, [0.44, 0, 0]),
     placeNode(createToteBag(LINEN), [-0.44, -0.065, 1.575]),
     hat,
     placeNode(createToteBag(createFabric('#f0481e', 0.4)), [0.44, -0.065, 1.575]),
-    placeNode(createTable([1.2, 0.34, 0.45], OAK), [0, -0.22, 0]),
+    placeNode(createTable([1.2, 0.34, 0.45], FURNITURE_OAK), [0, -0.22, 0]),
     mirrorNodes([placeNode(createWickerBasket(0.17, 0.24), [0.22, -0.23, 0])]),
     placeNode(createBookStack(['#e6dcc6', '#c9a878', '#f0ebe0']), [-0.3, -0.22, 0.45]),
     placeNode(createVessel('bowl', createGlaze('#35566b')), [0.05, -0.24, 0.45]),
   ];
-  return createSunlitScene(nodes, createRoomCamera([0, -4.5, 1.2], [0, -0.1, 0.92], 2.25), [0.1, 0, 0.95]);
+  return createSunlitScene(nodes, createLevelCamera([0, -4.5, 1.2], [0, -0.1, 0.92], 2.25), [0.1, 0, 0.95]);
 }
 
 export default [

@@ -3,18 +3,20 @@ import { createBookRow } from '../../props/books';
 import { createWallShelf } from '../../props/cabinets';
 import { createSpindleChair } from '../../props/chairs';
 import { createRoom } from '../../props/room';
-import { createCushion, createSofa } from '../../props/sofa';
-import { createRug, createThrow } from '../../props/softFurnishings';
+import { createSofa } from '../../props/sofa';
+import { createCushion, createRug, createThrow } from '../../props/softFurnishings';
 import { createDomeLamp } from '../../props/tableLamps';
 import { createTable } from '../../props/tables';
 import { createVessel } from '../../props/vessels';
+import { createLevelCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createPaint } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
-import { createBedroom } from './bedroom';
+import { createBedroom } from './furnishings';
+import { FURNITURE_OAK, OCHRE_WOOL, RUST_WOOL } from './materials';
 import { createWallPrint } from './prints';
-import { createDaylitScene, createRoomCamera, createSunlitScene, OAK, OCHRE_WOOL, RUST_WOOL } from './settings';
+import { createDaylitScene, createSunlitScene } from './roomScenes';
 
 const SOFA_PROFILE =
   '0.42,0.66 0.39,0.85 0.29,0.885 0.2,0.82 0.145,0.62 0.1,0.49 -0.1,0.47 -0.36,0.46 -0.43,0.38 -0.435,0.16';
@@ -25,7 +27,7 @@ function createBlueBedScene(): Scene {
     createCushion(0.38, OCHRE_WOOL, { position: [-0.2, -0.55, 0.53], rotation: [-28, 0, 4] }),
     createWallPrint('moon', 0.42, [-0.2, 1.45]),
   ];
-  return createSunlitScene(nodes, createRoomCamera([-0.9, -4.2, 1.55], [-0.36, -0.4, 0.98], 2.45), [-0.2, -0.4, 0.95]);
+  return createSunlitScene(nodes, createLevelCamera([-0.9, -4.2, 1.55], [-0.36, -0.4, 0.98], 2.45), [-0.2, -0.4, 0.95]);
 }
 
 function createBlanketScene(blanketWidth: number): Scene {
@@ -36,14 +38,14 @@ function createBlanketScene(blanketWidth: number): Scene {
     placeNode(createGroup([createSofa(createFabric('#8fa39c', 0.6)), blanket]), [0, -0.5, 0]),
     createWallPrint('frond', 0.42, [-0.25, 1.4]),
   ];
-  return createDaylitScene(nodes, createRoomCamera([-0.5, -4.8, 1.45], [0, -0.5, 0.85], 2.3));
+  return createDaylitScene(nodes, createLevelCamera([-0.5, -4.8, 1.45], [0, -0.5, 0.85], 2.3));
 }
 
 function createGreenWallScene(): Scene {
   const shelves = [1.2, 1.56].map((z, index) =>
     createGroup(
       [
-        createWallShelf(1, OAK),
+        createWallShelf(1, FURNITURE_OAK),
         placeNode(
           createBookRow(
             mapRange(9, (bookIndex) => ['#e6dcc6', '#c9a878', '#f0ebe0'][bookIndex % 3]),
@@ -63,11 +65,11 @@ function createGreenWallScene(): Scene {
   const nodes = [
     createRoom('#45645a'),
     ...shelves,
-    placeNode(createTable([1.15, 0.52, 0.73], OAK), [0, -0.3, 0]),
-    placeNode(createSpindleChair(OAK), [0.18, -0.72, 0], 200),
+    placeNode(createTable([1.15, 0.52, 0.73], FURNITURE_OAK), [0, -0.3, 0]),
+    placeNode(createSpindleChair(FURNITURE_OAK), [0.18, -0.72, 0], 200),
     placeNode(createDomeLamp(createPaint('#e04a28', 0.3)), [-0.36, -0.3, 0.73], 0, 1.05),
   ];
-  return createDaylitScene(nodes, createRoomCamera([0, -4.6, 1.25], [0, -0.3, 0.92], 2.35));
+  return createDaylitScene(nodes, createLevelCamera([0, -4.6, 1.25], [0, -0.3, 0.92], 2.35));
 }
 
 export default [

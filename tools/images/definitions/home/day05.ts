@@ -1,16 +1,14 @@
 import { mapRange } from '../../mapRange';
+import { createWickerBasket } from '../../props/baskets';
 import { createArmchair } from '../../props/chairs';
-import { createWickerBasket } from '../../props/household';
-import { createJug } from '../../props/jugs';
 import { createPottedPlant } from '../../props/pottedPlants';
 import { createRoom } from '../../props/room';
-import { createCushion } from '../../props/sofa';
-import { createFoldedCloth, createThrow } from '../../props/softFurnishings';
+import { createCushion, createFoldedCloth, createThrow } from '../../props/softFurnishings';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createTabletop, createTiling, createWall } from '../../props/surfaces';
-import { createVessel } from '../../props/vessels';
-import { createHoop, createRods, repeatNode } from '../../scene/assemblies';
-import { createDrapedCloth } from '../../scene/cloth';
+import { createDrapedCloth } from '../../props/textiles';
+import { createJug, createVessel } from '../../props/vessels';
+import { createLevelCamera } from '../../scene/cameras';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import {
@@ -23,25 +21,20 @@ import {
   createStone,
   createWood,
 } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
+import { createHoop, createRods } from '../../scene/primitives';
 import { offsetPoint } from '../../scene/transforms';
-import type { Color, Material, Point3, Scene, SceneNode, Tile } from '../../scene/types';
-import {
-  createDaylitScene,
-  createFloorPlant,
-  createRoomCamera,
-  createSeatCushion,
-  createSunlitScene,
-  OAK,
-  WALNUT,
-} from './settings';
+import type { Color, Material, Point3, Scene, SceneNode, TileSample } from '../../scene/types';
+import { createFloorPlant, createSeatCushion } from './furnishings';
+import { FURNITURE_OAK, FURNITURE_WALNUT } from './materials';
+import { createDaylitScene, createSunlitScene } from './roomScenes';
 
 const CHAIR_POSITION: Point3 = [-0.2, -0.72, 0];
 const CHAIR_ANGLE = 16;
 const PLANT_POSITION: Point3 = [0.5, -0.3, 0];
 
 /** Columns of V-shaped knitted stitches. */
-function sampleKnit(u: number, v: number): ReturnType<Tile> {
+function sampleKnit(u: number, v: number): TileSample {
   const offset = Math.abs(((u * 12) % 1) - 0.5) * 2;
   const height = Math.sqrt(Math.abs(Math.sin(Math.PI * offset) * Math.sin(Math.PI * (v * 16 + offset))));
   return [1 - height, height];
@@ -107,11 +100,11 @@ function createTexturedFurnishings(): SceneNode[] {
 function createArmchairScene(furnishings: SceneNode[]): Scene {
   const nodes = [
     createRoom('#ddd6c8', '#8f6a48'),
-    placeNode(createArmchair(createPaint('#b0703c', 0.36), WALNUT), CHAIR_POSITION, CHAIR_ANGLE),
+    placeNode(createArmchair(createPaint('#b0703c', 0.36), FURNITURE_WALNUT), CHAIR_POSITION, CHAIR_ANGLE),
     placeNode(createFloorPlant(2.05), offsetPoint(PLANT_POSITION, [0, 0, 0.02])),
     ...furnishings,
   ];
-  return createDaylitScene(nodes, createRoomCamera([0, -3.8, 1.35], [0, -0.6, 0.5], 1.85));
+  return createDaylitScene(nodes, createLevelCamera([0, -3.8, 1.35], [0, -0.6, 0.5], 1.85));
 }
 
 function createBathroomScene(): Scene {
@@ -135,7 +128,7 @@ function createBathroomScene(): Scene {
       createMetal('#d5d5d2', 0.15),
     ),
     placeNode(towel, [0.21, 0, 0]),
-    placeNode(createStool(OAK), [-0.26, -0.26, 0]),
+    placeNode(createStool(FURNITURE_OAK), [-0.26, -0.26, 0]),
     placeNode(createPottedPlant(), [-0.26, -0.26, STOOL_HEIGHT], 0, 1.05),
     placeNode(createWickerBasket(0.17, 0.26), [0.26, -0.26, 0]),
     placeNode(
@@ -143,7 +136,7 @@ function createBathroomScene(): Scene {
       [0.26, -0.26, 0.19],
     ),
   ];
-  return createDaylitScene(nodes, createRoomCamera([-0.3, -3.4, 1.1], [0.02, -0.15, 0.62], 1.65));
+  return createDaylitScene(nodes, createLevelCamera([-0.3, -3.4, 1.1], [0.02, -0.15, 0.62], 1.65));
 }
 
 export default [

@@ -1,7 +1,7 @@
 import { createLeafPath } from '../../illustration/pathData';
 import { mapRange } from '../../mapRange';
 import { createFramedPrint } from '../../props/pictureFrames';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { GroupNode, Point2 } from '../../scene/types';
 
 const FROND = mapRange(12, (index) => {

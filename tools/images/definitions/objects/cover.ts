@@ -1,8 +1,9 @@
 import { createKettle } from '../../props/kettles';
 import { defineScene } from '../../scene/defineScene';
+import { OAK } from '../../scene/materialPresets';
 import { createPaint } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
-import { createPlasterBackdrop, OAK } from '../../stillLife/backdrops';
+import { placeNode } from '../../scene/nodes';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 export default [

@@ -1,14 +1,17 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { createPolygonPath } from '../../illustration/pathData';
 import { drawSvg } from '../../illustration/svg';
-import { createJug } from '../../props/jugs';
 import { createConeLamp, createDomeLamp } from '../../props/tableLamps';
+import { createJug } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { smoothProfile } from '../../scene/geometry';
+import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
-import { createLathe, parsePoints, placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createLathe } from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
-import { createPanelledBackdrop, createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createPaintedBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createPatioBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -40,7 +43,7 @@ function createCupScene(profile: string): Scene {
 function createLampScene(): Scene {
   return createStillLifeScene(
     [
-      createPanelledBackdrop('#e3dccb', WALNUT),
+      createPaintedBackdrop('#e3dccb', WALNUT),
       placeNode(createDomeLamp(createPaint('#c2623a', 0.25)), [-0.125, -0.04, 0]),
       placeNode(createConeLamp(createPaint('#2f5a4c', 0.25)), [0.125, 0.03, 0]),
     ],
@@ -50,7 +53,7 @@ function createLampScene(): Scene {
 
 /** Draws a vase in side view, with its right contour traced and a guide line at its widest point. */
 function drawVaseProfile(profile: string): string {
-  const points = smoothProfile(parsePoints(profile), 16);
+  const points = smoothProfile(parsePoints2(profile, 'm'), 16);
   const rightSide = points.map(([radius, height]): Point2 => [540 + radius * 3.3, 930 - height * 3.3]);
   const leftSide = rightSide.map(([x, y]): Point2 => [1080 - x, y]).reverse();
   const [widestX, widestY] = rightSide.reduce((widest, point) => (point[0] > widest[0] ? point : widest));

@@ -1,12 +1,15 @@
 import { mapRange } from '../../mapRange';
 import { createKettle } from '../../props/kettles';
+import { createLiquidSurface } from '../../props/liquids';
 import { createPottedPlant } from '../../props/pottedPlants';
-import { createLiquidSurface, createVessel } from '../../props/vessels';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMatte, createPaint, createStoneware } from '../../scene/materials';
-import { createGroup, createLathe, createTube, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { createLathe, createTube } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
-import { createPlasterBackdrop, createTiledBackdrop, OAK } from '../../stillLife/backdrops';
+import { createPlasterBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createPottingBench } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -36,7 +39,7 @@ function createMugScene(handlePath: string): Scene {
     createTube(handlePath, [0.0052, 0.004, 0.004, 0.0052], glaze, { scale: [1, 1.6, 1], position: [0.001, 0, 0] }),
     createLiquidSurface(0.0375, 0.076, '#3a1d0e'),
   ]);
-  const bench = placeNode(createPottingBench(), [0, 0, 0], 0, 0.55);
+  const bench = scaleNode(createPottingBench(), 0.55);
   const seedling = placeNode(createPottedPlant(), [-0.074, 0.078, 0], 0, 0.45);
   return createStillLifeScene([bench, seedling, mug], {
     target: [0.017, 0, 0.052],
@@ -54,7 +57,7 @@ function createSideHandleTeapot(): GroupNode {
     createLathe('33,68 32,71 20,76 6,78 4,81 8,87 5,92 0,92', clay),
     createTube('-46,0,34 -66,0,45 -82,0,64', [0.014, 0.009, 0.0065], clay),
     createTube('-80,0,61.6 -82.2,0,64.3', 0.0048, createMatte('#2c140c')),
-    placeNode(createLathe(handleProfile, clay, { position: [0, -0.046, 0.038], rotation: [68, 0, 0] }), [0, 0, 0], 5),
+    rotateNode(createLathe(handleProfile, clay, { position: [0, -0.046, 0.038], rotation: [68, 0, 0] }), 5),
   ]);
 }
 

@@ -2,8 +2,10 @@ import { createSpoon } from '../../props/cutlery';
 import { createTabletop } from '../../props/surfaces';
 import { createGlobeLamp } from '../../props/tableLamps';
 import { createVessel } from '../../props/vessels';
+import { createFramedCamera } from '../../scene/cameras';
 import { sampleDents } from '../../scene/cellTiles';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE } from '../../scene/materialPresets';
 import {
   createFabric,
   createGlass,
@@ -13,10 +15,11 @@ import {
   createMetal,
   createWood,
 } from '../../scene/materials';
-import { createBox, placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Material, MeshNode, Scene } from '../../scene/types';
-import { createPlasterBackdrop, createShelfBackdrop, LIMESTONE } from '../../stillLife/backdrops';
-import { createFramedCamera, createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createPlasterBackdrop, createShelfBackdrop } from '../../stillLife/backdrops';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const TUMBLER_MATERIALS: Record<string, Material> = {
   wood: { ...createWood('#d29a58', 0.11), secondColor: '#5e3416', roughness: 0.6 },

@@ -2,17 +2,20 @@ import { mapRange } from '../../mapRange';
 import { createStool } from '../../props/stools';
 import { defineScene } from '../../scene/defineScene';
 import { createWood } from '../../scene/materials';
-import { createBox, createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, rotateNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createWorkbench, createWorkshopFloor } from '../../stillLife/indoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createStoolScene(): Scene {
-  return createStillLifeScene(
-    [createWorkshopFloor(), placeNode(createStool(createWood('#ecd0a0', 0.4)), [0, 0, 0], 100)],
-    { target: [0, 0, 0.235], frameSize: 0.72, elevation: 32, exposure: 0.35 },
-  );
+  return createStillLifeScene([createWorkshopFloor(), rotateNode(createStool(createWood('#ecd0a0', 0.4)), 100)], {
+    target: [0, 0, 0.235],
+    frameSize: 0.72,
+    elevation: 32,
+    exposure: 0.35,
+  });
 }
 
 function createStepStoolScene(bevelRadius: number): Scene {
@@ -31,7 +34,7 @@ function createStepStoolScene(bevelRadius: number): Scene {
       }),
     ),
   ]);
-  return createStillLifeScene([createFloorBackdrop('#35506e', '#d9cdb8', 0.28), placeNode(stool, [0, 0, 0], -30)], {
+  return createStillLifeScene([createFloorBackdrop('#35506e', '#d9cdb8', 0.28), rotateNode(stool, -30)], {
     target: [0, 0, 0.16],
     frameSize: 0.6,
     elevation: 19,
@@ -49,14 +52,14 @@ function createFingerJointedBox(): GroupNode {
   ]);
   const lidWood = createWood('#86583a', 0.2);
   return createGroup([
-    ...mapRange(4, (index) => placeNode(side, [0, 0, 0], index * 90)),
+    ...mapRange(4, (index) => rotateNode(side, index * 90)),
     createBox([0.121, 0.121, 0.013], lidWood, { position: [0, 0, 0.0855], bevelRadius: 0.0045 }),
     createBox([0.1, 0.1, 0.01], lidWood, { position: [0, 0, 0.08] }),
   ]);
 }
 
 function createBoxScene(): Scene {
-  return createStillLifeScene([createWorkbench(), placeNode(createFingerJointedBox(), [0, 0, 0], -38)], {
+  return createStillLifeScene([createWorkbench(), rotateNode(createFingerJointedBox(), -38)], {
     target: [0, 0, 0.058],
     frameSize: 0.27,
     elevation: 22,

@@ -11,11 +11,13 @@ import {
   paintGeometry,
   smoothProfile,
 } from '../../scene/geometry';
+import { WALNUT } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMatte, createPaint } from '../../scene/materials';
-import { createLathe, createMesh, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createMesh, scaleNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createLathe } from '../../scene/primitives';
 import type { MeshNode, Point3, Scene, Texture } from '../../scene/types';
-import { createCurtainBackdrop, WALNUT } from '../../stillLife/backdrops';
+import { createCurtainBackdrop } from '../../stillLife/backdrops';
 import { createBookshelf, createWindowsill } from '../../stillLife/indoorSettings';
 import { createHillView } from '../../stillLife/outdoorSettings';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -38,7 +40,7 @@ function getPetalRelief([x, y, z]: Point3): number {
 }
 
 function createLotusBowl(): MeshNode {
-  const profile = parsePoints('0,0 25,0 27,8 31,11 52,26 66,48 72,68 73,77 70,76 62,48 46,28 0,15', 0.001);
+  const profile = parsePoints2('0,0 25,0 27,8 31,11 52,26 66,48 72,68 73,77 70,76 62,48 46,28 0,15', 'mm');
   const getGlazeColor = createGradient('#62836c', '#93ae96', '#bdceb8');
   const blank = paintGeometry(createLatheGeometry(smoothProfile(profile, 18), PETAL_COUNT * 44), (vertex, [, v]) =>
     getGlazeColor(v > 0.56 ? 0.6 : getPetalRelief(vertex)),
@@ -82,7 +84,7 @@ function createPleatedLampScene(): Scene {
   const eveningView = createHillView(['#e0b070', '#7f9694', '#4a6e84', '#34546e', '#28405c'], '#38503f', '#7c968c');
   return createStillLifeScene(
     [
-      placeNode(createWindowsill(eveningView, WALNUT), [0, 0, 0], 0, [0.86, 1, 0.86]),
+      scaleNode(createWindowsill(eveningView, WALNUT), [0.86, 1, 0.86]),
       createLathe('0,0 38,0 44,3 68,40 70,80 48,122 19,148 14,175 14,230 0,232', createGlaze('#a9492c')),
       createMesh(shade, { ...createMatte('#f6ecd6'), translucency: 0.2 }, { smoothAngle: 10 }),
     ],

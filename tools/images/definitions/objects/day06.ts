@@ -1,18 +1,19 @@
 import { MathUtils } from 'three';
 
-import { createClearLiquid } from '../../props/food/clearLiquid';
 import { createKettle } from '../../props/kettles';
+import { createShallowLiquid } from '../../props/liquids';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { sampleCrackle } from '../../scene/cellTiles';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE } from '../../scene/materialPresets';
 import { createMetal, createWood } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode, rotateNode } from '../../scene/nodes';
+import { getPolarPoint } from '../../scene/points';
 import { sampleTileNoise, TILES } from '../../scene/tiles';
-import { getPolarPoint } from '../../scene/transforms';
 import type { Color, Material, Scene } from '../../scene/types';
-import { createFloorBackdrop, createTiledBackdrop, LIMESTONE } from '../../stillLife/backdrops';
+import { createFloorBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const { smoothstep } = MathUtils;
@@ -35,7 +36,7 @@ function createCrackleScene(): Scene {
     [
       createTabletop(createWood('#6b452e', 0.3)),
       createVessel('teacup', glaze),
-      createClearLiquid(0.0318, 0.0215, '#9c5410', '#d2b064'),
+      createShallowLiquid(0.0318, 0.0215, '#9c5410', '#d2b064'),
     ],
     { target: [0, 0, 0.026], frameSize: 0.14, elevation: 40, lightDirection: [-1, -0.8, 0.9] },
   );
@@ -77,7 +78,7 @@ function createWornStoolScene(): Scene {
     leg: createWornPaint((u, v) => 0.2 + 0.4 * v ** 8 + sampleScuffs(v, u / 4)),
     rung: createWornPaint((u, v) => 1.05 - 2.4 * Math.abs(v - 0.5) + sampleScuffs(v, u / 4)),
   });
-  return createStillLifeScene([createFloorBackdrop('#e6dcc8', '#a98560', 0.3), placeNode(stool, [0, 0, 0], 82)], {
+  return createStillLifeScene([createFloorBackdrop('#e6dcc8', '#a98560', 0.3), rotateNode(stool, 82)], {
     target: [0.01, 0, STOOL_HEIGHT / 2 + 0.015],
     frameSize: 0.72,
     elevation: 28,

@@ -1,26 +1,28 @@
 import { mapRange } from '../../mapRange';
-import { createJug } from '../../props/jugs';
 import { createKettle } from '../../props/kettles';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createDomeLamp } from '../../props/tableLamps';
-import { createMug, createTeapot, createVessel } from '../../props/vessels';
+import { createMug, createTeapot } from '../../props/teaware';
+import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { interpolateValues, sampleNoise, smoothProfile } from '../../scene/geometry';
+import { interpolateValues, smoothProfile } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMetal, createPaint, createWood } from '../../scene/materials';
-import { createGroup, createLathe, createTube, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createLathe, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, MeshNode, Scene } from '../../scene/types';
 import {
   createFloorBackdrop,
-  createPanelledBackdrop,
+  createPaintedBackdrop,
   createPlasterBackdrop,
   createShelfBackdrop,
-  OAK,
 } from '../../stillLife/backdrops';
 import { defineCutout } from '../../stillLife/defineCutout';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-const BOWL_PROFILE = parsePoints('0,0 26,0 28,8 50,22 63,48 66,68 63,68 58,46 45,25 24,14 0,12', 0.001);
+const BOWL_PROFILE = parsePoints2('0,0 26,0 28,8 50,22 63,48 66,68 63,68 58,46 45,25 24,14 0,12', 'mm');
 const CREAM_GLAZE = createGlaze('#efe8d8', '#e6ddc9');
 const BLUE_GLAZE = createGlaze('#2f4f7c');
 const OCHRE_GLAZE = createGlaze('#d6a04a');
@@ -60,7 +62,7 @@ function createBedsideScene(): Scene {
   return createStillLifeScene(
     [
       createFloorBackdrop('#d9d2c0', '#9a7550', 0.24),
-      placeNode(createStool(OAK), [0, 0, 0], 98),
+      rotateNode(createStool(OAK), 98),
       placeNode(createDomeLamp(ORANGE_ENAMEL), [-0.04, 0.04, STOOL_HEIGHT]),
       placeNode(createMug(BLUE_GLAZE, '#5a2e12'), [0.07, -0.07, STOOL_HEIGHT], -15),
     ],
@@ -78,7 +80,7 @@ function createBedsideScene(): Scene {
 function createTrioScene(jug: Material, bowl: Material, mug: Material): Scene {
   return createStillLifeScene(
     [
-      createPanelledBackdrop('#9fb0a0', OAK, 0.17),
+      createPaintedBackdrop('#9fb0a0', OAK, 0.17),
       placeNode(createJug(jug), [-0.02, 0.07, 0], 8),
       placeNode(createVessel('bowl', bowl), [-0.062, -0.085, 0], 0, 0.88),
       placeNode(createMug(mug), [0.068, -0.05, 0], -25, 0.92),

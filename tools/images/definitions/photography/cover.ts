@@ -4,7 +4,8 @@ import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createPlaster } from '../../scene/materials';
-import { createBox, placeNode } from '../../scene/primitives';
+import { rotateNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 
 function createCoverScene(): Scene {
@@ -12,7 +13,7 @@ function createCoverScene(): Scene {
     nodes: [
       createWall(createPlaster('#2f5478'), 0.22),
       createBox([0.19, 0.15, 0.4], createPlaster('#e0a545'), { position: [0, 0, -0.4] }),
-      placeNode(createRangefinder(), [0, 0, 0], -22),
+      rotateNode(createRangefinder(), -22),
       createSun({ direction: [-1, -0.85, 0.6], strength: 1.4, angularSize: 2, color: '#ffecd0' }),
     ],
     sky: createIndoorSky(0.5),

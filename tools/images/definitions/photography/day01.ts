@@ -1,17 +1,20 @@
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createApple, createLemon, createOrange } from '../../props/fruit';
+import { createPottedGeranium } from '../../props/pottedPlants';
 import { createParasol } from '../../props/seaside';
-import { createPottedGeranium } from '../../props/street';
-import { createMug, createTeapot, createVessel } from '../../props/vessels';
-import { createDrapedCloth } from '../../scene/cloth';
+import { createMug, createTeapot } from '../../props/teaware';
+import { createDrapedCloth } from '../../props/textiles';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createStoneware, createWood } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
 import type { Camera, GroupNode, Scene } from '../../scene/types';
-import { createBeach, createStreet, createSunnyScene, createTableAgainstWall } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createBeach, createStreet } from './settings';
+import { createTableAgainstWall } from './tableProps';
 
 function createBicycleScene(): Scene {
   const bicycle = createGroup([createBicycle('#c42a1c')], { position: [0.1, -0.4, 0], rotation: [-7, 0, 0] });
@@ -23,7 +26,7 @@ function createBicycleScene(): Scene {
 function createLemonBowl(): GroupNode {
   const lemon = createLemon();
   return createGroup([
-    placeNode(createVessel('bowl', createGlaze('#24508f')), [0, 0, 0], 0, [1.6, 1.6, 1.25]),
+    scaleNode(createVessel('bowl', createGlaze('#24508f')), [1.6, 1.6, 1.25]),
     placeNode(lemon, [-0.05, 0.046, 0.033], 38),
     placeNode(lemon, [0.035, 0.05, 0.028], 4),
     placeNode(lemon, [0.067, -0.022, 0.034], 252),

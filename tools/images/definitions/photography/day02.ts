@@ -2,16 +2,19 @@ import { createSpindleChair } from '../../props/chairs';
 import { createOrange } from '../../props/fruit';
 import { createLeaf } from '../../props/leaves';
 import { createBeachHut } from '../../props/seaside';
+import { createMug } from '../../props/teaware';
+import { createDrapedCloth } from '../../props/textiles';
 import { createTree } from '../../props/trees';
-import { createMug, createVessel } from '../../props/vessels';
-import { createDrapedCloth } from '../../scene/cloth';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createFoliage, createGlaze, createPaint, createStoneware } from '../../scene/materials';
-import { createGroup, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
 import type { Scene } from '../../scene/types';
-import { createBeach, createStreet, createSunnyScene } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createBeach, createStreet } from './settings';
 
 const HUT_COLORS = ['#3f7fae', '#e9b23c', '#d2573c'];
 
@@ -34,13 +37,11 @@ function createHutScene(focalLength: number): Scene {
 }
 
 function createOrangePlateScene(): Scene {
-  const oranges = parsePoints('0,0 0.076,0.012 0.025,0.075 -0.055,0.055 -0.073,-0.025 -0.01,-0.078 0.062,-0.064').map(
-    ([x, y], index) => placeNode(createOrange(), [x, y, 0.011], index * 50),
-  );
-  const plate = createGroup([
-    placeNode(createVessel('plate', createStoneware('#efe8d8')), [0, 0, 0], 0, 1.45),
-    ...oranges,
-  ]);
+  const oranges = parsePoints2(
+    '0,0 0.076,0.012 0.025,0.075 -0.055,0.055 -0.073,-0.025 -0.01,-0.078 0.062,-0.064',
+    'm',
+  ).map(([x, y], index) => placeNode(createOrange(), [x, y, 0.011], index * 50));
+  const plate = createGroup([scaleNode(createVessel('plate', createStoneware('#efe8d8')), 1.45), ...oranges]);
   return {
     nodes: [
       createDrapedCloth([1.2, 1.2], createFabric('#35566b', 0.3), { wrinkleHeight: 0.004 }),

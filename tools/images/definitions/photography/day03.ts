@@ -8,9 +8,11 @@ import { createLeafCluster, createTree } from '../../props/trees';
 import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
 import { createMatte } from '../../scene/materials';
-import { createPlane, placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { createPlane } from '../../scene/primitives';
 import type { Camera, GroupNode, Point2, Scene } from '../../scene/types';
-import { createLake, createMorningScene, createSunnyScene, MORNING_LAKE } from './settings';
+import { createMorningScene, createSunnyScene } from './outdoorScenes';
+import { createLake, MORNING_LAKE } from './settings';
 
 const CAMERA: Camera = { position: [0, -26, 3.6], target: [0, 0, 0.2], focalLength: 52 };
 

@@ -1,20 +1,26 @@
 import { createOrange } from '../../props/fruit';
-import { createBoulder } from '../../props/landscape';
+import { createPottedGeranium } from '../../props/pottedPlants';
 import { createLighthouse } from '../../props/seaside';
-import { createClimber, createPaving, createPottedGeranium } from '../../props/street';
+import { createBoulder } from '../../props/stones';
+import { createClimber } from '../../props/street';
+import { createPaving } from '../../props/surfaces';
 import { createRoundTable } from '../../props/tables';
+import { createMug } from '../../props/teaware';
 import { createTree } from '../../props/trees';
-import { createMug, createVessel } from '../../props/vessels';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
 import { createGlaze, createMatte, createPaint, createPlaster, createStone, createWood } from '../../scene/materials';
-import { createBox, createExtrusion, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createBox, createExtrusion } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { createHeapedBowl, createSea, createStreet, createSunnyScene } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createSea, createStreet } from './settings';
+import { createHeapedBowl } from './tableProps';
 
 function createDoorwayScene(): Scene {
-  const doorway = parsePoints('-6,0 -0.62,0 -0.62,2.2 0.62,2.2 0.62,0 6,0 6,5 -6,5');
+  const doorway = parsePoints2('-6,0 -0.62,0 -0.62,2.2 0.62,2.2 0.62,0 6,0 6,5 -6,5', 'm');
   const blossom = createTree(['#fff4f0', '#f6bcc6'], { seed: 7, leafCount: 36, leafLength: 0.1 });
   const nodes = [
     createExtrusion(doorway, 0.25, createPlaster('#efe6d6', 0.0012)),

@@ -3,18 +3,21 @@ import { createPaperBoat } from '../../props/boats';
 import { createPersimmon } from '../../props/fruit';
 import { createPaintedSky, createWater } from '../../props/landscape';
 import { createLeaf } from '../../props/leaves';
+import { createFilledTeacup, createTeapot } from '../../props/teaware';
 import { createTree } from '../../props/trees';
-import { createFilledTeacup, createTeapot, createVessel } from '../../props/vessels';
+import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createFoliage, createGlaze, createMatte, createWood } from '../../scene/materials';
-import { createCylinder, createPlane, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createCylinder, createPlane } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
 import { createLanternLane } from './lanternLane';
-import { createSunnyScene, createTableAgainstWall } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createTableAgainstWall } from './tableProps';
 
 function createPuddleScene(): Scene {
   const random = createRandom(4);
@@ -31,7 +34,9 @@ function createPuddleScene(): Scene {
     placeNode(createPaperBoat('#faf6ec'), [0, 0, -0.002], 16),
     ...fallenLeaves,
     createPlane([200, 200], createMatte('#a8904a'), { position: [0, 103, 0.002] }),
-    ...parsePoints('-3.6,17 3.4,15 -0.5,30 7,32 -8,34 3,44 -4,48').map(([x, y]) => placeNode(tree, [x, y, 0], x * 50)),
+    ...parsePoints2('-3.6,17 3.4,15 -0.5,30 7,32 -8,34 3,44 -4,48', 'm').map(([x, y]) =>
+      placeNode(tree, [x, y, 0], x * 50),
+    ),
     createPaintedSky(['#f8ecd4', '#b5d2e4', '#7fb0dc']),
   ];
   const camera: Camera = { position: [0, -0.5, 0.05], target: [0, 0, 0.035], focalLength: 55, fStop: 7 };

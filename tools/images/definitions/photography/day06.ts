@@ -1,20 +1,24 @@
 import { mapRange } from '../../mapRange';
 import { createPagoda } from '../../props/chineseGarden';
 import { createPear } from '../../props/fruit';
-import { createBoulder, createPaintedSky, createRidge, createSunDisc } from '../../props/landscape';
+import { createCelestialDisc, createPaintedSky, createRidge } from '../../props/landscape';
 import { createDeckchair, createLighthouse } from '../../props/seaside';
+import { createBoulder } from '../../props/stones';
 import { mixColors } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createWood } from '../../scene/materials';
-import { parsePath, placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
 import type { Scene } from '../../scene/types';
-import { createBeach, createSunnyScene, createTableAgainstWall } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createBeach } from './settings';
+import { createTableAgainstWall } from './tableProps';
 
 function createPagodaScene(): Scene {
   const mistColor = '#f0b080';
-  const ridges = parsePath('-8,600,22 30,900,40 -50,1300,64 70,1800,104', 1).map(([x, y, height], index) => {
+  const ridges = parsePoints3('-8,600,22 30,900,40 -50,1300,64 70,1800,104', 'm').map(([x, y, height], index) => {
     const color = mixColors('#4a3440', mistColor, 0.05 + index * 0.23);
     return placeNode(
       createRidge([y * 0.26, height], color, mixColors(color, mistColor, index ? 0.7 : 0.1), index + 11),
@@ -24,7 +28,7 @@ function createPagodaScene(): Scene {
   return {
     nodes: [
       createPaintedSky(['#f9c98a', '#f6b880', '#d9907c'], { extent: 0.12 }),
-      createSunDisc([-22, 2600, 142], 56, '#ffdf9e'),
+      createCelestialDisc([-22, 2600, 142], 56, '#ffdf9e'),
       ...ridges,
       placeNode(createPagoda(), [-7, 606, 12], 0, 2),
     ],

@@ -1,28 +1,26 @@
 import { createBicycle } from '../../props/bicycle';
 import { createSpindleChair } from '../../props/chairs';
 import { createPaintedSky } from '../../props/landscape';
-import {
-  createClimber,
-  createLampPost,
-  createPottedGeranium,
-  createShutteredWindow,
-  createStreetDoor,
-} from '../../props/street';
+import { createPottedGeranium } from '../../props/pottedPlants';
+import { createClimber, createLampPost, createShutteredWindow, createStreetDoor } from '../../props/street';
 import { createRoundTable } from '../../props/tables';
-import { createMug } from '../../props/vessels';
-import { createRods, mirrorNodes } from '../../scene/assemblies';
+import { createMug } from '../../props/teaware';
 import { defineScene } from '../../scene/defineScene';
-import { createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry } from '../../scene/geometry';
 import { createFabric, createGlaze, createMatte, createPaint, createStone } from '../../scene/materials';
-import { createBox, createGroup, createMesh, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, mirrorNodes, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { parsePoints2 } from '../../scene/points';
+import { createBox, createRods } from '../../scene/primitives';
 import type { Camera, Color, GroupNode, Point2, Scene } from '../../scene/types';
-import { createStreet, createSunnyScene } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createStreet } from './settings';
 
 function createHouseScene(): Scene {
   const nodes = [
     createStreet('#e3ad58'),
     placeNode(createStreetDoor('#2a5f86'), [-0.85, 0, 0]),
-    ...parsePoints('0.95,1.15 0.95,3.45 -0.85,3.45').map(([x, z]) =>
+    ...parsePoints2('0.95,1.15 0.95,3.45 -0.85,3.45', 'm').map(([x, z]) =>
       placeNode(createShutteredWindow('#5d8570'), [x, 0, z]),
     ),
     createClimber('-1.72,-0.06,0 -1.68,-0.06,1.2 -1.75,-0.06,2.1 -1.55,-0.06,2.65 -1.05,-0.06,2.85 -0.5,-0.06,2.9', [

@@ -1,18 +1,19 @@
 import { mapRange } from '../../mapRange';
 import { createPavilion } from '../../props/chineseGarden';
 import { createPear } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
-import { createBoulder, createSunDisc } from '../../props/landscape';
+import { createCelestialDisc } from '../../props/landscape';
 import { createLeaf } from '../../props/leaves';
+import { createBoulder } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
+import { createJug } from '../../props/vessels';
 import { createRandom } from '../../random';
-import { mirrorNodes } from '../../scene/assemblies';
 import { mixColors } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createSun } from '../../scene/lights';
 import { createFoliage, createMatte, createPlaster, createStoneware } from '../../scene/materials';
-import { createGroup, createTube, placeNode } from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
+import { createTube } from '../../scene/primitives';
 import type { Color, GroupNode, Point3, Scene } from '../../scene/types';
 import { createLake } from './settings';
 
@@ -84,7 +85,7 @@ function createPavilionScene(): Scene {
   return {
     nodes: [
       lake,
-      createSunDisc([330, 2600, 330], 62, '#ffe6b0'),
+      createCelestialDisc([330, 2600, 330], 62, '#ffe6b0'),
       createBoulder([7.5, 4, 0.7], '#4a4038'),
       placeNode(createPavilion(), [1.2, 0, 0.45]),
       placeNode(createTree(['#2c3020', '#3a3a22'], { seed: 5, leafCount: 50, leafLength: 0.12 }), [-3.7, 0, 0.3]),

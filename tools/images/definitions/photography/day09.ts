@@ -1,18 +1,17 @@
 import { createBicycle } from '../../props/bicycle';
 import { createSpindleChair } from '../../props/chairs';
 import { createApple } from '../../props/fruit';
-import { createJug } from '../../props/jugs';
 import { createRoom } from '../../props/room';
 import { createTiling, createWall } from '../../props/surfaces';
-import { createVessel } from '../../props/vessels';
+import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createPointLight } from '../../scene/lights';
 import { createGlaze, createPlaster, createStone, createStoneware, createWood } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
 import { createLanternLane } from './lanternLane';
-import { createHeapedBowl, createTableAgainstWall } from './settings';
+import { createHeapedBowl, createTableAgainstWall } from './tableProps';
 
 function createSunbeamScene(): Scene {
   return {

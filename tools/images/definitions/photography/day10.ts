@@ -2,25 +2,26 @@ import { mapRange } from '../../mapRange';
 import { createSailingBoat } from '../../props/boats';
 import { createPaintedSky, createRidge } from '../../props/landscape';
 import { createJetty } from '../../props/seaside';
-import { createPaving } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createTorii } from '../../props/torii';
 import { createCypress, createLeafCluster } from '../../props/trees';
 import { createRandom } from '../../random';
-import { repeatNode } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createMatte, createStone } from '../../scene/materials';
-import { createGroup, createPlane, createSphere, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, repeatNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createPlane, createSphere } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
-import { createLake, createMorningScene, createSunnyScene, MORNING_LAKE } from './settings';
+import { createMorningScene, createSunnyScene } from './outdoorScenes';
+import { createLake, MORNING_LAKE } from './settings';
 
 function createGateScene(): Scene {
   const shrub = createLeafCluster(1.5, ['#4f7a2c', '#b5c850'], { leafCount: 2200, leafLength: 0.2 });
   const nodes = [
     createPlane([80, 80], createMatte('#77704f'), { position: [0, 0, -0.02] }),
     placeNode(createPaving('#c5bdb0', [1.5, 22], 0.5), [-0.12, 7, 0]),
-    repeatNode(placeNode(createTorii(), [0, 0, 0], 0, 1.12), 17, [0, 0.8, 0]),
-    ...parsePoints('-1,0.8 1,0.9 0,2.6 -2.5,2 2.5,2').map(([x, z]) => placeNode(shrub, [x, 18.5, z], x * 70)),
+    repeatNode(scaleNode(createTorii(), 1.12), 17, [0, 0.8, 0]),
+    ...parsePoints2('-1,0.8 1,0.9 0,2.6 -2.5,2 2.5,2', 'm').map(([x, z]) => placeNode(shrub, [x, 18.5, z], x * 70)),
     createWall(createMatte('#5f7a34'), 20, [14, 5]),
   ];
   const camera: Camera = { position: [0, -1.4, 1.3], target: [0, 12, 1.35], focalLength: 34 };
@@ -29,7 +30,7 @@ function createGateScene(): Scene {
 
 /** angle is between the jetty and the line of sight. The far end of the jetty stays fixed in the frame. */
 function createJettyScene(angle: number): Scene {
-  const jetty = placeNode(placeNode(createJetty(20), [0, -20, 0]), [0, 0, 0], -angle);
+  const jetty = rotateNode(placeNode(createJetty(20), [0, -20, 0]), -angle);
   const boat = placeNode(createSailingBoat('#27485c', '#d8502c'), [angle / 36, 4.6, 0], 10);
   const camera: Camera = { position: [0, -19, 3.2], target: [0, 0, 0.2], focalLength: 42 };
   return createMorningScene([createLake(MORNING_LAKE), jetty, boat], camera);
@@ -49,7 +50,7 @@ function createLavenderScene(): Scene {
   const nodes = [
     createPlane([4000, 4000], createStone('#bd9a6c', 2)),
     repeatNode(placeNode(row, [-16.8, 0, 0]), 22, [1.6, 0, 0]),
-    ...parsePoints('0,1 -1.7,0.72 1.5,0.6').map(([x, scale]) =>
+    ...parsePoints2('0,1 -1.7,0.72 1.5,0.6', 'm').map(([x, scale]) =>
       placeNode(createCypress(), [x, 38, 0], 0, [scale * 1.3, scale * 1.3, scale]),
     ),
     placeNode(createRidge([2400, 90], '#9aa5c5', '#dcd2d0', 4), [200, 1500, 0]),

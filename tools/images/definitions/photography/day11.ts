@@ -3,19 +3,20 @@ import { createArchOutline, createPiercedWall } from '../../props/architecture';
 import { createSailingBoat } from '../../props/boats';
 import { createSpindleChair } from '../../props/chairs';
 import { createTiledCoping } from '../../props/chineseGarden';
-import { createBoulder, createRidge } from '../../props/landscape';
+import { createRidge } from '../../props/landscape';
 import { createRoom } from '../../props/room';
-import { createPaving } from '../../props/street';
-import { createWall } from '../../props/surfaces';
+import { createBoulder } from '../../props/stones';
+import { createPaving, createWall } from '../../props/surfaces';
 import { createBamboo, createTree } from '../../props/trees';
-import { createHoop, mirrorNodes } from '../../scene/assemblies';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createMatte, createPaint, createPlaster, createStone } from '../../scene/materials';
-import { createBox, createGroup, parsePoints, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createBox, createHoop } from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
-import { createSea, createSunnyScene } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createSea } from './settings';
 
 function createMoonGateScene(): Scene {
   const opening = mapRange(72, (index): Point2 => {
@@ -64,7 +65,7 @@ function createTerraceScene(cameraY: number): Scene {
 }
 
 function createDoorwaysScene(): Scene {
-  const opening = parsePoints('-0.5,-0.1 0.5,-0.1 0.5,2.1 -0.5,2.1');
+  const opening = parsePoints2('-0.5,-0.1 0.5,-0.1 0.5,2.1 -0.5,2.1', 'm');
   const trim = createMatte('#ece6d8');
   const architrave = createGroup([
     mirrorNodes([createBox([0.09, 0.18, 2.09], trim, { position: [0.53, 0.06, 0] })]),

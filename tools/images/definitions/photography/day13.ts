@@ -2,16 +2,18 @@ import { mapRange } from '../../mapRange';
 import { createArchOutline, createHandrail, createPiercedWall, createStaircase } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createApple } from '../../props/fruit';
-import { createPaving } from '../../props/street';
+import { createPaving } from '../../props/surfaces';
+import { createDrapedCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
-import { createDrapedCloth } from '../../scene/cloth';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createPaint, createPlaster } from '../../scene/materials';
-import { createBox, createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
-import { createStreet, createSunnyScene } from './settings';
+import { createSunnyScene } from './outdoorScenes';
+import { createStreet } from './settings';
 
 function createArcadeScene(): Scene {
   const plaster = createPlaster('#e6e0d4', 0.0012);

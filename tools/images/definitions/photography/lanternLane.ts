@@ -1,8 +1,9 @@
 import { createSilkLantern, createTiledCoping } from '../../props/chineseGarden';
 import { createWall } from '../../props/surfaces';
-import { createRods, mirrorNodes, repeatNode } from '../../scene/assemblies';
 import { createGlow, createMatte, createPlaster } from '../../scene/materials';
-import { createBox, createGroup, parsePoints, placeNode } from '../../scene/primitives';
+import { createGroup, mirrorNodes, placeNode, repeatNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createBox, createRods } from '../../scene/primitives';
 import type { GroupNode } from '../../scene/types';
 
 const LANE_LENGTH = 24;
@@ -27,7 +28,7 @@ export function createLanternLane(emission: number): GroupNode {
   const lantern = createSilkLantern('#e0301c', emission);
   const lanternString = createGroup([
     createRods('-1.7,0,4.5 0,0,4.25 1.7,0,4.5', 0.006, createMatte('#2a2220')),
-    ...parsePoints('-0.9,4.35 0,4.25 0.9,4.35').map(([x, z]) => placeNode(lantern, [x, 0, z])),
+    ...parsePoints2('-0.9,4.35 0,4.25 0.9,4.35', 'm').map(([x, z]) => placeNode(lantern, [x, 0, z])),
   ]);
   return createGroup([
     mirrorNodes([placeNode(createHouseFront(emission), [-1.7, 8, 0], 90)]),

@@ -1,23 +1,14 @@
-import { mapRange } from '../../mapRange';
 import { createPaintedSky, createRidge, createWater } from '../../props/landscape';
-import { createPaving } from '../../props/street';
-import { createTabletop, createWall } from '../../props/surfaces';
-import { createVessel } from '../../props/vessels';
+import { createPaving, createWall } from '../../props/surfaces';
 import { mixColors } from '../../scene/colors';
-import { createSurfaceGeometry, sampleNoise } from '../../scene/geometry';
-import { createClearSky, createSoftLight } from '../../scene/lightRigs';
-import { createSun } from '../../scene/lights';
+import { createSurfaceGeometry } from '../../scene/geometry';
 import { createMatte, createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, createPlane, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { parsePoints3 } from '../../scene/points';
+import { createPlane } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
-import { getPolarPoint } from '../../scene/transforms';
-import type { Camera, Color, GroupNode, Material, MeshNode, Point3, Scene, SceneNode } from '../../scene/types';
-
-/** An outdoor scene under a clear sky. sunDirection points towards the sun. */
-export function createSunnyScene(nodes: SceneNode[], camera: Camera, sunDirection: Point3 = [-1, -0.8, 0.8]): Scene {
-  const sun = createSun({ direction: sunDirection, strength: 1.35, color: '#ffefd6' });
-  return { nodes: [...nodes, sun], camera, sky: createClearSky(0.5) };
-}
+import type { Color, GroupNode, MeshNode } from '../../scene/types';
 
 /** A plastered wall at y = 0 with a pavement in front of it. */
 export function createStreet(wallColor: Color, wallHeight = 7): GroupNode {
@@ -70,35 +61,9 @@ export const MORNING_LAKE: LakePalette = {
 /** Calm water at z = 0 with three ranges of hills behind it. */
 export function createLake({ skyColors, hillColor, waterColor }: LakePalette): GroupNode {
   const [mistColor] = skyColors;
-  const ridges = parsePath('-330,700,62 420,1100,125 -150,1700,235', 1).map(([x, y, height], index) => {
+  const ridges = parsePoints3('-330,700,62 420,1100,125 -150,1700,235', 'm').map(([x, y, height], index) => {
     const color = mixColors(hillColor, mistColor, 0.12 + index * 0.28);
     return placeNode(createRidge([y * 1.3, height], color, mixColors(color, mistColor, 0.5), index + 2), [x, y, 0]);
   });
   return createGroup([createWater(waterColor), createPaintedSky(skyColors), ...ridges]);
-}
-
-/** A table top at z = 0 that reaches a wall at y = wallDistance. */
-export function createTableAgainstWall(top: Material, wallColor: Color, wallDistance = 0.35): GroupNode {
-  return createGroup([
-    createTabletop(top, [4, 2 * wallDistance + 1.6]),
-    createWall(createPlaster(wallColor), wallDistance),
-  ]);
-}
-
-/** A wide bowl heaped with five of fruit, 17 cm tall. */
-export function createHeapedBowl(fruit: SceneNode, glaze: Material): GroupNode {
-  return createGroup([
-    placeNode(createVessel('bowl', glaze), [0, 0, 0], 0, [1.6, 1.6, 1.25]),
-    ...mapRange(4, (index) => placeNode(fruit, [...getPolarPoint(0.056, index * 90 + 30), 0.044], index * 90 + 105)),
-    placeNode(fruit, [0, 0, 0.088], 15),
-  ]);
-}
-
-/** An outdoor scene in soft, low light. */
-export function createMorningScene(nodes: SceneNode[], camera: Camera): Scene {
-  return {
-    nodes: [...nodes, createSoftLight([-1, -0.8, 0.5], 0.9)],
-    sky: { color: '#dfe8ec', strength: 0.65 },
-    camera,
-  };
 }

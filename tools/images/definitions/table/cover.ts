@@ -2,7 +2,7 @@ import { createDumplingPinwheel, createSoySauceDish } from '../../props/food/dis
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric } from '../../scene/materials';
-import { placeNode } from '../../scene/primitives';
+import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
 import { CHOPSTICKS, createTableScene, INDIGO_GLAZE, PORCELAIN, TOP_VIEW } from './tableScene';
 

@@ -1,14 +1,14 @@
+import type { ImageDefinition, ImageSize } from '../../imageDefinition';
 import { createFigHalf } from '../../props/food/cutFruit';
 import { createDumplingPinwheel, createRiceBowl, createSoySauceDish, createTofuDish } from '../../props/food/dishes';
+import { createDumpling } from '../../props/food/doughs';
 import { createBasilLeaf, createPakChoi } from '../../props/food/garnishes';
 import { createNigiri } from '../../props/food/rice';
 import { createBlueberry } from '../../props/food/smallFruit';
-import { createDumpling } from '../../props/food/doughs';
 import { createVessel } from '../../props/vessels';
-import type { ImageDefinition, ImageSize } from '../../imageDefinition';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createWood } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { GroupNode, SceneNode } from '../../scene/types';
 import { defineCutout } from '../../stillLife/defineCutout';
 import { createGreensPlate, createPorkBowl } from './sharedDishes';

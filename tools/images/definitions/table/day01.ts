@@ -1,14 +1,15 @@
 import { createFork } from '../../props/cutlery';
 import { createFigHalf } from '../../props/food/cutFruit';
 import { createDumplingPinwheel } from '../../props/food/dishes';
-import { createHeap, scatterPieces } from '../../props/food/foodMesh';
+import { createHeap, scatterPieces } from '../../props/food/scattering';
 import { createBlueberry, createCherry } from '../../props/food/smallFruit';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { LIMESTONE } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
-import { createGroup, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
 import type { Scene } from '../../scene/types';
-import { LIMESTONE } from '../../stillLife/backdrops';
 import { CELADON, createTableScene, INDIGO_GLAZE, STEEL, STONEWARE, TOP_VIEW } from './tableScene';
 
 const PLATE_SCALES = { small: 0.66, medium: 0.86, large: 1.1 };
@@ -22,7 +23,7 @@ function createFigScene(): Scene {
       placeNode(fig, [-0.055, 0.005, 0.005], 105),
       placeNode(fig, [-0.002, -0.014, 0.005], 40),
       placeNode(fig, [-0.04, -0.05, 0.005], -35, 0.94),
-      scatterPieces([createBlueberry()], parsePath('14,-56,11 27,-47,11 -76,-30,11'), 30),
+      scatterPieces([createBlueberry()], parsePoints3('14,-56,11 27,-47,11 -76,-30,11', 'mm'), 30),
       placeNode(createFork(STEEL), [0.01, -0.152, 0], 92),
     ],
     { ...TOP_VIEW, target: [0, -0.016, 0.02], frameSize: 0.36 },
@@ -33,7 +34,7 @@ function createDumplingScene(plateScale: number): Scene {
   return createTableScene(
     createFabric('#d9cdb6'),
     [
-      placeNode(createVessel('flatPlate', INDIGO_GLAZE), [0, 0, 0], 0, [plateScale, plateScale, 1]),
+      scaleNode(createVessel('flatPlate', INDIGO_GLAZE), [plateScale, plateScale, 1]),
       placeNode(createDumplingPinwheel(), [0, 0, 0.006], 10),
     ],
     { target: [0, 0, 0.008], frameSize: 0.36, elevation: 56 },

@@ -1,19 +1,21 @@
 import { mapRange } from '../../mapRange';
 import { createSpoon } from '../../props/cutlery';
-import { createClearLiquid } from '../../props/food/clearLiquid';
 import { createNoodleBowl, createSoySauceDish } from '../../props/food/dishes';
-import { sampleNoiseAt, scatterPieces } from '../../props/food/foodMesh';
-import { getSprinklePositions } from '../../props/food/garnishes';
 import { createNigiri } from '../../props/food/rice';
+import { getSprinklePositions, scatterPieces } from '../../props/food/scattering';
+import { createShallowLiquid } from '../../props/liquids';
 import { createRectangularDish } from '../../props/tableware';
 import { createVessel } from '../../props/vessels';
 import { mixColors } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { deformGeometry } from '../../scene/geometry';
+import { ASH } from '../../scene/materialPresets';
 import { createFabric, createPaint, createStone } from '../../scene/materials';
-import { createGroup, createSphere, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { sampleNoiseAt } from '../../scene/noise';
+import { parsePoints3 } from '../../scene/points';
+import { createSphere } from '../../scene/primitives';
 import type { GroupNode, Material, Scene } from '../../scene/types';
-import { ASH } from '../../stillLife/backdrops';
 import { BLACK_GLAZE, CHOPSTICKS, createTableScene, INDIGO_GLAZE, PORCELAIN, STONEWARE } from './tableScene';
 
 function createNoodleScene(): Scene {
@@ -35,7 +37,7 @@ function createOsmanthus(count: number, radius: number, height: number): GroupNo
   return scatterPieces(petals, getSprinklePositions(count, radius, [0, 0, height]), 20, count);
 }
 
-function createRiceBall(seed: number): GroupNode {
+function createTangyuan(seed: number): GroupNode {
   const ball = createSphere(0.017, { color: '#fbf1dc', roughness: 0.18, subsurfaceRadius: 0.003, emission: 0.04 });
   const geometry = deformGeometry(ball.geometry, ([x, y, z]) => {
     const swell = 1 + 0.13 * sampleNoiseAt([x + seed, y, 0], 0.019);
@@ -50,14 +52,19 @@ function createTangyuanScene(glaze: Material): Scene {
     createFabric('#ab8668'),
     [
       createVessel('bowl', glaze),
-      createClearLiquid(0.0668, 0.05, mixColors(glaze.color, '#c98c30', 0.3), mixColors(glaze.color, '#c98c30', 0.12)),
+      createShallowLiquid(
+        0.0668,
+        0.05,
+        mixColors(glaze.color, '#c98c30', 0.3),
+        mixColors(glaze.color, '#c98c30', 0.12),
+      ),
       scatterPieces(
-        mapRange(7, createRiceBall),
-        parsePath('-4,2,55 33,12,52 8,40,51 -30,28,53 -40,-10,52 -12,-33,53 26,-24,51'),
+        mapRange(7, createTangyuan),
+        parsePoints3('-4,2,55 33,12,52 8,40,51 -30,28,53 -40,-10,52 -12,-33,53 26,-24,51', 'mm'),
         14,
       ),
       createOsmanthus(190, 0.062, 0.0497),
-      scatterPieces([gojiBerry], parsePath('52,-13,50 -37,-38,50 37,40,50 12,-52,50'), 10),
+      scatterPieces([gojiBerry], parsePoints3('52,-13,50 -37,-38,50 37,40,50 12,-52,50', 'mm'), 10),
       placeNode(createSpoon('soup', PORCELAIN), [0.008, -0.098, 0], 100, 0.9),
     ],
     { target: [0, -0.018, 0.035], frameSize: 0.245, elevation: 56, sampleCount: 5 },

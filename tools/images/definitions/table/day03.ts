@@ -1,17 +1,18 @@
 import { mapRange } from '../../mapRange';
-import { createCitrus, createTomatoSlice } from '../../props/food/cutFruit';
+import { createCitrusSlice, createTomatoSlice } from '../../props/food/cutFruit';
+import { createCutPiece } from '../../props/food/cutPiece';
 import { createTofuDish } from '../../props/food/dishes';
-import { createCutPiece, scatterPieces } from '../../props/food/foodMesh';
 import { createBasilLeaf } from '../../props/food/garnishes';
+import { scatterPieces } from '../../props/food/scattering';
 import { createVessel } from '../../props/vessels';
 import { createGradient } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import { sampleNoise } from '../../scene/geometry';
+import { LIMESTONE, OAK } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
-import { createGroup, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
 import type { GroupNode, MeshNode, Scene, SceneNode } from '../../scene/types';
-import { LIMESTONE, OAK } from '../../stillLife/backdrops';
 import { createTableScene, INDIGO_GLAZE, PORCELAIN, STONEWARE, TOP_VIEW } from './tableScene';
 
 /** A ring in which each slice leans on the next. */
@@ -19,7 +20,7 @@ function createSliceRing(slices: SceneNode[], count: number, radius: number): Gr
   return createGroup(
     mapRange(count, (index) => {
       const angle = (360 * index) / count;
-      return createGroup([placeNode(slices[index % slices.length], [0, 0, 0], index * 77)], {
+      return createGroup([rotateNode(slices[index % slices.length], index * 77)], {
         position: [...getPolarPoint(radius + 0.003 * Math.sin(index * 2.4), angle), 0.014],
         rotation: [14, 0, angle],
       });
@@ -49,7 +50,7 @@ function createTomatoScene(): Scene {
       createVessel('flatPlate', PORCELAIN),
       createSliceRing([createTomatoSlice(), createMozzarellaSlice()], 14, 0.064),
       ...mapRange(4, (index) => placeNode(basil, [0, 0, 0.014 + index * 0.002], index * 97, 1 - index * 0.1)),
-      scatterPieces([basil], parsePath('55,30,28 -48,42,28 -40,-52,28 42,-50,28'), 8, 3),
+      scatterPieces([basil], parsePoints3('55,30,28 -48,42,28 -40,-52,28 42,-50,28', 'mm'), 8, 3),
     ],
     { target: [0, 0, 0.01], frameSize: 0.33, elevation: 64 },
   );
@@ -64,12 +65,12 @@ function createTofuScene(isGarnished: boolean): Scene {
 
 function createCitrusScene(): Scene {
   const [grapefruit, orange, bloodOrange, lemon] = (['grapefruit', 'orange', 'bloodOrange', 'lemon'] as const).map(
-    (kind) => createCitrus(kind),
+    (kind) => createCitrusSlice(kind),
   );
   return createTableScene(
     LIMESTONE,
     [
-      placeNode(createVessel('flatPlate', INDIGO_GLAZE), [0, 0, 0], 0, [1.06, 1.06, 1]),
+      scaleNode(createVessel('flatPlate', INDIGO_GLAZE), [1.06, 1.06, 1]),
       createSliceRing([grapefruit, orange, bloodOrange, orange, grapefruit, lemon, bloodOrange, orange], 8, 0.06),
       placeNode(bloodOrange, [0.002, 0, 0.025]),
       ...mapRange(3, (index) =>

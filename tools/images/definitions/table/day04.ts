@@ -1,19 +1,21 @@
 import { mapRange } from '../../mapRange';
 import { createButter } from '../../props/food/blocks';
-import { createClearLiquid } from '../../props/food/clearLiquid';
 import { createPorkHeap } from '../../props/food/dishes';
 import { createPancake } from '../../props/food/doughs';
-import { scatterPieces } from '../../props/food/foodMesh';
 import { createPakChoi } from '../../props/food/garnishes';
+import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createPear } from '../../props/fruit';
+import { createShallowLiquid } from '../../props/liquids';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
-import { createGroup, createLathe, parsePath, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { createLathe } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
-import { createPlasterBackdrop, OAK, WALNUT } from '../../stillLife/backdrops';
+import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createTableScene, PORCELAIN, STONEWARE } from './tableScene';
 
@@ -37,11 +39,11 @@ function createPearScene(): Scene {
 }
 
 function createPancakeScene(positionText: string): Scene {
-  const positions = parsePath(positionText);
+  const positions = parsePoints3(positionText, 'mm');
   const blueberry = createBlueberry();
   const topping = createGroup([
     placeNode(createButter(), [-0.006, 0.004, 0.017], 25),
-    scatterPieces([blueberry], parsePath('19,-8,18.5 8,-20,18.5 22,8,18.5'), 35),
+    scatterPieces([blueberry], parsePoints3('19,-8,18.5 8,-20,18.5 22,8,18.5', 'mm'), 35),
   ]);
   return createTableScene(
     createFabric('#85989a'),
@@ -49,7 +51,7 @@ function createPancakeScene(positionText: string): Scene {
       createVessel('flatPlate', PORCELAIN),
       ...positions.map((position, index) => placeNode(createPancake(index % 2), position, index * 100, [0.9, 0.9, 1])),
       placeNode(topping, positions[positions.length - 1]),
-      scatterPieces([blueberry], parsePath('62,-62,11.5 74,-54,11.5 -66,-62,11.5 -68,62,11.5'), 35),
+      scatterPieces([blueberry], parsePoints3('62,-62,11.5 74,-54,11.5 -66,-62,11.5 -68,62,11.5', 'mm'), 35),
     ],
     { frameSize: 0.315, elevation: 31, lightDirection: [-1, -0.15, 0.7] },
   );
@@ -61,7 +63,7 @@ function createPorkScene(): Scene {
     WALNUT,
     [
       createVessel('flatPlate', PORCELAIN),
-      createClearLiquid(0.06, 0.0075, '#2e1204', '#7c4210'),
+      createShallowLiquid(0.06, 0.0075, '#2e1204', '#7c4210'),
       ...mapRange(8, (index) =>
         placeNode(pakChoi, [...getPolarPoint(0.088, index * 45), 0.008], index * 45 + 28, 0.85),
       ),

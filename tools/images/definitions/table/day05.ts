@@ -1,17 +1,19 @@
 import { mapRange } from '../../mapRange';
 import { createFork, createTableKnife } from '../../props/cutlery';
 import { createFigHalf, createTomatoSlice } from '../../props/food/cutFruit';
-import { createCucumberRow, createSoySauceDish, createTeaBowl, createTofuDish } from '../../props/food/dishes';
+import { createCucumberRow, createSoySauceDish, createTofuDish } from '../../props/food/dishes';
 import { createBreadSlice, createDumpling } from '../../props/food/doughs';
 import { createEggHalf } from '../../props/food/eggs';
-import { createHeap } from '../../props/food/foodMesh';
 import { createBasilLeaf } from '../../props/food/garnishes';
+import { createHeap } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createRectangularDish, createStripedNapkin } from '../../props/tableware';
+import { createCupOfClearTea } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createPaint, createWood } from '../../scene/materials';
-import { createBox, createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
+import { createBox } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import {
   BLACK_GLAZE,
@@ -62,7 +64,7 @@ function createLunchPlate(): GroupNode {
 }
 
 function createLinenScene(hasLinen: boolean): Scene {
-  const linen = placeNode(createStripedNapkin([0.33, 0.325], '#d9c8a8', '#a8503a'), [0, 0, 0], 93);
+  const linen = rotateNode(createStripedNapkin([0.33, 0.325], '#d9c8a8', '#a8503a'), 93);
   return createTableScene(
     createPaint('#5f7f78', 0.5),
     [...(hasLinen ? [linen] : []), placeNode(createLunchPlate(), [0, 0, hasLinen ? 0.004 : 0])],
@@ -90,7 +92,7 @@ function createBoardScene(): Scene {
       placeNode(createStripedNapkin([0.3, 0.42], '#e9e0cc', '#3c5680'), [0, 0.02, 0], -10),
       placeNode(board, [-0.04, -0.005, 0.006], 8),
       placeNode(berryBowl, [0.092, 0.085, 0.003], 0, 1.1),
-      placeNode(createTeaBowl(CELADON), [0.105, -0.075, 0.003]),
+      placeNode(createCupOfClearTea(CELADON), [0.105, -0.075, 0.003]),
     ],
     { frameSize: 0.43, elevation: 58 },
   );

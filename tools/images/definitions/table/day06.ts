@@ -1,17 +1,18 @@
-import { createCitrus } from '../../props/food/cutFruit';
-import { createNoodleBowl, createTeaBowl } from '../../props/food/dishes';
+import { createCitrusHalf, createCitrusSlice } from '../../props/food/cutFruit';
+import { createNoodleBowl } from '../../props/food/dishes';
 import { createBreadSlice } from '../../props/food/doughs';
 import { createFriedEgg } from '../../props/food/eggs';
 import { createSlicedRings, SPRING_ONION_COLORS } from '../../props/food/garnishes';
 import { createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
-import { createTeapot, createVessel } from '../../props/vessels';
+import { createCupOfClearTea, createTeapot } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
+import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createSpotLight } from '../../scene/lights';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { LIMESTONE, OAK } from '../../scene/materialPresets';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
-import { LIMESTONE, OAK } from '../../stillLife/backdrops';
-import { createFramedCamera } from '../../stillLife/stillLifeScene';
 import { CELADON, CHOPSTICKS, createTableScene, STONEWARE } from './tableScene';
 
 const LIGHT_DIRECTIONS: Record<string, Point3> = { front: [0, -1, 0.95], side: [-1, 0, 0.42], back: [-0.3, 1, 0.48] };
@@ -21,9 +22,9 @@ function createOrangeScene(light: 'sun' | 'soft'): Scene {
     LIMESTONE,
     [
       placeNode(createOrange(), [0, 0.1, 0]),
-      createGroup([createCitrus('grapefruit', true)], { position: [-0.045, 0.005, 0.001], rotation: [8, -10, 0] }),
-      createGroup([createCitrus('orange', true)], { position: [0.045, -0.002, 0.001], rotation: [4, -14, 0] }),
-      placeNode(createCitrus('orange'), [-0.03, -0.088, 0]),
+      createGroup([createCitrusHalf('grapefruit')], { position: [-0.045, 0.005, 0.001], rotation: [8, -10, 0] }),
+      createGroup([createCitrusHalf('orange')], { position: [0.045, -0.002, 0.001], rotation: [4, -14, 0] }),
+      placeNode(createCitrusSlice('orange'), [-0.03, -0.088, 0]),
     ],
     {
       target: [0.008, 0.005, 0.02],
@@ -57,7 +58,7 @@ function createSupperScene(): Scene {
       createTabletop(OAK, [3, 2.4]),
       createNoodleBowl(STONEWARE),
       placeNode(CHOPSTICKS, [0.01, -0.135, 0], 92),
-      placeNode(createTeaBowl(CELADON), [0.115, 0.13, 0]),
+      placeNode(createCupOfClearTea(CELADON), [0.115, 0.13, 0]),
       placeNode(createTeapot(CELADON), [-0.06, 0.23, 0], 160),
       createSpotLight({
         position: [-0.16, -0.06, 0.7],

@@ -1,7 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { createSpoon } from '../../props/cutlery';
-import { createClearLiquid } from '../../props/food/clearLiquid';
-import { createCitrus, createFigHalf } from '../../props/food/cutFruit';
+import { createCitrusSlice, createFigHalf } from '../../props/food/cutFruit';
+import { createCutPiece } from '../../props/food/cutPiece';
 import {
   createCucumberRow,
   createDumplingPinwheel,
@@ -9,33 +9,35 @@ import {
   createPorkHeap,
   createRiceBowl,
   createSoySauceDish,
-  createTeaBowl,
   createTofuDish,
 } from '../../props/food/dishes';
-import { createCutPiece, scatterPieces } from '../../props/food/foodMesh';
 import { createRiceMound } from '../../props/food/rice';
+import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
+import { createShallowLiquid } from '../../props/liquids';
 import { createRectangularDish, createStripedNapkin } from '../../props/tableware';
-import { createMug, createVessel } from '../../props/vessels';
+import { createCupOfClearTea, createMug } from '../../props/teaware';
+import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
+import { WALNUT } from '../../scene/materialPresets';
 import { createFabric, createWood } from '../../scene/materials';
-import { createGroup, parsePath, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
 import type { GroupNode, Scene, SceneNode } from '../../scene/types';
-import { WALNUT } from '../../stillLife/backdrops';
 import { createGreensPlate, createPorkBowl } from './sharedDishes';
 import { CELADON, CHOPSTICKS, createTableScene, INDIGO_GLAZE, PORCELAIN, STONEWARE, TOP_VIEW } from './tableScene';
 
 function createSharedMealScene(): Scene {
   const placeSetting = createGroup([
     placeNode(createRiceBowl(INDIGO_GLAZE), [0.085, -0.258, 0]),
-    placeNode(createTeaBowl(CELADON), [-0.035, -0.262, 0], 0, 0.85),
+    placeNode(createCupOfClearTea(CELADON), [-0.035, -0.262, 0], 0, 0.85),
     placeNode(CHOPSTICKS, [0.19, -0.24, 0], 0, 0.92),
   ]);
   return createTableScene(
     createWood('#8f6c4a', 0.8),
     [
       placeSetting,
-      placeNode(placeSetting, [0, 0, 0], 180),
+      rotateNode(placeSetting, 180),
       placeNode(createPorkBowl(), [-0.095, 0.085, 0]),
       placeNode(createGreensPlate(), [0.115, 0.095, 0], -6),
       placeNode(createTofuDish(CELADON), [-0.135, -0.1, 0]),
@@ -92,16 +94,16 @@ function createYoghurtBowl(): GroupNode {
   });
   return createGroup([
     createVessel('bowl', INDIGO_GLAZE),
-    createClearLiquid(0.0672, 0.0508, '#f4f0e6', '#f4f0e6'),
+    createShallowLiquid(0.0672, 0.0508, '#f4f0e6', '#f4f0e6'),
     placeNode(yoghurt, [0, 0, 0.05]),
     placeNode(fig, [-0.026, 0.022, 0.046], 70, 0.85),
     placeNode(fig, [-0.03, -0.02, 0.046], -70, 0.85),
-    scatterPieces([createBlueberry()], parsePath('2,6,57 6,34,57 14,20,57 0,-10,57 19,42,56'), 35),
+    scatterPieces([createBlueberry()], parsePoints3('2,6,57 6,34,57 14,20,57 0,-10,57 19,42,56', 'mm'), 35),
   ]);
 }
 
 function createBreakfastScene(): Scene {
-  const slice = createCitrus('orange');
+  const slice = createCitrusSlice('orange');
   return createTableScene(
     WALNUT,
     [

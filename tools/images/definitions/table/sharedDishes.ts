@@ -1,15 +1,15 @@
-import { createClearLiquid } from '../../props/food/clearLiquid';
 import { createPakChoiRow, createPorkHeap } from '../../props/food/dishes';
+import { createShallowLiquid } from '../../props/liquids';
 import { createRectangularDish } from '../../props/tableware';
 import { createVessel } from '../../props/vessels';
-import { createGroup, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { GroupNode } from '../../scene/types';
 import { PORCELAIN, STONEWARE } from './tableScene';
 
 export function createPorkBowl(): GroupNode {
   return createGroup([
     { ...createVessel('shallowBowl', STONEWARE), scale: 0.88 },
-    createClearLiquid(0.068, 0.015, '#2e1204', '#7c4210'),
+    createShallowLiquid(0.068, 0.015, '#2e1204', '#7c4210'),
     placeNode(createPorkHeap(13, 0.046), [0, 0, 0.01]),
   ]);
 }

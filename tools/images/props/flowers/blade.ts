@@ -3,9 +3,10 @@ import { MathUtils } from 'three';
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { createGradient, mixColors } from '../../scene/colors';
-import { createSurfaceGeometry, interpolateValues, paintGeometry, sampleNoise } from '../../scene/geometry';
-import { createGroup, createMesh } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createSurfaceGeometry, interpolateValues, paintGeometry } from '../../scene/geometry';
+import { createGroup, createMesh } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint } from '../../scene/points';
 import type { Color, GroupNode, Material, MeshNode, Point2, Point3 } from '../../scene/types';
 
 /** A petal or a leaf. */

@@ -1,17 +1,18 @@
 import { createRandom } from '../../random';
 import { createGradient, darkenColor, mixColors } from '../../scene/colors';
-import { createSurfaceGeometry, paintGeometry, sampleNoise } from '../../scene/geometry';
+import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createMatte, createPaint, createStone } from '../../scene/materials';
-import { createGroup, createLathe, createMesh, createSphere, createTube } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
+import { createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { Color, GroupNode } from '../../scene/types';
 import { type Blade, createBlade, createWhorl, PETAL_MATERIAL } from './blade';
+import { createStamens } from './flowerCenters';
 import {
   arrangeLeaves,
   attachToStem,
   createFloweringStem,
-  createStamens,
-  GOLDEN_ANGLE,
   spreadFractions,
   type StemPath,
   type StemPose,

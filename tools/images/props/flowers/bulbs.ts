@@ -2,8 +2,9 @@ import { mapRange } from '../../mapRange';
 import { createGradient, mixColors } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createMatte } from '../../scene/materials';
-import { createGroup, createLathe, createMesh, createTube, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, createMesh, placeNode, rotateNode } from '../../scene/nodes';
+import { getPolarPoint } from '../../scene/points';
+import { createLathe, createTube } from '../../scene/primitives';
 import type { Color, GroupNode, MeshNode } from '../../scene/types';
 import { type Blade, createBlade, createWhorl, PETAL_MATERIAL } from './blade';
 import { attachToStem, createFloweringStem, type StemPose } from './stem';
@@ -97,7 +98,7 @@ export function createStrapLeaf(length: number, width: number, bendAngle: number
     widestFraction: 0.3,
     tipSharpness: 0.6,
   });
-  return placeNode(leaf, [0, 0, 0], -48 * Math.sign(bendAngle));
+  return rotateNode(leaf, -48 * Math.sign(bendAngle));
 }
 
 export function createNarcissus(pose: StemPose): GroupNode {

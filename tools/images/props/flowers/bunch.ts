@@ -1,8 +1,8 @@
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
-import { getPolarPoint } from '../../scene/transforms';
+import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
 import type { Point3 } from '../../scene/types';
-import { GOLDEN_ANGLE, type StemPose } from './stem';
+import type { StemPose } from './stem';
 
 interface BunchOptions {
   stemCount: number;

@@ -2,11 +2,11 @@ import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
 import { mixColors } from '../../scene/colors';
 import { createPaint } from '../../scene/materials';
-import { createGroup, createLathe, createSphere, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
+import { createLathe, createSphere } from '../../scene/primitives';
 import type { GroupNode, Material, MeshNode } from '../../scene/types';
-import { createLiquidSurface } from '../vessels';
-import { GOLDEN_ANGLE } from './stem';
+import { createLiquidSurface } from '../liquids';
 
 /** A shallow dish of water, 28 cm wide. Pebbles cover the pin holder at holderX. */
 export function createIkebanaDish(material: Material, holderX: number): GroupNode {

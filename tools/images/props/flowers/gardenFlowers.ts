@@ -2,17 +2,13 @@ import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { darkenColor, mixColors } from '../../scene/colors';
 import { createMatte, createStone } from '../../scene/materials';
-import { createGroup, createLathe, createSphere, createTube, placeNode } from '../../scene/primitives';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { GOLDEN_ANGLE } from '../../scene/points';
+import { createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { Color, GroupNode } from '../../scene/types';
 import { type Blade, createBlade, createWhorl } from './blade';
-import {
-  arrangeLeaves,
-  createFloretDisc,
-  createFloweringStem,
-  createStamens,
-  GOLDEN_ANGLE,
-  type StemPose,
-} from './stem';
+import { createFloretDisc, createStamens } from './flowerCenters';
+import { arrangeLeaves, createFloweringStem, type StemPose } from './stem';
 
 const POPPY_PETAL = {
   length: 0.05,

@@ -2,15 +2,16 @@ import { CatmullRomCurve3, MathUtils } from 'three';
 
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
-import { createMatte, createPaint, createStone } from '../../scene/materials';
-import { createGroup, createSphere, createTube, parsePath, placeNode } from '../../scene/primitives';
-import { createVector, getPolarPoint, getRotationTowards } from '../../scene/transforms';
+import { createPaint, createStone } from '../../scene/materials';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createTube } from '../../scene/primitives';
+import { createVector, getRotationTowards } from '../../scene/transforms';
 import type { Color, GroupNode, Point3, SceneNode } from '../../scene/types';
 
-export const GOLDEN_ANGLE = 137.508;
 export const TWIG_BARK = createStone('#5c4838', 0.06);
 
-/** Points from the cut end to the tip, or text for parsePath. */
+/** Points from the cut end to the tip, or the text "x,y,z …" in millimetres. */
 export type StemPath = string | Point3[];
 
 export interface StemPose {
@@ -20,7 +21,7 @@ export interface StemPose {
 }
 
 function createStemCurve(path: StemPath): CatmullRomCurve3 {
-  return new CatmullRomCurve3((typeof path === 'string' ? parsePath(path) : path).map(createVector));
+  return new CatmullRomCurve3((typeof path === 'string' ? parsePoints3(path, 'mm') : path).map(createVector));
 }
 
 /** Places node at a fraction of the length of path, with its +Z along the path and turned about it by `turn`. */
@@ -69,29 +70,4 @@ export function arrangeLeaves(leaf: SceneNode, path: StemPath, fractions: number
 
 export function spreadFractions(count: number, start: number, end = 1): number[] {
   return mapRange(count, (_, fraction) => MathUtils.lerp(start, end, fraction));
-}
-
-/** A low dome of florets in Fibonacci spirals. `colors` are rings from the centre outwards. */
-export function createFloretDisc(radius: number, floretCount: number, colors: Color[]): GroupNode {
-  const florets = colors.map((color) => createSphere((1.1 * radius) / Math.sqrt(floretCount), createMatte(color)));
-  return createGroup([
-    createSphere(radius, createMatte(colors[0]), { position: [0, 0, radius * 0.2], scale: [1, 1, 0.2] }),
-    ...mapRange(floretCount, (index, fraction) =>
-      placeNode(florets[Math.floor((index / floretCount) * colors.length)], [
-        ...getPolarPoint(radius * Math.sqrt(fraction), index * GOLDEN_ANGLE),
-        radius * (0.44 - 0.18 * fraction ** 2),
-      ]),
-    ),
-  ]);
-}
-
-/** A ring of stamens from a circle of baseRadius to one of tipRadius at `height`. */
-export function createStamens(baseRadius: number, tipRadius: number, height: number): GroupNode {
-  const random = createRandom(2);
-  const tip: Point3 = [tipRadius, 0, height];
-  const stamen = createGroup([
-    createTube([[baseRadius, 0, 0], tip], 0.0004, createMatte('#f7e9a8')),
-    createSphere(0.001, createMatte('#f7c12c'), { position: tip, scale: [1, 1, 1.5] }),
-  ]);
-  return createGroup(mapRange(64, (index) => placeNode(stamen, [0, 0, 0], index * GOLDEN_ANGLE, random(0.7, 1.08))));
 }

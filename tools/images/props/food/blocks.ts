@@ -1,13 +1,14 @@
-import { BoxGeometry } from 'three';
+import { BoxGeometry, type BufferGeometry } from 'three';
 
 import { createGradient } from '../../scene/colors';
 import { deformGeometry } from '../../scene/geometry';
+import { sampleNoiseAt } from '../../scene/noise';
 import { createVector } from '../../scene/transforms';
 import type { MeshNode, Point3 } from '../../scene/types';
-import { paintFood, sampleNoiseAt } from './foodMesh';
+import { paintFood } from './foodMesh';
 
 /** A centred box with rounded edges, whose faces are displaced by up to `unevenness` metres. */
-function createBlockGeometry(size: Point3, edgeRadius: number, unevenness: number): MeshNode['geometry'] {
+function createBlockGeometry(size: Point3, edgeRadius: number, unevenness: number): BufferGeometry {
   const limit = createVector(size).multiplyScalar(0.5).subScalar(edgeRadius);
   return deformGeometry(new BoxGeometry(...size, 26, 26, 26), (vertex) => {
     const core = createVector(vertex).clamp(limit.clone().negate(), limit);

@@ -1,9 +1,9 @@
 import { MathUtils } from 'three';
 
 import { createGradient, darkenColor, mixColors } from '../../scene/colors';
-import { sampleNoise } from '../../scene/geometry';
+import { sampleNoise } from '../../scene/noise';
 import type { MeshNode } from '../../scene/types';
-import { createCutPiece, type FacePoint } from './foodMesh';
+import { createCutPiece, type FacePoint } from './cutPiece';
 
 const { smoothstep } = MathUtils;
 
@@ -13,6 +13,8 @@ const CITRUS_FRUITS = {
   grapefruit: { radius: 0.043, fleshColor: '#e8502c', peelColor: '#f4aa38' },
   lemon: { radius: 0.026, fleshColor: '#eecf50', peelColor: '#f4cc1c' },
 };
+
+type CitrusKind = keyof typeof CITRUS_FRUITS;
 
 /** Noise that is stretched along each radius of the face. */
 function sampleFibres({ x, y, distance }: FacePoint, density: number): number {
@@ -34,7 +36,7 @@ function getChamberWeight(
   return smoothstep(clearance, wall, wall + 0.022);
 }
 
-export function createCitrus(kind: keyof typeof CITRUS_FRUITS, isHalf = false): MeshNode {
+function createCitrusPiece(kind: CitrusKind, isHalf: boolean): MeshNode {
   const { radius, fleshColor, peelColor } = CITRUS_FRUITS[kind];
   const getFleshColor = createGradient(darkenColor(fleshColor, 0.1), fleshColor, mixColors(fleshColor, '#ffd27a', 0.4));
   const getRindColor = createGradient(
@@ -53,6 +55,14 @@ export function createCitrus(kind: keyof typeof CITRUS_FRUITS, isHalf = false): 
       mixColors(getRindColor(point.distance), getFleshColor(0.5 + sampleFibres(point, 14)), getFleshWeight(point)),
     getRelief: (point) => 0.0004 * getFleshWeight(point) * (0.5 + sampleFibres(point, 14)),
   });
+}
+
+export function createCitrusSlice(kind: CitrusKind): MeshNode {
+  return createCitrusPiece(kind, false);
+}
+
+export function createCitrusHalf(kind: CitrusKind): MeshNode {
+  return createCitrusPiece(kind, true);
 }
 
 export function createTomatoSlice(color = '#cc2c16'): MeshNode {

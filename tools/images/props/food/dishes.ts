@@ -1,18 +1,19 @@
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
-import { sampleNoise } from '../../scene/geometry';
-import { createGroup, createTube, placeNode } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { getPolarPoint } from '../../scene/points';
+import { createTube } from '../../scene/primitives';
 import type { GroupNode, Material, Point3 } from '../../scene/types';
+import { createRefractingLiquid, createShallowLiquid } from '../liquids';
 import { createVessel } from '../vessels';
 import { createBraisedPork, createTofu } from './blocks';
-import { createBroth, createClearLiquid } from './clearLiquid';
 import { createCucumberSlice } from './cutFruit';
 import { createDumpling } from './doughs';
 import { createEggHalf } from './eggs';
-import { createHeap } from './foodMesh';
 import { CHILLI_COLORS, createPakChoi, createSlicedRings, SPRING_ONION_COLORS } from './garnishes';
 import { createRiceMound } from './rice';
+import { createHeap } from './scattering';
 
 // Each function that takes a material returns food in a vessel of that material, standing on z = 0.
 
@@ -45,7 +46,7 @@ export function createNoodleBowl(material: Material): GroupNode {
   const [egg, pakChoi] = [createEggHalf(), createPakChoi()];
   return createGroup([
     createVessel('noodleBowl', material),
-    createBroth(0.0848, 0.064, '#dcac62', '#f0d498'),
+    createRefractingLiquid(0.0848, 0.064, '#dcac62', '#f0d498'),
     placeNode(createNoodles(), [0, 0, 0.046], 110, [1.05, 1.4, 0.8]),
     placeNode(createNoodles(), [-0.006, 0, 0.064], 35),
     placeNode(pakChoi, [-0.066, -0.012, 0.066], -26, 0.86),
@@ -68,13 +69,9 @@ export function createRiceBowl(material: Material): GroupNode {
 export function createSoySauceDish(material: Material): GroupNode {
   return createGroup([
     createVessel('sauceDish', material),
-    createClearLiquid(0.0335, 0.0125, '#2c1006', '#8a4414'),
+    createShallowLiquid(0.0335, 0.0125, '#2c1006', '#8a4414'),
     createSlicedRings(CHILLI_COLORS, 3, 0.014, [0, 0, 0.0125]),
   ]);
-}
-
-export function createTeaBowl(material: Material): GroupNode {
-  return createGroup([createVessel('teacup', material), createBroth(0.0372, 0.039, '#f0bc6c', '#fae2a4')]);
 }
 
 /** Five dumplings in a pinwheel 13 cm wide, resting on z = 0. */
@@ -135,7 +132,7 @@ export function createTofuDish(material: Material, isGarnished = true): GroupNod
   ];
   return createGroup([
     { ...createVessel('shallowBowl', material), scale: 0.75 },
-    createClearLiquid(0.059, 0.013, '#2e1406', '#7c4612'),
+    createShallowLiquid(0.059, 0.013, '#2e1406', '#7c4612'),
     placeNode(createTofu(), [0, 0, 0.0235], 28),
     ...(isGarnished ? garnishes : []),
   ]);

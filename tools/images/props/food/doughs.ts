@@ -1,16 +1,18 @@
 import { MathUtils } from 'three';
 
 import { createGradient, mixColors } from '../../scene/colors';
-import { createSurfaceGeometry, sampleNoise, smoothProfile } from '../../scene/geometry';
-import { parsePoints } from '../../scene/primitives';
+import { createSurfaceGeometry, smoothProfile } from '../../scene/geometry';
+import { sampleNoise, sampleNoiseAt } from '../../scene/noise';
+import { parsePoints2 } from '../../scene/points';
 import type { MeshNode } from '../../scene/types';
-import { createCutPiece, type FacePoint, paintFood, sampleNoiseAt } from './foodMesh';
+import { createCutPiece, type FacePoint } from './cutPiece';
+import { paintFood } from './foodMesh';
 
 const { smoothstep } = MathUtils;
 
 /** The [y, z] section through the middle of a dumpling, from the base over the seam and back to the base. */
 const DUMPLING_SECTION = smoothProfile(
-  parsePoints('0,0 -13,0.5 -18,8 -14,18 -5,25 -2,30 -1.6,35 1.6,35 2,30 5,25 14,18 17,8 13,0.5 0,0', 0.001),
+  parsePoints2('0,0 -13,0.5 -18,8 -14,18 -5,25 -2,30 -1.6,35 1.6,35 2,30 5,25 14,18 17,8 13,0.5 0,0', 'mm'),
   5,
 );
 
@@ -53,7 +55,7 @@ export function createDumpling(seed = 0): MeshNode {
 /** 10 cm wide and 1.3 cm thick. */
 export function createPancake(seed: number): MeshNode {
   const profile = smoothProfile(
-    parsePoints('0,0 40,0 48,2 51,6.5 48,11 42,12.6 32,13 21,13.2 10,13.3 0,13.3', 0.001),
+    parsePoints2('0,0 40,0 48,2 51,6.5 48,11 42,12.6 32,13 21,13.2 10,13.3 0,13.3', 'mm'),
     8,
   );
   const geometry = createSurfaceGeometry(

@@ -1,12 +1,13 @@
 import { MathUtils } from 'three';
 
 import { createGradient } from '../../scene/colors';
-import { sampleNoise } from '../../scene/geometry';
 import { createMatte } from '../../scene/materials';
-import { createGroup, createSphere } from '../../scene/primitives';
+import { createGroup } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
+import { createSphere } from '../../scene/primitives';
 import type { GroupNode, MeshNode } from '../../scene/types';
-import { createCutPiece, scatterPieces } from './foodMesh';
-import { getSprinklePositions } from './garnishes';
+import { createCutPiece } from './cutPiece';
+import { getSprinklePositions, scatterPieces } from './scattering';
 
 /** Half a soft-boiled egg. */
 export function createEggHalf(): MeshNode {

@@ -1,12 +1,9 @@
-import { mapRange } from '../../mapRange';
-import { createRandom } from '../../random';
 import { createPaint } from '../../scene/materials';
-import { createGroup, createLathe } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup } from '../../scene/nodes';
+import { createLathe } from '../../scene/primitives';
 import type { Color, GroupNode, Point3 } from '../../scene/types';
 import { type Blade, createBlade } from '../flowers/blade';
-import { GOLDEN_ANGLE } from '../flowers/stem';
-import { scatterPieces } from './foodMesh';
+import { getSprinklePositions, scatterPieces } from './scattering';
 
 export const SPRING_ONION_COLORS = ['#568a26', '#78a236', '#44741f', '#c0d284'];
 export const CHILLI_COLORS = ['#dc2412'];
@@ -23,15 +20,6 @@ const BASIL_LEAF: Blade = {
   ruffle: 0.08,
   roughness: 0.32,
 };
-
-/** Returns `count` irregularly spaced positions on a level disc. */
-export function getSprinklePositions(count: number, radius: number, [x, y, z]: Point3): Point3[] {
-  const random = createRandom(count);
-  return mapRange(count, (index) => {
-    const offset = getPolarPoint(radius * ((index + random()) / count) ** 0.75, index * GOLDEN_ANGLE + random(-25, 25));
-    return [x + offset[0], y + offset[1], z + random(0, 0.0015)];
-  });
-}
 
 /** Sliced spring onion or chilli. */
 export function createSlicedRings(colors: Color[], count: number, radius: number, center: Point3): GroupNode {

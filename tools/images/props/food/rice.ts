@@ -4,11 +4,13 @@ import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry } from '../../scene/geometry';
-import { createGroup, createSphere } from '../../scene/primitives';
-import { getPolarPoint } from '../../scene/transforms';
+import { createGroup } from '../../scene/nodes';
+import { sampleNoiseAt } from '../../scene/noise';
+import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
+import { createSphere } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Point3 } from '../../scene/types';
-import { GOLDEN_ANGLE } from '../flowers/stem';
-import { paintFood, sampleNoiseAt, scatterPieces } from './foodMesh';
+import { paintFood } from './foodMesh';
+import { scatterPieces } from './scattering';
 
 const RICE = { color: '#ece4d0', roughness: 0.3, emission: 0.045 };
 

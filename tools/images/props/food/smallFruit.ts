@@ -1,6 +1,7 @@
 import { createGradient } from '../../scene/colors';
 import { createMatte, createStone } from '../../scene/materials';
-import { createGroup, createLathe, createTube } from '../../scene/primitives';
+import { createGroup } from '../../scene/nodes';
+import { createLathe, createTube } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode } from '../../scene/types';
 

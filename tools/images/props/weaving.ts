@@ -1,10 +1,10 @@
-import { mapRange } from '../../mapRange';
-import { createRandom, pickItem, type Random } from '../../random';
-import { mixColors } from '../../scene/colors';
-import { createSurfaceGeometry } from '../../scene/geometry';
-import { createWood } from '../../scene/materials';
-import { createGroup, createMesh } from '../../scene/primitives';
-import type { GroupNode, MeshNode } from '../../scene/types';
+import { mapRange } from '../mapRange';
+import { createRandom, pickItem, type Random } from '../random';
+import { mixColors } from '../scene/colors';
+import { createSurfaceGeometry } from '../scene/geometry';
+import { createWood } from '../scene/materials';
+import { createGroup, createMesh } from '../scene/nodes';
+import type { GroupNode, MeshNode } from '../scene/types';
 
 interface StrandOptions {
   /** The strand is a chord of a circle of this radius. */

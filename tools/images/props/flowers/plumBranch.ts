@@ -1,10 +1,11 @@
-import { mapRange } from '../mapRange';
-import { createRandom, type Random } from '../random';
-import { mixColors } from '../scene/colors';
-import { createMatte, createStone } from '../scene/materials';
-import { createGroup, createSphere, createTube, placeNode } from '../scene/primitives';
-import { createVector, offsetPoint } from '../scene/transforms';
-import type { Color, GroupNode, Point3, SceneNode } from '../scene/types';
+import { mapRange } from '../../mapRange';
+import { createRandom, type Random } from '../../random';
+import { mixColors } from '../../scene/colors';
+import { createMatte, createStone } from '../../scene/materials';
+import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
+import { createSphere, createTube } from '../../scene/primitives';
+import { createVector, offsetPoint } from '../../scene/transforms';
+import type { Color, GroupNode, Point3, SceneNode } from '../../scene/types';
 
 const NODE_SPACING = 0.019;
 const BARK = createStone('#46332a', 0.08);
@@ -36,7 +37,7 @@ function createBlossom(color: Color): GroupNode {
     createSphere(0.0007, createMatte('#f2c23c'), { position: [0.0036, 0, 0.0085] }),
   ]);
   return createGroup([
-    ...mapRange(5, (index) => placeNode(petal, [0, 0, 0], index * 72)),
+    ...mapRange(5, (index) => rotateNode(petal, index * 72)),
     ...mapRange(9, (index) => placeNode(stamen, [0, 0, 0], index * 40, index % 2 ? 1 : 0.8)),
     createSphere(0.0028, createMatte('#6e2420')),
   ]);

@@ -1,11 +1,11 @@
-import { type BufferGeometry } from 'three';
+import type { BufferGeometry } from 'three';
 
-import { createSurfaceGeometry } from '../../scene/geometry';
-import { createWood } from '../../scene/materials';
-import { createMesh } from '../../scene/primitives';
-import { TILES } from '../../scene/tiles';
-import { getPolarPoint } from '../../scene/transforms';
-import type { Color, Material, MeshNode, Point2 } from '../../scene/types';
+import { createSurfaceGeometry } from '../scene/geometry';
+import { createWood } from '../scene/materials';
+import { createMesh } from '../scene/nodes';
+import { getPolarPoint } from '../scene/points';
+import { TILES } from '../scene/tiles';
+import type { Color, Material, MeshNode, Point2 } from '../scene/types';
 
 /** Wood whose grain follows the u axis of a geometry's UVs, so that it bends with the surface. */
 export function createBentWood(color: Color, grainColor: Color): Material {

@@ -2,8 +2,6 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
 
-import { DRAFT_DIRECTORY } from './writeImage';
-
 interface SheetLayout {
   thumbnailWidth: number;
   thumbnailHeight: number;
@@ -11,12 +9,6 @@ interface SheetLayout {
   outputDirectory: string;
 }
 
-const IMAGE_SHEET_LAYOUT: SheetLayout = {
-  thumbnailWidth: 360,
-  thumbnailHeight: 450,
-  columnCount: 5,
-  outputDirectory: DRAFT_DIRECTORY,
-};
 const GAP = 8;
 const LABEL_HEIGHT = 30;
 const BACKGROUND = '#d4d4d4';
@@ -36,11 +28,7 @@ async function createCell(imagePath: string, index: number, layout: SheetLayout)
 }
 
 /** Writes a labelled grid of imagePaths and returns its path. */
-export async function writeContactSheet(
-  imagePaths: string[],
-  name: string,
-  layout = IMAGE_SHEET_LAYOUT,
-): Promise<string> {
+export async function writeContactSheet(imagePaths: string[], name: string, layout: SheetLayout): Promise<string> {
   if (imagePaths.length === 0) throw new Error(`Contact sheet "${name}" matches no image.`);
   const width = GAP + Math.min(imagePaths.length, layout.columnCount) * (layout.thumbnailWidth + GAP);
   const height = GAP + Math.ceil(imagePaths.length / layout.columnCount) * (layout.thumbnailHeight + LABEL_HEIGHT);

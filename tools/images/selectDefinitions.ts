@@ -1,15 +1,4 @@
-import { createRequire } from 'node:module';
-import { globSync } from 'tinyglobby';
-
 import type { ImageDefinition } from './imageDefinition';
-
-const requireModule = createRequire(__filename);
-
-function loadDefinitions(): ImageDefinition[] {
-  const modulePaths = globSync('definitions/*/*.ts', { cwd: __dirname, absolute: true }).sort();
-  // A module without a default export holds parts that its sibling modules share.
-  return modulePaths.flatMap((modulePath): ImageDefinition[] => requireModule(modulePath).default ?? []);
-}
 
 function matchDefinitions(definitions: ImageDefinition[], selector: string): ImageDefinition[] {
   const exactMatches = definitions.filter(({ id }) => id === selector);
@@ -19,8 +8,7 @@ function matchDefinitions(definitions: ImageDefinition[], selector: string): Ima
 }
 
 /** Returns the definitions that selectors name. A selector is an image id or, failing that, an id prefix. */
-export function findDefinitions(selectors: string[]): ImageDefinition[] {
-  const definitions = loadDefinitions();
+export function selectDefinitions(definitions: ImageDefinition[], selectors: string[]): ImageDefinition[] {
   const matches = [...new Set(selectors.flatMap((selector) => matchDefinitions(definitions, selector)))];
   const duplicate = matches.find((match) => matches.some((other) => other !== match && other.id === match.id));
   if (duplicate) throw new Error(`Image id "${duplicate.id}" is defined more than once.`);
