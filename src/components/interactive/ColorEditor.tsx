@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePageState } from '@/hooks/usePageState';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { parseColorValues } from '@/lib/interactive/colorEditor';
 import { joinDetails } from '@/lib/text/joinDetails';
 
+import { HoldButton } from './ActionButton';
 import { CanvasFrame } from './CanvasFrame';
 import { ColorControls } from './ColorControls';
 import { ColorIsolation, ColorPicture } from './ColorPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { KeepButton } from './KeepButton';
-import { HoldButton, PageActions, ResetButton } from './PageActions';
+import { PageActions } from './PageActions';
 
 export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'color_editor'>): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,11 @@ export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'colo
   const aspectRatio = page.canvas.width / page.canvas.height;
   const values = pageState.state;
   const parts = joinDetails(...page.parts.map((part) => part.label[language]));
+
+  function renderPicture(size: Size): ReactNode {
+    return <ColorPicture page={page} values={values} size={size} />;
+  }
+
   return (
     <InteractiveLayout
       lesson={lesson}
@@ -28,20 +34,14 @@ export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'colo
       aspectRatio={aspectRatio}
       renderCanvas={(size) => (
         <CanvasFrame accessible role="img" aria-label={t('interactive.colorPicture', { parts })}>
-          <ColorPicture page={page} values={values} size={size} />
+          {renderPicture(size)}
           {isIsolated && <ColorIsolation page={page} values={values} size={size} />}
         </CanvasFrame>
       )}
     >
       <ColorControls page={page} values={values} onChange={pageState.previewState} onChangeEnd={pageState.saveState} />
-      <PageActions>
+      <PageActions pageState={pageState} result={{ lesson, aspectRatio, renderPicture }}>
         <HoldButton label={t('interactive.holdToIsolate')} isHeld={isIsolated} onChange={setIsIsolated} />
-        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
-        <KeepButton
-          lesson={lesson}
-          aspectRatio={aspectRatio}
-          renderPictures={(size) => [<ColorPicture key={page.id} page={page} values={values} size={size} />]}
-        />
       </PageActions>
     </InteractiveLayout>
   );

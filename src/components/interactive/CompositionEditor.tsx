@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '@/design/tokens';
 import { usePageState } from '@/hooks/usePageState';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
 import {
   createItem,
   MAX_ITEM_COUNT,
@@ -15,12 +16,12 @@ import { replaceAtIndex } from '@/lib/replaceAtIndex';
 import { showToast } from '@/lib/state/toastStore';
 
 import { Text } from '../ui/Text';
+import { ActionButton } from './ActionButton';
 import { CompositionCanvas } from './CompositionCanvas';
 import { CompositionPicture } from './CompositionPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
 import { ItemTools } from './ItemTools';
-import { KeepButton } from './KeepButton';
-import { ActionButton, PageActions, ResetButton } from './PageActions';
+import { PageActions } from './PageActions';
 import { PanelSelector } from './PanelSelector';
 import { SpriteTray } from './SpriteTray';
 
@@ -49,9 +50,8 @@ export function CompositionEditor({ lesson, page, editor }: InteractivePageProps
     setSelectedItemId(null);
   }
 
-  function resetPanels(): void {
-    pageState.resetState();
-    setSelectedItemId(null);
+  function renderPicture(size: Size, index: number): ReactNode {
+    return <CompositionPicture page={page} panelIndex={index} items={pageState.state[index]} size={size} />;
   }
 
   return (
@@ -93,23 +93,16 @@ export function CompositionEditor({ lesson, page, editor }: InteractivePageProps
         )}
       </View>
       {page.addableSpriteIds.length > 0 && <SpriteTray spriteIds={page.addableSpriteIds} onAdd={addItem} />}
-      <PageActions>
+      <PageActions
+        pageState={pageState}
+        result={{ lesson, aspectRatio, pictureCount: page.panels.length, renderPicture }}
+      >
         <ActionButton
           isRepeatable
           icon="corner-up-left"
           label={t('interactive.undo')}
           disabled={!pageState.canUndo}
           onPress={pageState.undoChange}
-        />
-        <ResetButton isChanged={pageState.isChanged} onReset={resetPanels} />
-        <KeepButton
-          lesson={lesson}
-          aspectRatio={aspectRatio}
-          renderPictures={(size) =>
-            pageState.state.map((panelItems, index) => (
-              <CompositionPicture key={index} page={page} panelIndex={index} items={panelItems} size={size} />
-            ))
-          }
         />
       </PageActions>
     </InteractiveLayout>

@@ -4,7 +4,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { durations, fixedColors, sizes, spacing } from '@/design/tokens';
+import { transitionTiming } from '@/design/motion';
+import { fixedColors, sizes, spacing } from '@/design/tokens';
 import type { Crop, Size } from '@/lib/catalogue/schemas/primitives';
 import { getCropCenter, transformCrop } from '@/lib/interactive/cropEditor';
 import { TRANSFORM_STEPS, type TransformStepName } from '@/lib/interactive/transform';
@@ -35,7 +36,7 @@ export function CropCanvas({ imageId, crop, size, onChangeEnd }: CropCanvasProps
   const gesture = useCropGesture(liveCrop, size, onChangeEnd);
 
   useEffect(() => {
-    liveCrop.set(withTiming(crop, { duration: durations.transition }));
+    liveCrop.set(withTiming(crop, transitionTiming));
   }, [crop, liveCrop]);
 
   const frameStyle = useAnimatedStyle(() => {

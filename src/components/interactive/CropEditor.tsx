@@ -10,11 +10,11 @@ import { changeAspectRatio, parseAspectRatio, parseCropState } from '@/lib/inter
 import { useImageAspectRatio } from '../ui/ContentImage';
 import { Reveal } from '../ui/Reveal';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { ActionButton } from './ActionButton';
 import { CropCanvas } from './CropCanvas';
 import { CropPicture } from './CropPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { KeepButton } from './KeepButton';
-import { ActionButton, PageActions, ResetButton } from './PageActions';
+import { PageActions } from './PageActions';
 
 export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_editor'>): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_
   const pageState = usePageState(editor, page.id, (storedState) => parseCropState(page, imageAspectRatio, storedState));
   const [isResultShown, setIsResultShown] = useState(false);
   const { aspectRatio, crop } = pageState.state;
+  const cropAspectRatio = parseAspectRatio(aspectRatio);
 
   function renderFrame(size: Size): ReactNode {
     return (
@@ -34,10 +35,14 @@ export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_
     );
   }
 
+  function renderPicture(size: Size): ReactNode {
+    return <CropPicture imageId={page.imageId} crop={crop} size={size} />;
+  }
+
   function renderResult(size: Size): ReactNode {
     return (
       <Reveal accessible role="img" aria-label={t('interactive.cropResult')} style={[styles.result, size]}>
-        <CropPicture imageId={page.imageId} crop={crop} size={fitSize(parseAspectRatio(aspectRatio), size)} />
+        {renderPicture(fitSize(cropAspectRatio, size))}
       </Reveal>
     );
   }
@@ -56,17 +61,11 @@ export function CropEditor({ lesson, page, editor }: InteractivePageProps<'crop_
         value={aspectRatio}
         onChange={(name) => pageState.saveState(changeAspectRatio(crop, name, imageAspectRatio))}
       />
-      <PageActions>
+      <PageActions pageState={pageState} result={{ lesson, aspectRatio: cropAspectRatio, renderPicture }}>
         <ActionButton
           icon={isResultShown ? 'crop' : 'eye'}
           label={t(isResultShown ? 'interactive.showFrame' : 'interactive.showResult')}
           onPress={() => setIsResultShown(!isResultShown)}
-        />
-        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
-        <KeepButton
-          lesson={lesson}
-          aspectRatio={parseAspectRatio(aspectRatio)}
-          renderPictures={(size) => [<CropPicture key={page.id} imageId={page.imageId} crop={crop} size={size} />]}
         />
       </PageActions>
     </InteractiveLayout>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { durations } from '@/design/tokens';
+import { transitionTiming } from '@/design/motion';
 import { playHaptic } from '@/hooks/haptics';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePageState } from '@/hooks/usePageState';
@@ -12,7 +12,7 @@ import { ContentImage, useImageAspectRatio } from '../ui/ContentImage';
 import { Slider } from '../ui/Slider';
 import { CanvasFrame } from './CanvasFrame';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { PageActions, ResetButton } from './PageActions';
+import { PageActions } from './PageActions';
 
 interface SequenceFrameProps {
   imageId: string;
@@ -23,7 +23,7 @@ interface SequenceFrameProps {
 /** The frames are stacked, and those below the current one stay opaque, so a cross-fade never shows the background. */
 function SequenceFrame({ imageId, index, currentIndex }: SequenceFrameProps): ReactNode {
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(index <= currentIndex ? 1 : 0, { duration: durations.transition }),
+    opacity: withTiming(index <= currentIndex ? 1 : 0, transitionTiming),
   }));
   return (
     <Animated.View aria-hidden={index !== currentIndex} style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -66,9 +66,7 @@ export function ImageSequence({ lesson, page, editor }: InteractivePageProps<'im
         onChange={previewFrame}
         onChangeEnd={pageState.saveState}
       />
-      <PageActions>
-        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
-      </PageActions>
+      <PageActions pageState={pageState} />
     </InteractiveLayout>
   );
 }

@@ -13,14 +13,15 @@ import { rejectAfterTimeout } from '@/lib/rejectAfterTimeout';
 import { showToast } from '@/lib/state/toastStore';
 import { useServices } from '@/services/ServicesContext';
 
-import { OffscreenPictures, type PictureRefs } from './OffscreenPictures';
-import { ActionButton } from './PageActions';
+import { ActionButton } from './ActionButton';
+import { OffscreenPictures, type OffscreenPicturesProps, type PictureRefs } from './OffscreenPictures';
 
-interface KeepButtonProps {
+export interface PageResult {
   lesson: Lesson;
   aspectRatio: number;
-  /** Returns one picture for each photo to keep, in order. */
-  renderPictures(size: Size): ReactNode[];
+  /** Each picture becomes one photo. The default is 1. */
+  pictureCount?: number;
+  renderPicture(size: Size, index: number): ReactNode;
 }
 
 const PHOTO_LONG_SIDE_PIXELS = 1600;
@@ -34,15 +35,15 @@ function getPictureSize(aspectRatio: number): Size {
 }
 
 /** Adds a page's result to the lesson's photos. It captures a copy that has no handles and a fixed resolution. */
-export function KeepButton({ lesson, aspectRatio, renderPictures }: KeepButtonProps): ReactNode {
+export function KeepButton({ lesson, aspectRatio, pictureCount = 1, renderPicture }: PageResult): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const [request, setRequest] = useState<{ pictures: ReactNode[]; onReady(pictureRefs: PictureRefs): void } | null>(
-    null,
-  );
+  const [request, setRequest] = useState<OffscreenPicturesProps | null>(null);
 
   const keepPhotos = useMutation({
-    async mutationFn(pictures: ReactNode[]) {
+    async mutationFn() {
+      const size = getPictureSize(aspectRatio);
+      const pictures = Array.from({ length: pictureCount }, (_, index) => renderPicture(size, index));
       const pictureRefs = await rejectAfterTimeout(
         new Promise<PictureRefs>((onReady) => setRequest({ pictures, onReady })),
         RENDER_TIMEOUT_MS,
@@ -54,20 +55,21 @@ export function KeepButton({ lesson, aspectRatio, renderPictures }: KeepButtonPr
       }
       await addLessonPhotos(services, lesson, sources);
     },
-    onSuccess(_result, pictures) {
+    onSuccess() {
       playHaptic('success');
-      showToast(t('interactive.kept', { count: pictures.length }));
+      showToast(t('interactive.kept', { count: pictureCount }));
     },
     onSettled: () => setRequest(null),
   });
 
   return (
     <>
+      {/* The spinner replaces the label, because a wider button could wrap the row and resize the canvas. */}
       <ActionButton
-        label={t('interactive.keep')}
+        label={keepPhotos.isPending ? '' : t('interactive.keep')}
         aria-label={t('interactive.keepAsPhoto')}
-        disabled={keepPhotos.isPending}
-        onPress={() => keepPhotos.mutate(renderPictures(getPictureSize(aspectRatio)))}
+        isLoading={keepPhotos.isPending}
+        onPress={() => keepPhotos.mutate()}
       />
       {request && <OffscreenPictures {...request} />}
     </>

@@ -5,7 +5,7 @@ import { PendingImageCountContext } from './PictureImage';
 
 export type PictureRefs = RefObject<View | null>[];
 
-interface OffscreenPicturesProps {
+export interface OffscreenPicturesProps {
   pictures: readonly ReactNode[];
   /** Called when the pictures are laid out and all of their images are displayed. */
   onReady(pictureRefs: PictureRefs): void;

@@ -2,14 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePageState } from '@/hooks/usePageState';
+import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { applyTypographyValues, getControlValue, parseTypographyValues } from '@/lib/interactive/typographyEditor';
 import { replaceAtIndex } from '@/lib/replaceAtIndex';
 
+import { HoldButton } from './ActionButton';
 import { CanvasFrame } from './CanvasFrame';
 import { ControlGrid, MAX_CONTROL_ROW_COUNT } from './ControlGrid';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
-import { KeepButton } from './KeepButton';
-import { HoldButton, PageActions, ResetButton } from './PageActions';
+import { PageActions } from './PageActions';
 import { TypographyField } from './TypographyField';
 import { TypographyPicture } from './TypographyPicture';
 
@@ -30,6 +31,11 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
       onChangeEnd={(value) => pageState.saveState(replaceAtIndex(pageState.state, index, value))}
     />
   ));
+
+  function renderPicture(size: Size): ReactNode {
+    return <TypographyPicture page={page} blocks={blocks} size={size} />;
+  }
+
   return (
     <InteractiveLayout
       lesson={lesson}
@@ -37,19 +43,13 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
       aspectRatio={aspectRatio}
       renderCanvas={(size) => (
         <CanvasFrame accessible>
-          <TypographyPicture page={page} blocks={isComparing ? page.blocks : blocks} size={size} />
+          {isComparing ? <TypographyPicture page={page} blocks={page.blocks} size={size} /> : renderPicture(size)}
         </CanvasFrame>
       )}
     >
       {hasTwoColumns ? <ControlGrid controls={fields} /> : fields}
-      <PageActions>
+      <PageActions pageState={pageState} result={{ lesson, aspectRatio, renderPicture }}>
         <HoldButton label={t('interactive.holdToCompare')} isHeld={isComparing} onChange={setIsComparing} />
-        <ResetButton isChanged={pageState.isChanged} onReset={pageState.resetState} />
-        <KeepButton
-          lesson={lesson}
-          aspectRatio={aspectRatio}
-          renderPictures={(size) => [<TypographyPicture key={page.id} page={page} blocks={blocks} size={size} />]}
-        />
       </PageActions>
     </InteractiveLayout>
   );
