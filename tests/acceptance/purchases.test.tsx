@@ -7,8 +7,8 @@ import { seedAnsweredLesson } from '../../dev/seed/lessons';
 import { playLesson } from '../utils/playLesson';
 import { pressButton, pressControl, renderApp, typeText } from '../utils/renderApp';
 
-function queryPaywall() {
-  return screen.queryByRole('heading', { name: 'Keep looking' });
+function getPaywallHeading() {
+  return screen.getByRole('heading', { name: 'Keep looking' });
 }
 
 describe('acceptance 1: the free trial ends after day 3', () => {
@@ -21,7 +21,7 @@ describe('acceptance 1: the free trial ends after day 3', () => {
       await pressButton('Done for today');
     }
     await pressButton(/^Day 4 · /);
-    expect(queryPaywall()).toBeOnTheScreen();
+    expect(getPaywallHeading()).toBeOnTheScreen();
   });
 });
 
@@ -38,7 +38,7 @@ describe('acceptance 2: a paid course is locked and the free tabs are not', () =
   }
 
   test('day 1 of the colour course opens the paywall', () => {
-    expect(queryPaywall()).toBeOnTheScreen();
+    expect(getPaywallHeading()).toBeOnTheScreen();
   });
 
   test('a case opens', async () => {

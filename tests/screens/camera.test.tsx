@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { listDrafts } from '@/lib/journal/draftRepository';
 
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
-import { advanceTimers, pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { performAccessibilityAction } from '../utils/accessibilityActions';
+import { pressButton, pressControl, renderApp } from '../utils/renderApp';
 
 async function openViewfinder(...faults) {
   const environment = await renderApp('/camera');
@@ -21,34 +22,43 @@ test('a photo takes the format and effect of the viewfinder', async () => {
   expect(await listDrafts(services.database)).toMatchObject([{ format: 'square', effect: 'warm' }]);
 });
 
-test('Retake discards the photo and returns to the viewfinder', async () => {
-  const { fileStore } = await openViewfinder();
-  await pressButton('Take photo');
-  await pressButton('Retake');
-  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
-  expect(await fileStore.listFiles('media')).toEqual([]);
+describe('Retake', () => {
+  let fileStore;
+
+  beforeEach(async () => {
+    ({ fileStore } = await openViewfinder());
+    await pressButton('Take photo');
+    await pressButton('Retake');
+  });
+
+  test('returns to the viewfinder', () => {
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test('deletes the photo', async () => {
+    expect(await fileStore.listFiles('media')).toEqual([]);
+  });
 });
 
 test('a screen reader can zoom the photo inside the frame', async () => {
   const { services } = await openViewfinder();
   await pressButton('Take photo');
-  fireEvent(screen.getByLabelText('Photo inside the stamp'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'zoomIn' },
-  });
-  await advanceTimers();
+  await performAccessibilityAction('Photo inside the stamp', 'zoomIn');
   expect(await listDrafts(services.database)).toMatchObject([{ crop: { width: 0.8 } }]);
 });
 
-test('a failed capture shows a message', async () => {
-  await openViewfinder('captureFailed');
+test.each([
+  ['captureFailed', /didn’t take that photo/],
+  ['lowStorage', /out of storage/],
+])('a capture with the fault %s shows its message', async (fault, expectedText) => {
+  await openViewfinder(fault);
   await pressButton('Take photo');
-  expect(screen.getByRole('alert')).toHaveTextContent(/didn’t take that photo/);
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
 
 test('a photo taken with low storage can be kept with Retry', async () => {
   const { faults } = await openViewfinder('lowStorage');
   await pressButton('Take photo');
-  expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   faults.clear();
   await pressButton('Retry');
   expect(screen.getByRole('button', { name: 'Save to journal' })).toBeOnTheScreen();

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { listDrafts } from '@/lib/journal/draftRepository';
 import { listEntries } from '@/lib/journal/entryRepository';
 
 import { catalogue } from '../../dev/node/contentLoader';
+import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
+import { seedEntry } from '../../dev/seed/journal';
 import { pressButton, pressControl, renderApp } from '../utils/renderApp';
+
+const [designCase] = catalogue.listCases();
 
 describe('the Pattern filter', () => {
   beforeEach(async () => {
@@ -11,8 +16,11 @@ describe('the Pattern filter', () => {
     await pressControl('radio', 'Pattern');
   });
 
-  test('hides the other categories', () => {
-    expect(screen.queryAllByRole('button', { name: /, (Object|Photography|Layout)$/ })).toEqual([]);
+  test('shows only its category', () => {
+    const shownCategories = ['Object', 'Pattern', 'Photography', 'Layout'].filter(
+      (category) => screen.queryAllByRole('button', { name: new RegExp(`, ${category}$`) }).length > 0,
+    );
+    expect(shownCategories).toEqual(['Pattern']);
   });
 
   test('is still selected after a case is opened and closed', async () => {
@@ -24,7 +32,6 @@ describe('the Pattern filter', () => {
 });
 
 describe('a case, with no entitlement', () => {
-  const [designCase] = catalogue.listCases();
   const [firstParagraph] = designCase.breakdown.en.split('\n\n');
   let environment;
 
@@ -53,4 +60,20 @@ describe('a case, with no entitlement', () => {
       { sourceCaseId: designCase.id, note: expect.stringContaining(designCase.tryPrompt.en) },
     ]);
   });
+
+  test('leaves no prefilled note for the next photo when its camera is closed', async () => {
+    for (const name of ['Save to journal', 'Continue', 'Close', 'Back']) await pressButton(name);
+    await pressControl('tab', 'Camera');
+    await pressButton('Take photo');
+    expect(await listDrafts(environment.services.database)).toMatchObject([{ sourceCaseId: null, note: '' }]);
+  });
+});
+
+test('a stamp links to its case, which lists that stamp', async () => {
+  const environment = createNodeEnvironment();
+  const entry = await seedEntry(environment, { note: 'My own try', sourceCaseId: designCase.id });
+  await seedEntry(environment, { note: 'Unrelated' });
+  await renderApp(`/entry/${entry.id}`, environment);
+  await pressButton(/^From the case/);
+  expect(screen.getByRole('button', { name: / · Today$/ })).toHaveTextContent('My own try');
 });

@@ -9,7 +9,7 @@ import { pressButton, renderApp, typeText } from '../utils/renderApp';
 const { dayCount } = catalogue.findCourse('general');
 const IN_PROGRESS_TEXT = `Learning to see · Day 3/${dayCount}`;
 
-test('a search without a match suggests subjects', async () => {
+test('a search without a match says so', async () => {
   await renderApp();
   await typeText('Search courses', 'zebra');
   expect(screen.getByRole('heading', { name: 'No course matches that' })).toBeOnTheScreen();

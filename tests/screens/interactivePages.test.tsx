@@ -9,6 +9,7 @@ import { findLessonRecord } from '@/lib/progress/lessonRecordRepository';
 
 import { createContentLoader } from '../../dev/node/contentLoader';
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
+import { performAccessibilityAction } from '../utils/accessibilityActions';
 import {
   colorPage,
   compositionPage,
@@ -32,11 +33,6 @@ function openPage(page) {
   const environment = createNodeEnvironment();
   environment.services.catalogue = createCatalogue(Object.assign(loadFixtureContent, { keys: loadContent.keys }));
   return renderApp(LESSON_PATH, environment);
-}
-
-async function performAccessibilityAction(label, actionName) {
-  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTimers();
 }
 
 describe.each([
@@ -67,7 +63,7 @@ describe.each([
   });
 });
 
-test('a slider drag saves once, when it ends', async () => {
+test('a slider drag saves only its final value', async () => {
   const { services } = await openPage(typographyPage);
   fireEvent(screen.getByLabelText('Title size'), 'layout', { nativeEvent: { layout: { width: 300 } } });
   await advanceTimers();
@@ -174,7 +170,7 @@ describe('Keep', () => {
     expect(await screen.findByText('Kept with this lesson’s photos')).toBeOnTheScreen();
   });
 
-  test('reports an image that never displays, and can be tried again', async () => {
+  test('times out if an image never displays', async () => {
     await openPage(cropPage);
     await pressKeep();
     await advanceTimers(10_000);

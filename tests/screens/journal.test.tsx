@@ -23,14 +23,22 @@ describe('a draft', () => {
     await pressButton(/unfinished stamp/);
   });
 
-  test('is offered again after a failed save and a process kill', async () => {
-    await typeText('Note', 'Half a thought');
-    environment.faults.add('diskFull');
-    await pressButton('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
-    await relaunchApp(environment, '/journal');
-    await pressButton(/unfinished stamp/);
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  describe('whose save fails', () => {
+    beforeEach(async () => {
+      await typeText('Note', 'Half a thought');
+      environment.faults.add('diskFull');
+      await pressButton('Save');
+    });
+
+    test('shows the error', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+    });
+
+    test('is offered again after a process kill', async () => {
+      await relaunchApp(environment, '/journal');
+      await pressButton(/unfinished stamp/);
+      expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+    });
   });
 
   test('cannot be saved with a tag that is too long', async () => {

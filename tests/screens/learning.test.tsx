@@ -62,7 +62,6 @@ describe('Taste after choosing hard, hard and soft light', () => {
   });
 
   test('is shared as a card', async () => {
-    await environment.getSampleImageUri(0);
     await pressButton('Share: Light');
     await pressButton('Share this card');
     expect(environment.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);
@@ -72,10 +71,10 @@ describe('Taste after choosing hard, hard and soft light', () => {
 describe('Words after day 3', () => {
   beforeEach(() => seedAnsweredLesson(environment.services, 'general', 3, { status: 'completed' }));
 
-  test('a search hides the other terms', async () => {
+  test('a search shows only the matching term', async () => {
     await openSection('Words');
     await typeText('Search words', '硬光');
-    expect(screen.queryByText('soft light')).toBeNull();
+    expect(['hard light', 'soft light'].filter((name) => screen.queryByText(name))).toEqual(['hard light']);
   });
 
   test('a term links to its day', async () => {
@@ -115,12 +114,10 @@ test('a case and its lesson link to each other', async () => {
   expect(screen.getByRole('button', { name: /^Learning to see · Day 1,/ })).toBeOnTheScreen();
 });
 
-test.each(['Works you made', 'Images you chose', 'Words you now have'])(
-  'the summary of a finished course has "%s"',
-  async (name) => {
-    await seedCompletedDays(environment.services, 'general', 21);
-    await seedWork(environment);
-    await renderApp('/course/general/summary', environment);
-    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
-  },
-);
+test('the summary of a finished course has sections for works, images and words', async () => {
+  await seedCompletedDays(environment.services, 'general', 21);
+  await seedWork(environment);
+  await renderApp('/course/general/summary', environment);
+  const sectionTitles = ['Works you made', 'Images you chose', 'Words you now have'];
+  expect(sectionTitles.filter((name) => screen.queryByRole('heading', { name }))).toEqual(sectionTitles);
+});

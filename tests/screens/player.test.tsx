@@ -75,7 +75,7 @@ describe('an unanswered question', () => {
 describe('the reflection', () => {
   beforeEach(() => openLesson({ stepId: 'reflection' }));
 
-  test('offers to finish without the remaining steps', async () => {
+  test('can finish the lesson without the remaining steps', async () => {
     await pressButton('Finish');
     expect(await screen.findByText('Day 1 complete')).toBeOnTheScreen();
   });

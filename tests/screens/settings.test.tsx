@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { createBackupBytes } from '../../dev/node/backupTasks';
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
-import { seedEntry } from '../../dev/seed/journal';
+import { seedEntry, seedLongJournal } from '../../dev/seed/journal';
 import { pressButton, pressControl, relaunchApp, renderApp } from '../utils/renderApp';
 
 let environment, entry;
@@ -39,6 +39,7 @@ test.each([
   ['Yes, I saved it', /Last backup 9 Jan 2027/],
   ['Close', /No backup yet/],
 ])('answering "%s" after a backup shows %s', async (answer, expectedText) => {
+  environment.clock.setTime(new Date(2027, 0, 9, 12).toISOString());
   await pressButton(/^Backup now/);
   await pressButton(answer);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -76,7 +77,7 @@ describe('the confirmation of a restore', () => {
 });
 
 test('the journal’s backup reminder can be dismissed', async () => {
-  for (let index = 0; index < 19; index += 1) await seedEntry(environment);
+  await seedLongJournal(environment, 19);
   await relaunchApp(environment, '/journal');
   await pressButton('Dismiss backup reminder');
   expect(screen.queryByRole('button', { name: 'Back up' })).toBeNull();

@@ -41,13 +41,17 @@ test('Retry opens the app after the database failed to open', async () => {
   expect(await screen.findByText('Start your first course')).toBeOnTheScreen();
 });
 
-test('a render error shows the error screen', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
-  const environment = createNodeEnvironment();
-  const listCourses = () => {
-    throw new Error('injected failure');
-  };
-  environment.services.catalogue = { ...environment.services.catalogue, listCourses };
-  await renderApp('/', environment);
-  expect(await screen.findByRole('heading', { name: 'Something stopped working' })).toBeOnTheScreen();
+describe('a render error', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => console.error.mockRestore());
+
+  test('shows the error screen', async () => {
+    const environment = createNodeEnvironment();
+    const listCourses = () => {
+      throw new Error('injected failure');
+    };
+    environment.services.catalogue = { ...environment.services.catalogue, listCourses };
+    await renderApp('/', environment);
+    expect(await screen.findByRole('heading', { name: 'Something stopped working' })).toBeOnTheScreen();
+  });
 });

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getWork, listWorkVersions } from '@/lib/works/workRepository';
 
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
 import { seedAnsweredLesson } from '../../dev/seed/lessons';
 import { seedWork } from '../../dev/seed/works';
-import { advanceTimers, pressButton, relaunchApp, renderApp, typeText } from '../utils/renderApp';
+import { performAccessibilityAction } from '../utils/accessibilityActions';
+import { pressButton, relaunchApp, renderApp, typeText } from '../utils/renderApp';
 
 const LESSON_ID = 'general-v1-day-3';
 let environment;
@@ -52,10 +53,7 @@ describe('the editor of a work with two versions', () => {
   });
 
   test('reorders with an accessibility action', async () => {
-    fireEvent(screen.getByLabelText('Image 1 of 4'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveLater' },
-    });
-    await advanceTimers();
+    await performAccessibilityAction('Image 1 of 4', 'moveLater');
     const { draft, currentVersion } = await getWork(environment.services.database, LESSON_ID);
     expect(draft.images[1]).toEqual(currentVersion.images[0]);
   });
@@ -84,6 +82,6 @@ describe('the editor of a work with two versions', () => {
     environment.faults.add('lowStorage');
     await pressButton('Export');
     await pressButton(/^PDF/);
-    expect(screen.getByRole('alert')).toHaveTextContent(/storage|space/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   });
 });
