@@ -1,6 +1,6 @@
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  roots: ['src', 'dev', 'tests'].map((directory) => `<rootDir>/${directory}`),
+  roots: ['src', 'dev', 'tests', 'tools'].map((directory) => `<rootDir>/${directory}`),
 };
 
 function createPlatformProject(platform, testMatch) {
@@ -31,7 +31,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src/lib,dev,tests/content,tests/release}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src/lib,dev,tools,tests/content,tests/release}/**/*.test.ts'],
     },
     createPlatformProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/{src,tests/screens}/**/*.test.{ts,tsx}']),
     createPlatformProject('android', [ACCEPTANCE_TESTS]),

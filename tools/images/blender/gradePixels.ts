@@ -2,7 +2,9 @@ import { mapRange } from '../mapRange';
 import type { Grade } from '../scene/types';
 
 const MIDDLE_GREY = 0.18;
+/** Values above this are compressed towards 1. */
 const SHOULDER_START = 0.55;
+/** Values of this order are darkened, which deepens shadows. */
 const TOE_WIDTH = 0.012;
 /** 0 keeps the hue and saturation of highlights exactly. 1 lets them fade to white, as on film. */
 const HIGHLIGHT_FADE = 0.6;
@@ -14,6 +16,7 @@ function applyToneCurve(light: number): number {
   return value < SHOULDER_START ? value : 1 - headroom ** 2 / (value - SHOULDER_START + headroom);
 }
 
+/** The sRGB transfer function, sampled over [0, 1] and scaled to 8 bits. */
 const SRGB_TABLE = mapRange(
   2 ** 14,
   (_, value) => 255 * (value <= 0.0031308 ? 12.92 * value : 1.055 * value ** (1 / 2.4) - 0.055),
@@ -25,7 +28,7 @@ function encodeSrgb(value: number): number {
 
 /** Converts linear, premultiplied RGBA to 8-bit sRGB with straight alpha. */
 export function gradePixels(pixels: Float32Array, grade: Grade): Uint8ClampedArray {
-  const { exposure = 0, contrast = 1, saturation = 1, viewTransform = 'photographic' } = grade;
+  const { exposure = 0, contrast = 1, saturation = 1 } = grade;
   const exposureGain = 2 ** exposure;
   const output = new Uint8ClampedArray(pixels.length);
   const color = new Float64Array(3);
@@ -42,7 +45,7 @@ export function gradePixels(pixels: Float32Array, grade: Grade): Uint8ClampedArr
     for (let channel = 0; channel < 3; channel++) {
       const value = color[channel];
       const tonedValue = value * peakGain * (1 - HIGHLIGHT_FADE) + applyToneCurve(value) * HIGHLIGHT_FADE;
-      output[offset + channel] = encodeSrgb(viewTransform === 'standard' ? value : tonedValue);
+      output[offset + channel] = encodeSrgb(tonedValue);
     }
     output[offset + 3] = alpha * 255;
   }

@@ -13,9 +13,9 @@ const TILE_RESOLUTION = 768;
 function bakeTile(tile: Tile, resolution: number): Promise<Buffer> {
   const pixels = new Uint8ClampedArray(resolution ** 2 * 3);
   for (let index = 0; index < resolution ** 2; index++) {
-    const values = tile((index % resolution) / resolution, Math.floor(index / resolution) / resolution);
-    pixels[index * 3] = values[0] * 255;
-    pixels[index * 3 + 1] = values[1] * 255;
+    const [mix, height] = tile((index % resolution) / resolution, Math.floor(index / resolution) / resolution);
+    pixels[index * 3] = mix * 255;
+    pixels[index * 3 + 1] = height * 255;
   }
   const raw = { width: resolution, height: resolution, channels: 3 } as const;
   return sharp(pixels, { raw }).png({ compressionLevel: 0 }).toBuffer();
@@ -26,15 +26,17 @@ export async function serializeMaterials(materials: Material[], context: RenderC
   const tileResolution = Math.round(TILE_RESOLUTION * context.scale);
   const pathBySource = new Map<Tile | string, string>();
 
-  async function writeOnce(source: Tile | string, createImage: () => Promise<Buffer>): Promise<string> {
-    const imagePath = pathBySource.get(source) ?? path.join(context.tempDirectory, `texture${pathBySource.size}.png`);
-    if (!pathBySource.has(source)) await writeFile(imagePath, await createImage());
+  async function writeImageOnce(source: Tile | string, createImage: () => Promise<Buffer>): Promise<string> {
+    const existingPath = pathBySource.get(source);
+    if (existingPath) return existingPath;
+    const imagePath = path.join(context.tempDirectory, `texture${pathBySource.size}.png`);
+    await writeFile(imagePath, await createImage());
     pathBySource.set(source, imagePath);
     return imagePath;
   }
 
   function writeTexture({ markup, size }: Texture): Promise<string> {
-    return writeOnce(markup, () => rasterizeMarkup(markup, { size, transparent: true }, { ...context, scale: 1 }));
+    return writeImageOnce(markup, () => rasterizeMarkup(markup, { size, transparent: true }, { ...context, scale: 1 }));
   }
 
   const serializedMaterials: object[] = [];
@@ -45,13 +47,9 @@ export async function serializeMaterials(materials: Material[], context: RenderC
       secondColor: parseLinearColor(secondColor),
       pattern: pattern && {
         ...pattern,
-        path: await writeOnce(pattern.tile, () => bakeTile(pattern.tile, tileResolution)),
+        path: await writeImageOnce(pattern.tile, () => bakeTile(pattern.tile, tileResolution)),
       },
-      texture: texture && {
-        repeat: texture.repeat ?? [1, 1],
-        isCutout: texture.isCutout,
-        path: await writeTexture(texture),
-      },
+      texture: texture && { repeat: texture.repeat ?? [1, 1], path: await writeTexture(texture) },
     });
   }
   return serializedMaterials;

@@ -6,7 +6,7 @@ import { getVertices } from '../scene/geometry';
 import { composeMatrix } from '../scene/transforms';
 import type { LightNode, Material, MeshNode, SceneNode } from '../scene/types';
 
-interface Leaf {
+interface FlattenedNode {
   node: MeshNode | LightNode;
   matrix: Matrix4;
 }
@@ -32,7 +32,7 @@ class Registry<Item> {
   }
 }
 
-function flattenNode(node: SceneNode, parentMatrix: Matrix4): Leaf[] {
+function flattenNode(node: SceneNode, parentMatrix: Matrix4): FlattenedNode[] {
   const matrix = parentMatrix.clone().multiply(composeMatrix(node));
   return node.kind === 'group' ? node.children.flatMap((child) => flattenNode(child, matrix)) : [{ node, matrix }];
 }
@@ -67,6 +67,7 @@ export function serializeNodes(nodes: SceneNode[]): SerializedNodes {
   const meshes = new Registry<object>();
   const geometryIndexById = new Map<string, number>();
 
+  /** Separate geometries with equal contents share one index. */
   function registerGeometry(geometry: BufferGeometry, hasGrain: boolean): number {
     const id = `${geometry.uuid} ${hasGrain}`;
     let index = geometryIndexById.get(id);
@@ -78,19 +79,16 @@ export function serializeNodes(nodes: SceneNode[]): SerializedNodes {
     return index;
   }
 
-  function registerMesh({
-    geometry,
-    material,
-    thickness,
-    bevelRadius,
-    subdivisionLevel,
-    smoothAngle = 40,
-  }: MeshNode): number {
+  function registerMaterial(material: Material): number {
+    // JSON omits functions, so the key needs the tile's index as well.
     const tile = material.pattern?.tile;
-    const materialIndex = materials.getIndex(
-      JSON.stringify([material, tiles.getIndex(tile, () => tile)]),
-      () => material,
-    );
+    const tileIndex = tiles.getIndex(tile, () => tile);
+    return materials.getIndex(JSON.stringify([material, tileIndex]), () => material);
+  }
+
+  function registerMesh(node: MeshNode): number {
+    const { geometry, material, thickness, bevelRadius, subdivisionLevel, smoothAngle = 40 } = node;
+    const materialIndex = registerMaterial(material);
     const geometryIndex = registerGeometry(geometry, material.pattern?.projection === 'grain');
     const mesh = { geometryIndex, materialIndex, thickness, bevelRadius, subdivisionLevel, smoothAngle };
     return meshes.getIndex(JSON.stringify(mesh), () => mesh);

@@ -31,9 +31,9 @@ export async function writeImage(
 ): Promise<number> {
   await mkdir(DRAFT_DIRECTORY, { recursive: true });
   await mkdir(path.dirname(outputPath), { recursive: true });
-  const partialPath = path.join(DRAFT_DIRECTORY, `${process.pid}.partial`);
+  const tempPath = path.join(DRAFT_DIRECTORY, `${process.pid}.partial`);
   const encodedImage = await (lossless ? sharp(image).webp({ lossless }).toBuffer() : encodeLossyImage(image, quality));
-  await writeFile(partialPath, encodedImage);
-  await rename(partialPath, outputPath);
+  await writeFile(tempPath, encodedImage);
+  await rename(tempPath, outputPath);
   return encodedImage.length;
 }

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createGroup, repeatNode } from '../scene/nodes';
-import { getPolarPoint, parsePoints2 } from '../scene/points';
+import { createRectangleOutline } from '../scene/outlines';
 import { createBox, createExtrusion, createTube } from '../scene/primitives';
 import { offsetPoint } from '../scene/transforms';
 import type { GroupNode, Material, MeshNode, Point2, Point3 } from '../scene/types';
@@ -34,19 +34,9 @@ export function createHandrail(stepCount: number, material: Material): GroupNode
   ]);
 }
 
-/** The outline of a round-headed opening that stands on z = 0, for createExtrusion. */
-export function createArchOutline(width: number, height: number, centerX = 0): Point2[] {
-  const radius = width / 2;
-  const arc = mapRange(33, (_, fraction): Point2 => {
-    const [x, z] = getPolarPoint(radius, fraction * 180);
-    return [centerX + x, height - radius + z];
-  });
-  return [[centerX + radius, 0], ...arc, [centerX - radius, 0]];
-}
-
 /** A centred wall from y = 0 to y = depth, with [x, z] openings. It starts 1 m below z = 0. */
 export function createPiercedWall([width, depth, height]: Point3, openings: Point2[][], material: Material): MeshNode {
-  const outline = parsePoints2(`${-width / 2},-1 ${width / 2},-1 ${width / 2},${height} ${-width / 2},${height}`, 'm');
+  const outline = createRectangleOutline(width, [-1, height]);
   // The offset keeps the sill of an opening at z = 0 below the ground plane.
   return createExtrusion(outline, depth, material, { holes: openings, position: [0, 0, -0.005] });
 }

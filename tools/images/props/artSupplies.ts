@@ -1,24 +1,20 @@
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createLatheGeometry, createSurfaceGeometry } from '../scene/geometry';
+import { createSurfaceGeometry } from '../scene/geometry';
 import { createGlaze, createMetal, createPaint, createStone, createWood } from '../scene/materials';
 import { createGroup, createMesh } from '../scene/nodes';
 import { sampleNoise } from '../scene/noise';
-import { getPolarPoint, parsePoints2 } from '../scene/points';
-import { createCylinder, createLathe, createSphere } from '../scene/primitives';
-import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
+import { getPolarPoint } from '../scene/points';
+import { createCylinder, createFacetedLathe, createLathe, createSphere } from '../scene/primitives';
+import type { Color, GroupNode } from '../scene/types';
 import { createVessel } from './vessels';
-
-function createPencilSection(profile: string, sideCount: number, material: Material): MeshNode {
-  return createMesh(createLatheGeometry(parsePoints2(profile, 'mm'), sideCount), material);
-}
 
 /** 12 cm long. Its point is at the origin, and it lies along +X. */
 export function createColoredPencil(color: Color): GroupNode {
   const sections = [
-    createPencilSection('0,0 0.4,0.2 1.8,7', 24, createPaint(color, 0.7)),
-    createPencilSection('1.8,7 3.9,19 3,21', 24, createWood('#f0d2a6', 0.05)),
-    createPencilSection('3.3,16.5 4.5,19.5 4.5,120 0,120', 6, { ...createPaint(color), specular: 0.2 }),
+    createFacetedLathe('0,0 0.4,0.2 1.8,7', 24, createPaint(color, 0.7)),
+    createFacetedLathe('1.8,7 3.9,19 3,21', 24, createWood('#f0d2a6', 0.05)),
+    createFacetedLathe('3.3,16.5 4.5,19.5 4.5,120 0,120', 6, { ...createPaint(color), specular: 0.2 }),
   ];
   return createGroup(sections, { position: [0, 0, 0.0039], rotation: [0, 90, 0] });
 }

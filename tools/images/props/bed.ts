@@ -5,7 +5,8 @@ import type { GroupNode, Material } from '../scene/types';
 import { createCoverlet, createCushion } from './softFurnishings';
 
 /** A double bed, 1.5 m wide and 2.05 m long, with its head against a wall at y = 0. The duvet is 0.52 m high. */
-export function createBed(duvet: Material, pillowcase: Material, wood = createWood('#b98a58')): GroupNode {
+export function createBed(duvet: Material, pillowcase: Material): GroupNode {
+  const wood = createWood('#b98a58');
   const pillow = createCushion(0.66, pillowcase, {
     position: [0.35, -0.44, 0.5],
     rotation: [-48, 0, 0],

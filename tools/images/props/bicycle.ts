@@ -1,5 +1,5 @@
 import { createMatte, createMetal, createPaint } from '../scene/materials';
-import { createGroup, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
+import { createGroup, mirrorNodes, placeNode, repeatNode, repeatRadially } from '../scene/nodes';
 import { createBox, createCylinder, createHoop, createRods, createSphere } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
 
@@ -33,13 +33,11 @@ function createDrivetrain(): GroupNode {
 export function createBicycle(color: Color): GroupNode {
   const paint = createPaint(color, 0.3);
   const wicker = createMatte('#c29a5c');
-  const side = createGroup([
-    createRods('-0.56,0.05,0.35 -0.1,0.02,0.29; -0.56,0.05,0.35 -0.27,0.015,0.8', 0.01, paint),
-    createRods('0.41,0.03,0.73 0.49,0.05,0.46 0.56,0.05,0.35', 0.012, paint),
-    createRods('0.33,0,1.02 0.36,0.1,1.03 0.3,0.22,1.06 0.2,0.25,1.05', 0.011, STEEL),
-    createRods('0.22,0.25,1.052 0.1,0.26,1.04', 0.016, LEATHER),
-    createRods('-0.29,0.04,0.75 -0.8,0.06,0.75; -0.74,0.06,0.75 -0.56,0.05,0.35', 0.005, STEEL),
-  ]);
+  const stays = createRods('-0.56,0.05,0.35 -0.1,0.02,0.29; -0.56,0.05,0.35 -0.27,0.015,0.8', 0.01, paint);
+  const fork = createRods('0.41,0.03,0.73 0.49,0.05,0.46 0.56,0.05,0.35', 0.012, paint);
+  const handlebar = createRods('0.33,0,1.02 0.36,0.1,1.03 0.3,0.22,1.06 0.2,0.25,1.05', 0.011, STEEL);
+  const grip = createRods('0.22,0.25,1.052 0.1,0.26,1.04', 0.016, LEATHER);
+  const rack = createRods('-0.29,0.04,0.75 -0.8,0.06,0.75; -0.74,0.06,0.75 -0.56,0.05,0.35', 0.005, STEEL);
   const basket = createGroup([
     createCylinder(0.125, 0.17, createMatte('#7d5d33')),
     repeatNode(createHoop(0.128, 0.008, wicker), 10, [0, 0, 0.02]),
@@ -48,8 +46,7 @@ export function createBicycle(color: Color): GroupNode {
   return createGroup([
     createWheel(-0.56, paint, 30),
     createWheel(0.56, paint, 50),
-    side,
-    createGroup([side], { scale: [1, -1, 1] }),
+    mirrorNodes([stays, fork, handlebar, grip, rack], 'y'),
     createRods('-0.1,0,0.29 -0.28,0,0.84; -0.27,0,0.8 0.375,0,0.85', 0.018, paint),
     createRods('-0.1,0,0.29 0.4,0,0.76; 0.415,0,0.71 0.36,0,0.9', 0.02, paint),
     createRods('-0.28,0,0.84 -0.31,0,0.94; 0.36,0,0.9 0.33,0,1.02', 0.012, STEEL),

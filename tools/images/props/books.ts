@@ -39,9 +39,12 @@ export function createBookRow(colors: Color[], seed = 1): GroupNode {
   let x = 0;
   return createGroup(
     colors.map((color) => {
-      const size: Point3 = [random(0.19, 0.25), random(0.14, 0.16), random(0.02, 0.039)];
-      x += size[2] + 0.0005;
-      return createGroup([createBook(size, color)], { position: [x, 0, size[0] / 2], rotation: [0, -90, 0] });
+      const [length, width, thickness] = [random(0.19, 0.25), random(0.14, 0.16), random(0.02, 0.039)];
+      x += thickness + 0.0005;
+      return createGroup([createBook([length, width, thickness], color)], {
+        position: [x, 0, length / 2],
+        rotation: [0, -90, 0],
+      });
     }),
   );
 }

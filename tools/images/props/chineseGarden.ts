@@ -29,13 +29,11 @@ function createSweptRoof(): GroupNode {
   const facet = createSurfaceGeometry(
     (u, v) => {
       const side = 2 * u - 1;
-      const reach = v * (0.8 + 0.1 * side ** 2);
+      const distance = v * (0.8 + 0.1 * side ** 2);
       const ribHeight = 0.008 * Math.cos(side * 12 * Math.PI) * v;
-      return [
-        reach * side * Math.tan(Math.PI / 6),
-        -reach,
-        0.62 * (1 - v) ** 1.7 + 0.17 * v ** 4 * Math.abs(side) ** 3 + ribHeight,
-      ];
+      const slopeHeight = 0.62 * (1 - v) ** 1.7;
+      const cornerHeight = 0.17 * v ** 4 * Math.abs(side) ** 3;
+      return [distance * side * Math.tan(Math.PI / 6), -distance, slopeHeight + cornerHeight + ribHeight];
     },
     [48, 12],
   );

@@ -4,35 +4,36 @@ import { mapRange } from '../mapRange';
 import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
 import { createWood } from '../scene/materials';
 import { createGroup, createMesh } from '../scene/nodes';
-import { parsePoints2 } from '../scene/points';
+import { mirrorOutline } from '../scene/outlines';
+import { getPointAtFraction, parsePoints2 } from '../scene/points';
 import { createBox, createExtrusion, createTube } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point2 } from '../scene/types';
 
 // Each piece lies on z = 0, centred, with its eating end towards +Y.
 
-/** `outline` is "halfWidth,y" from the handle to the tip. Lengths are in millimetres. */
+/** `outline` is "halfWidth,y" in millimetres, from the handle to the tip. */
 const SPOON_SHAPES = {
-  dessert: { outline: '0,-90 6,-86 6.5,-65 3,0 3.5,24 14,40 19,58 14,79 7,88 0,90', depth: 8, thickness: 1.6 },
-  carved: { outline: '0,-90 6,-87 7,-65 5,0 7,28 19,42 25,62 19,80 9,88 0,90', depth: 9, thickness: 4.5 },
-  soup: { outline: '0,-70 6,-67 8,-50 10,-20 15,2 22,22 24,42 18,60 9,68 0,70', depth: 14, thickness: 3 },
+  dessert: { outline: '0,-90 6,-86 6.5,-65 3,0 3.5,24 14,40 19,58 14,79 7,88 0,90', depth: 0.008, thickness: 0.0016 },
+  carved: { outline: '0,-90 6,-87 7,-65 5,0 7,28 19,42 25,62 19,80 9,88 0,90', depth: 0.009, thickness: 0.0045 },
+  soup: { outline: '0,-70 6,-67 8,-50 10,-20 15,2 22,22 24,42 18,60 9,68 0,70', depth: 0.014, thickness: 0.003 },
 };
 
 export function createSpoon(shape: keyof typeof SPOON_SHAPES, material: Material): MeshNode {
   const { outline, depth, thickness } = SPOON_SHAPES[shape];
-  const points = smoothProfile(parsePoints2(outline, 'm'));
+  const points = smoothProfile(parsePoints2(outline, 'mm'));
   const maxHalfWidth = Math.max(...points.map(([halfWidth]) => halfWidth));
   const geometry = createSurfaceGeometry(
     (u, v) => {
-      const [halfWidth, y] = points[Math.round(v * (points.length - 1))];
+      const [halfWidth, y] = getPointAtFraction(points, v);
       const [across, up] = [Math.cos(u * 2 * Math.PI), -Math.sin(u * 2 * Math.PI)];
-      const hollow = depth * (halfWidth / maxHalfWidth) ** 2 * (1 - across ** 2);
-      const skin = (thickness / 2) * Math.cbrt(up) * MathUtils.smoothstep(halfWidth, 0, 3);
-      return [(across * halfWidth) / 1000, y / 1000, (depth + thickness / 2 - hollow + skin) / 1000];
+      const bowlDepth = depth * (halfWidth / maxHalfWidth) ** 2 * (1 - across ** 2);
+      const surfaceOffset = (thickness / 2) * Math.cbrt(up) * MathUtils.smoothstep(halfWidth, 0, 0.003);
+      return [across * halfWidth, y, depth + thickness / 2 - bowlDepth + surfaceOffset];
     },
     [40, points.length - 1],
   );
   // The tilt rests the end of the handle on the table.
-  const tilt = { rotation: [depth * 0.38, 0, 0], position: [0, 0, -depth * 0.00033] } as const;
+  const tilt = { rotation: [depth * 380, 0, 0], position: [0, 0, -depth * 0.33] } as const;
   return createMesh(geometry, material, { smoothAngle: 180, ...tilt });
 }
 
@@ -49,10 +50,11 @@ export function createFork(material: Material): GroupNode {
   const rightSide = smoothProfile(parsePoints2('1,-92 6,-87 6,-60 3,0 3.5,26 11,42 12,60', 'mm'));
   const tines = mapRange(4, (index) => {
     const x = 10.2 - index * 6.8;
-    return `${x + 0.6},92 ${x - 0.6},92 ${index < 3 ? `${x - 2.2},54 ${x - 4.6},54` : ''}`;
+    const tip = `${x + 0.6},92 ${x - 0.6},92`;
+    const gap = `${x - 2.2},54 ${x - 4.6},54`;
+    return index < 3 ? `${tip} ${gap}` : tip;
   });
-  const leftSide = rightSide.map(([x, y]): Point2 => [-x, y]).reverse();
-  return createFlatPiece([...rightSide, ...parsePoints2(tines.join(' '), 'mm'), ...leftSide], material);
+  return createFlatPiece([...rightSide, ...parsePoints2(tines.join(' '), 'mm'), ...mirrorOutline(rightSide)], material);
 }
 
 export function createTableKnife(material: Material): GroupNode {

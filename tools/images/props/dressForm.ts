@@ -17,17 +17,13 @@ function createSkirtMesh(material: Material, stiffness: number): MeshNode {
     (u, v) => {
       const [noiseX, noiseY] = getPolarPoint(1.6, u * 360);
       const phase = u * foldCount * 2 * Math.PI + (7 - stiffness * 5) * sampleNoise(noiseX, noiseY, v * 0.7 + 0.2);
-      const depth = MathUtils.lerp(0.03, 0.046, stiffness) * v ** MathUtils.lerp(0.6, 1.4, stiffness);
-      const radius =
-        WAIST_RADIUS +
-        0.06 * (1 - Math.exp(-v * 7)) +
-        v * MathUtils.lerp(0.015, 0.23, stiffness) +
-        depth * Math.cos(phase);
+      const foldDepth = MathUtils.lerp(0.03, 0.046, stiffness) * v ** MathUtils.lerp(0.6, 1.4, stiffness);
+      const hipOutset = 0.06 * (1 - Math.exp(-v * 7));
+      const flare = v * MathUtils.lerp(0.015, 0.23, stiffness);
+      const radius = WAIST_RADIUS + hipOutset + flare + foldDepth * Math.cos(phase);
       const angle = u * 360 + (v * 40 * Math.sin(2 * phase)) / foldCount;
-      return [
-        ...getPolarPoint(radius, angle),
-        WAIST_HEIGHT - v * MathUtils.lerp(0.72, 0.66, stiffness) + depth * 0.3 * Math.cos(phase),
-      ];
+      const drop = v * MathUtils.lerp(0.72, 0.66, stiffness);
+      return [...getPolarPoint(radius, angle), WAIST_HEIGHT - drop + foldDepth * 0.3 * Math.cos(phase)];
     },
     [480, 48],
   );

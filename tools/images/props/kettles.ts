@@ -1,11 +1,10 @@
-import { CatmullRomCurve3, Vector3 } from 'three';
+import { Vector3 } from 'three';
 
 import { mapRange } from '../mapRange';
+import { createCurve } from '../scene/geometry';
 import { createMatte, createMetal, createWood } from '../scene/materials';
 import { createGroup } from '../scene/nodes';
-import { parsePoints3 } from '../scene/points';
 import { createLathe, createSphere, createTube } from '../scene/primitives';
-import { createVector } from '../scene/transforms';
 import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 
 const HANDLE_PATH = '-66,0,108 -79,0,150 -72,0,198 -42,0,226 0,0,233 42,0,226 72,0,198 79,0,150 66,0,108';
@@ -13,7 +12,7 @@ const WRAP_TURN_COUNT = 38;
 
 /** A strip of cane wound round the middle of the handle. */
 function createCaneWrap(color: Color): MeshNode {
-  const curve = new CatmullRomCurve3(parsePoints3(HANDLE_PATH, 'mm').map(createVector));
+  const curve = createCurve(HANDLE_PATH);
   const points = mapRange(WRAP_TURN_COUNT * 6, (index, fraction) => {
     const position = 0.29 + 0.42 * fraction;
     const offset = new Vector3(0, 0.0056, 0).applyAxisAngle(curve.getTangentAt(position), (index * Math.PI) / 3);

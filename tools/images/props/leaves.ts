@@ -3,11 +3,17 @@ import { createRandom } from '../random';
 import { createSurfaceGeometry } from '../scene/geometry';
 import { createFoliage, createMatte } from '../scene/materials';
 import { createGroup, createMesh } from '../scene/nodes';
-import { parsePoints2 } from '../scene/points';
 import { createTube } from '../scene/primitives';
 import type { Color, GroupNode, Material, MeshNode, Point3 } from '../scene/types';
 
 export const GREEN_LEAF_COLORS = ['#35592a', '#7b9a3c'] as const;
+
+/** `lean` is the x of a stem's tip. Both values are fractions of the longest stem's length. */
+const STEM_SHAPES = [
+  { lean: -0.42, lengthRatio: 0.9 },
+  { lean: -0.12, lengthRatio: 1 },
+  { lean: 0.3, lengthRatio: 0.8 },
+];
 
 /** A pointed leaf that grows from the origin along +Y and faces +Z. Its tip drops by droop × length. */
 export function createLeaf(length: number, width: number, material: Material, droop = 0.2): MeshNode {
@@ -25,7 +31,7 @@ export function createLeaf(length: number, width: number, material: Material, dr
 export function createLeafyStems(length: number, color: Color, seed = 1): GroupNode {
   const random = createRandom(seed);
   const leaf = createLeaf(0.07, 0.03, createFoliage(color));
-  const stems = parsePoints2('-0.42,0.9 -0.12,1 0.3,0.8', 'm').map(([lean, lengthRatio]) => {
+  const stems = STEM_SHAPES.map(({ lean, lengthRatio }) => {
     const points = mapRange(22, (_, fraction): Point3 => [
       lean * length * fraction ** 2.5,
       0,

@@ -10,18 +10,18 @@ import { createLeaf, GREEN_LEAF_COLORS } from './leaves';
 import { createLeafCluster } from './trees';
 import { createVessel } from './vessels';
 
-const GOLDEN_ANGLE = 137.5;
+const LEAF_ANGLE_STEP = 137.5;
 const SOIL_HEIGHT = 0.112;
 
 /** A leafy plant in a flowerpot, about 0.45 m tall. At scale 2.5 it is a rubber plant for the floor. */
-export function createPottedPlant(pot: Material = TERRACOTTA, leafColor: Color = '#4f7d3a', seed = 2): GroupNode {
-  const random = createRandom(seed);
+export function createPottedPlant(pot: Material = TERRACOTTA, leafColor: Color = '#4f7d3a'): GroupNode {
+  const random = createRandom(2);
   const leaf = createLeaf(0.105, 0.055, createFoliage(leafColor), 0.35);
   const stems = [0.3, 0.22, 0.15].map((height, stemIndex) => {
     const leaves = mapRange(Math.round(height * 34), (index, fraction) =>
       createGroup([leaf], {
         position: [0, 0, height * (0.25 + 0.75 * fraction)],
-        rotation: [random(18, 38) + 36 * fraction ** 2, random(-20, 20), index * GOLDEN_ANGLE],
+        rotation: [random(18, 38) + 36 * fraction ** 2, random(-20, 20), index * LEAF_ANGLE_STEP],
         scale: random(0.85, 1.1) - 0.25 * fraction ** 3,
       }),
     );

@@ -1,6 +1,6 @@
 import { createPaint, createPlaster } from '../scene/materials';
 import { createGroup, placeNode } from '../scene/nodes';
-import { parsePoints2 } from '../scene/points';
+import { createRectangleOutline } from '../scene/outlines';
 import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Point2 } from '../scene/types';
 import { createPiercedWall } from './architecture';
@@ -29,9 +29,9 @@ export function createRightWall(color: Color, x: number): GroupNode {
 
 /** createRoom with a four-pane window and a tree outside it. [x, z] is the centre of the sill. */
 export function createRoomWithWindow(wallColor: Color, [x, z]: Point2, [width, height]: Point2): GroupNode {
-  const opening = parsePoints2('-0.5,0 0.5,0 0.5,1 -0.5,1', 'm').map(([u, v]): Point2 => [
-    x + u * width,
-    z + v * height,
+  const opening = createRectangleOutline(width, [z, z + height]).map(([cornerX, cornerZ]): Point2 => [
+    x + cornerX,
+    cornerZ,
   ]);
   const frame = createGroup([
     ...[-0.5, 0, 0.5].map((u) =>

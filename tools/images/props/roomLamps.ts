@@ -19,13 +19,13 @@ const getGlowColor = createGradient('#f0a858', '#ffe2ae', '#ffd596', '#e39a50');
  * A shade with a bulb at its origin. Here and in each lamp below, strength is the bulb's, and 0 switches it off.
  * A lit shade is a glowing mesh plus a half-transparent shadow caster, which needs far fewer samples than translucency.
  */
-function createShade(geometry: BufferGeometry, strength: number, opacity: number): GroupNode {
+function createShadeWithBulb(geometry: BufferGeometry, strength: number, shadowOpacity: number): GroupNode {
   const paper = createMatte(SHADE_COLOR);
   if (strength === 0) return createGroup([createMesh(geometry, { ...paper, translucency: 0.15 })]);
   const glowingGeometry = paintGeometry(geometry, (_, [, v]) => getGlowColor(v));
   return createGroup([
     createMesh(glowingGeometry, { ...paper, hasVertexColors: true, emission: 1.35 }, { visibility: 'no_shadow' }),
-    createMesh(geometry, { ...paper, opacity }, { visibility: 'shadow_only', scale: 0.98 }),
+    createMesh(geometry, { ...paper, opacity: shadowOpacity }, { visibility: 'shadow_only', scale: 0.98 }),
     createPointLight({ position: [0, 0, 0], strength, color: BULB_COLOR }),
   ]);
 }
@@ -38,7 +38,7 @@ function createPleatedShade(radius: number, height: number, strength: number): G
     ],
     [160, 8],
   );
-  return createShade(geometry, strength, 0.62);
+  return createShadeWithBulb(geometry, strength, 0.62);
 }
 
 /** 1.55 m tall. */
@@ -66,7 +66,9 @@ export function createPaperLamp(strength = 0): GroupNode {
     createHoop(radius, 0.0012, ribMaterial, { position: [0, 0, z], visibility: 'no_shadow' }),
   );
   return createGroup([
-    createGroup([createShade(createLatheGeometry(profile), strength, 0.15), ...ribs], { position: [0, 0, 0.275] }),
+    createGroup([createShadeWithBulb(createLatheGeometry(profile), strength, 0.15), ...ribs], {
+      position: [0, 0, 0.275],
+    }),
     repeatRadially(createRods('0,0.05,0.095 0,0.11,0', 0.003, CORD), 3),
   ]);
 }

@@ -12,12 +12,16 @@ import {
   createRods,
   createSphere,
 } from '../scene/primitives';
-import type { Color, GroupNode } from '../scene/types';
+import type { Color, GroupNode, Material } from '../scene/types';
 import { createFloorboards } from './surfaces';
 
 const WHITE = '#f4efe4';
 const WHITE_PAINT = createMatte(WHITE);
 const PANEL_COUNT = 12;
+
+function createCanvasStripe(color: Color, stripeIndex: number): Material {
+  return { ...createMatte(stripeIndex % 2 ? WHITE : color), translucency: 0.25 };
+}
 
 /** A striped parasol, 2.2 m tall and 2.2 m wide. */
 export function createParasol(color: Color): GroupNode {
@@ -30,7 +34,7 @@ export function createParasol(color: Color): GroupNode {
     [10, 10],
   );
   const panels = mapRange(PANEL_COUNT, (index) => {
-    const canvas = { ...createMatte(index % 2 ? WHITE : color), translucency: 0.25 };
+    const canvas = createCanvasStripe(color, index);
     return createMesh(geometry, canvas, { rotation: [0, 0, (index * 360) / PANEL_COUNT] });
   });
   return createGroup([...panels, createRods('0,0,-0.2 0,0,2.28', 0.02, createWood('#c9a273'))]);
@@ -45,7 +49,7 @@ export function createDeckchair(color: Color): GroupNode {
         (u, v) => [(index + u - 3.5) * 0.07, v - 0.5, 0.34 + 0.58 * v - 0.27 * Math.sin(Math.PI * v)],
         [1, 20],
       ),
-      { ...createMatte(index % 2 ? WHITE : color), translucency: 0.25 },
+      createCanvasStripe(color, index),
     ),
   );
   const side = createRods(

@@ -8,6 +8,7 @@ import { sampleNoise } from '../scene/noise';
 import { createBox, createRods } from '../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point3, Transform } from '../scene/types';
 
+const SEAT_COUNT = 2;
 const SEAT_WIDTH = 0.72;
 
 /** An upholstered block with domed faces. The origin is the centre of its bottom face. */
@@ -20,9 +21,10 @@ function createUpholsteredBlock([width, depth, height]: Point3, material: Materi
 }
 
 /** A centred sofa with a wooden frame that faces the viewer. It is 0.84 m deep and its seat is 0.45 m high. */
-export function createSofa(upholstery: Material, seatCount = 2, wood = createWood('#a9743f')): GroupNode {
-  const width = seatCount * SEAT_WIDTH;
-  const seats = mapRange(seatCount, (index) => {
+export function createSofa(upholstery: Material): GroupNode {
+  const wood = createWood('#a9743f');
+  const width = SEAT_COUNT * SEAT_WIDTH;
+  const seats = mapRange(SEAT_COUNT, (index) => {
     const x = (index + 0.5) * SEAT_WIDTH - width / 2;
     return [
       createUpholsteredBlock([SEAT_WIDTH, 0.68, 0.16], upholstery, { position: [x, -0.07, 0.28] }),

@@ -17,8 +17,8 @@ export function createRug([width, depth]: Point2, color: Color): MeshNode {
 function foldOverEdge(distance: number, halfLength: number): Point2 {
   const overhang = Math.max(0, Math.abs(distance) - halfLength);
   const angle = Math.min(Math.PI / 2, overhang / FOLD_RADIUS);
-  const reach = Math.abs(distance) - overhang + FOLD_RADIUS * Math.sin(angle);
-  return [Math.sign(distance) * reach, overhang + FOLD_RADIUS * (1 - Math.cos(angle) - angle)];
+  const horizontalDistance = Math.abs(distance) - overhang + FOLD_RADIUS * Math.sin(angle);
+  return [Math.sign(distance) * horizontalDistance, overhang + FOLD_RADIUS * (1 - Math.cos(angle) - angle)];
 }
 
 /** A thick cloth over a centred block whose top is z = 0. It hangs by sideDrop along X and by endDrop along Y. */
@@ -29,11 +29,11 @@ export function createCoverlet([width, depth]: Point2, [sideDrop, endDrop]: Poin
       const [x, xDrop] = foldOverEdge(clothX, width / 2);
       const [y, yDrop] = foldOverEdge(clothY, depth / 2);
       const crease = Math.exp(-30 * sampleNoise(clothX * 2 + clothY * 1.5, clothY * 3.5) ** 2);
-      const lift = 0.016 * sampleNoise(clothX * 3.5, clothY * 3.5) + 0.008 * crease;
+      const wrinkleHeight = 0.016 * sampleNoise(clothX * 3.5, clothY * 3.5) + 0.008 * crease;
       return [
         x + Math.sign(x) * xDrop * 0.14 * (0.6 + sampleNoise(clothY * 8)) + 0.01 * sampleNoise(clothY * 4),
         y + Math.sign(y) * yDrop * 0.14 * (0.6 + sampleNoise(clothX * 8)) + 0.015 * sampleNoise(clothX * 3),
-        lift - Math.hypot(xDrop, yDrop),
+        wrinkleHeight - Math.hypot(xDrop, yDrop),
       ];
     },
     [90, 90],
@@ -48,8 +48,8 @@ export function createThrow(width: number, profile: string, material: Material):
     (u, v) => {
       const [y, z] = points[Math.round(v * (points.length - 1))];
       const x = (u - 0.5) * width;
-      const lift = 0.012 + 0.02 * sampleNoise(x * 13 + v * 2, v * 2.5);
-      return [x + 0.025 * sampleNoise(v * 4, u), y - lift, z + lift];
+      const wrinkleHeight = 0.012 + 0.02 * sampleNoise(x * 13 + v * 2, v * 2.5);
+      return [x + 0.025 * sampleNoise(v * 4, u), y - wrinkleHeight, z + wrinkleHeight];
     },
     [Math.ceil(width * 90), points.length - 1],
   );

@@ -1,7 +1,6 @@
-import { mapRange } from '../mapRange';
 import { darkenColor } from '../scene/colors';
 import { createWood } from '../scene/materials';
-import { createGroup, rotateNode } from '../scene/nodes';
+import { createGroup, repeatRadially } from '../scene/nodes';
 import { getPolarPoint } from '../scene/points';
 import { createBox, createCylinder, createLathe, createTube } from '../scene/primitives';
 import type { GroupNode, Material } from '../scene/types';
@@ -33,6 +32,6 @@ export function createStool(
   ]);
   return createGroup([
     createLathe('0,404 120,404 140,406 156,418 160,431 156,438 146,440 130,440 90,440 45,440 0,440', seat),
-    ...mapRange(3, (index) => rotateNode(side, index * 120)),
+    repeatRadially(side, 3),
   ]);
 }

@@ -12,10 +12,16 @@ import { createLeafCluster } from './trees';
 
 const TRIM = createStone('#efe6d3');
 const IRON = createPaint('#23292a');
+const DOOR_PANELS = [
+  { z: 0.28, height: 0.5 },
+  { z: 0.88, height: 0.24 },
+  { z: 1.22, height: 0.94 },
+];
+
 /** A panelled double door with a step and a stone surround, 2.45 m tall, for a wall at y = 0. */
 export function createStreetDoor(color: Color): GroupNode {
   const paint = createPaint(color, 0.55);
-  const panels = parsePoints2('0.28,0.5 0.88,0.24 1.22,0.94', 'm').map(([z, height]) =>
+  const panels = DOOR_PANELS.map(({ z, height }) =>
     createBox([0.33, 0.04, height], paint, { position: [0.255, -0.025, z], bevelRadius: 0.012 }),
   );
   return createGroup([
@@ -52,7 +58,7 @@ export function createShutteredWindow(color: Color): GroupNode {
   ]);
 }
 
-/** A climber whose stem follows path ("x,y,z …"). It is in leaf and flower from the third point on. */
+/** A climber whose stem follows path, the text "x,y,z …" in metres.  Leaves and flowers start at the third point. */
 export function createClimber(path: string, flowerColors: readonly [Color, Color]): GroupNode {
   const random = createRandom(8);
   const leaves = createLeafCluster(0.2, GREEN_LEAF_COLORS, { leafCount: 90, leafLength: 0.07 });

@@ -28,11 +28,10 @@ export function createStripedNapkin(size: Point2, color: Color, stripeColor: Col
     { ...createFabric(color, 0.14), hasVertexColors: true },
     { wrinkleHeight: 0.0065 },
   );
-  const creasedGeometry = deformGeometry(cloth.geometry, ([x, y, z]) => [
-    x,
-    y,
-    z + 0.0016 * Math.exp(-Math.min(Math.abs(x), Math.abs(y)) / 0.004) + 0.0009 * sampleNoise(x * 45, y * 28),
-  ]);
+  const creasedGeometry = deformGeometry(cloth.geometry, ([x, y, z]) => {
+    const creaseHeight = 0.0016 * Math.exp(-Math.min(Math.abs(x), Math.abs(y)) / 0.004);
+    return [x, y, z + creaseHeight + 0.0009 * sampleNoise(x * 45, y * 28)];
+  });
   const geometry = paintGeometry(creasedGeometry, (_, [u]) => {
     const edgeDistance = 0.5 - Math.abs(u - 0.5);
     return Math.abs(edgeDistance - 0.07) < 0.014 || Math.abs(edgeDistance - 0.11) < 0.005 ? stripeColor : color;

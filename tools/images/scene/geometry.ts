@@ -2,8 +2,9 @@ import { type BufferGeometry, CatmullRomCurve3, Float32BufferAttribute, MathUtil
 
 import { mapRange } from '../mapRange';
 import { parseLinearColor } from './colors';
+import { getPointAtFraction, parsePoints3 } from './points';
 import { createVector } from './transforms';
-import type { Color, Point2, Point3 } from './types';
+import type { Color, MeshNode, Point2, Point3 } from './types';
 
 /** Interpolates linearly through evenly spaced values, for a fraction in [0, 1]. */
 export function interpolateValues(values: readonly number[], fraction: number): number {
@@ -11,9 +12,14 @@ export function interpolateValues(values: readonly number[], fraction: number): 
   return MathUtils.lerp(values[Math.floor(position)], values[Math.ceil(position)], position % 1);
 }
 
+/** A smooth curve through points in metres, or through the text "x,y,z …" in millimetres. */
+export function createCurve(points: string | readonly Point3[]): CatmullRomCurve3 {
+  return new CatmullRomCurve3((typeof points === 'string' ? parsePoints3(points, 'mm') : points).map(createVector));
+}
+
 /** Returns points on a smooth curve through controlPoints. Close control points make a tight corner. */
 export function smoothProfile(controlPoints: readonly Point2[], segmentsPerSpan = 6): Point2[] {
-  const curve = new CatmullRomCurve3(controlPoints.map(([x, y]) => createVector([x, y, 0])));
+  const curve = createCurve(controlPoints.map(([x, y]) => [x, y, 0]));
   return curve.getPoints((controlPoints.length - 1) * segmentsPerSpan).map(({ x, y }) => [x, y]);
 }
 
@@ -26,6 +32,11 @@ export function getVertices(geometry: BufferGeometry): Point3[] {
 export function deformGeometry(geometry: BufferGeometry, moveVertex: (vertex: Point3) => Point3): BufferGeometry {
   const positions = getVertices(geometry).flatMap((vertex) => moveVertex(vertex));
   return geometry.clone().setAttribute('position', new Float32BufferAttribute(positions, 3));
+}
+
+/** Returns a copy of mesh with each vertex moved, before the mesh's own transform. */
+export function deformMesh(mesh: MeshNode, moveVertex: (vertex: Point3) => Point3): MeshNode {
+  return { ...mesh, geometry: deformGeometry(mesh.geometry, moveVertex) };
 }
 
 /** Returns a copy of geometry with vertex colours, for a material with hasVertexColors. */
@@ -53,14 +64,13 @@ export function createSurfaceGeometry(
 
 /** Revolves [radius, height] points about Z. List them from the base, up the outside and down the inside. */
 export function createLatheGeometry(profile: readonly Point2[], segmentCount = 64): BufferGeometry {
-  const spanCount = profile.length - 1;
   return createSurfaceGeometry(
     (u, v) => {
-      const [radius, height] = profile[Math.round(v * spanCount)];
+      const [radius, height] = getPointAtFraction(profile, v);
       // The UV seam is at the back, and u = 0.5 faces the viewer.
       return [-radius * Math.sin(u * 2 * Math.PI), radius * Math.cos(u * 2 * Math.PI), height];
     },
-    [segmentCount, spanCount],
+    [segmentCount, profile.length - 1],
   );
 }
 

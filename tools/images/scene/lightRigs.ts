@@ -19,6 +19,7 @@ interface WindowOptions extends SunOptions {
   barWidth?: number;
 }
 
+/** An upright rectangle, centred on [x, z], that only casts a shadow. */
 function createMaskPart([width, height]: Point2, [x, z]: Point2): MeshNode {
   const position: Point3 = [x, 0, z - height / 2];
   return createBox([width, 0.002, height], createMatte('#000000'), { position, visibility: 'shadow_only' });

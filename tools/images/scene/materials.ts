@@ -1,6 +1,6 @@
 import { darkenColor, mixColors } from './colors';
 import { TILES } from './tiles';
-import type { Color, Material, Texture } from './types';
+import type { Color, Material, Pattern, Texture } from './types';
 
 export function createMatte(color: Color): Material {
   return { color, roughness: 0.9, specular: 0 };
@@ -31,6 +31,11 @@ export function createFabric(color: Color, tileSize = 0.16): Material {
   return { ...createMatte(color), secondColor: darkenColor(color, 0.2), sheen: 0.25, pattern };
 }
 
+/** A matte cloth whose pattern darkens its recesses by recessDarkening, a fraction in [0, 1]. */
+export function createReliefFabric(color: Color, pattern: Pattern, recessDarkening: number): Material {
+  return { ...createMatte(color), secondColor: darkenColor(color, recessDarkening), pattern };
+}
+
 export function createGlaze(color: Color, secondColor = darkenColor(color, 0.1)): Material {
   return { color, secondColor, roughness: 0.12, pattern: { tile: TILES.clouds, size: 0.25 } };
 }
@@ -55,6 +60,11 @@ export function createFoliage(color: Color, secondColor = darkenColor(color, 0.1
 
 export function createGlow(color: Color, emission = 2): Material {
   return { ...createMatte(color), emission };
+}
+
+/** Shows a geometry's vertex colours as they are, multiplied by emission. */
+export function createUnlitPaint(emission?: number): Material {
+  return { color: '#ffffff', isUnlit: true, hasVertexColors: true, emission };
 }
 
 export function createPrint(texture: Texture): Material {

@@ -29,9 +29,14 @@ export function scaleNode(node: SceneNode, scale: Point3 | number): GroupNode {
   return createGroup([node], { scale });
 }
 
-/** Returns nodes together with their reflection in the plane x = 0. */
-export function mirrorNodes(nodes: SceneNode[]): GroupNode {
-  return createGroup([...nodes, createGroup(nodes, { scale: [-1, 1, 1] })]);
+/** Returns nodes together with their reflection in the plane where the given axis is 0. */
+export function mirrorNodes(nodes: SceneNode[], axis: 'x' | 'y' = 'x'): GroupNode {
+  return createGroup([...nodes, createGroup(nodes, { scale: axis === 'x' ? [-1, 1, 1] : [1, -1, 1] })]);
+}
+
+/** Returns an instance of node at each position. Each is rotated angleStep further about Z than the previous one. */
+export function placeInstances(node: SceneNode, positions: Point3[], angleStep = 0): GroupNode {
+  return createGroup(positions.map((position, index) => placeNode(node, position, index * angleStep)));
 }
 
 /** Returns count instances of node, each moved by step from the previous one. */
@@ -39,7 +44,7 @@ export function repeatNode(node: SceneNode, count: number, step: Point3): GroupN
   return createGroup(mapRange(count, (index) => placeNode(node, offsetPoint([0, 0, 0], step, index))));
 }
 
-/** Returns count instances of node, evenly turned about the Z axis. */
+/** Returns count instances of node, evenly rotated about the Z axis. */
 export function repeatRadially(node: SceneNode, count: number): GroupNode {
   return createGroup(mapRange(count, (index) => rotateNode(node, (index * 360) / count)));
 }

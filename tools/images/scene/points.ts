@@ -1,3 +1,4 @@
+import { mapRange } from '../mapRange';
 import type { Point2, Point3 } from './types';
 
 /** Successive multiples of this angle spread points evenly around a centre. */
@@ -34,4 +35,20 @@ export function parsePoints3(text: string, unit: LengthUnit): Point3[] {
 export function getPolarPoint(radius: number, angleDegrees: number): Point2 {
   const angle = angleDegrees * (Math.PI / 180);
   return [radius * Math.cos(angle), radius * Math.sin(angle)];
+}
+
+/** The points of a centred grid on z = 0, row by row from -Y and from left to right. */
+export function getGridPoints([columnCount, rowCount]: Point2, [columnSpacing, rowSpacing]: Point2): Point3[] {
+  return mapRange(rowCount, (row) =>
+    mapRange(columnCount, (column): Point3 => [
+      (column - (columnCount - 1) / 2) * columnSpacing,
+      (row - (rowCount - 1) / 2) * rowSpacing,
+      0,
+    ]),
+  ).flat();
+}
+
+/** Returns the point whose index is nearest to fraction, which runs from 0 at the first point to 1 at the last. */
+export function getPointAtFraction(points: readonly Point2[], fraction: number): Point2 {
+  return points[Math.round(fraction * (points.length - 1))];
 }

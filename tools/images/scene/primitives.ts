@@ -25,7 +25,12 @@ export function createSphere(radius: number, material: Material, options?: MeshO
 
 /** The origin is the centre of the bottom face. */
 export function createCylinder(radius: number, height: number, material: Material, options?: MeshOptions): MeshNode {
-  const geometry = createLatheGeometry(parsePoints2(`0,0 ${radius},0 ${radius},${height} 0,${height}`, 'm'));
+  const geometry = createLatheGeometry([
+    [0, 0],
+    [radius, 0],
+    [radius, height],
+    [0, height],
+  ]);
   return createMesh(geometry, material, { bevelRadius: Math.min(0.003, radius / 6, height / 6), ...options });
 }
 
@@ -36,6 +41,16 @@ export function createCylinder(radius: number, height: number, material: Materia
 export function createLathe(profile: string | readonly Point2[], material: Material, options?: MeshOptions): MeshNode {
   const controlPoints = typeof profile === 'string' ? parsePoints2(profile, 'mm') : profile;
   return createMesh(createLatheGeometry(smoothProfile(controlPoints)), material, options);
+}
+
+/** Revolves the straight segments of profile, the text "radius,height …" in millimetres, into sideCount flat sides. */
+export function createFacetedLathe(
+  profile: string,
+  sideCount: number,
+  material: Material,
+  options?: MeshOptions,
+): MeshNode {
+  return createMesh(createLatheGeometry(parsePoints2(profile, 'mm'), sideCount), material, options);
 }
 
 /**

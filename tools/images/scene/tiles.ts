@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import type { Tile, TileSample } from './types';
+import type { Point2, Tile, TileSample } from './types';
 
 const { lerp, smoothstep } = MathUtils;
 
@@ -47,6 +47,30 @@ function sampleWeave(u: number, v: number): TileSample {
   const height = Math.abs(Math.sin((isWarp ? u : v) * threadCount * Math.PI));
   const slub = isWarp ? sampleTileNoise(u, v, threadCount, 7) : sampleTileNoise(u, v, 6, threadCount);
   return [0.25 * (1 - height) + 0.75 * slub, 0.5 * height + 0.5 * (1 - slub)];
+}
+
+/** Columns of V-shaped stitches. slope is the rise of a stitch's arms in rows, and fuzz is the weight of noise. */
+export function createKnitTile([columnCount, rowCount]: Point2, { slope = 1, fuzz = 0 } = {}): Tile {
+  return (u, v) => {
+    const centerDistance = Math.abs(((u * columnCount) % 1) * 2 - 1);
+    const stitch = Math.sin(Math.PI * centerDistance) * Math.sin(Math.PI * (v * rowCount + slope * centerDistance));
+    const height = Math.sqrt(Math.abs(stitch)) * lerp(1, sampleTileNoise(u, v, 200, 60), fuzz);
+    return [1 - height, height];
+  };
+}
+
+/** Samples bricks in running bond. Joint sizes are fractions of a brick, and `shade` is noise that is constant on each. */
+export function sampleRunningBond(
+  [u, v]: Point2,
+  [columnCount, rowCount]: Point2,
+  [jointWidth, jointHeight]: Point2,
+): { isJoint: boolean; shade: number } {
+  const row = v * rowCount;
+  const column = u * columnCount + (Math.floor(row) % 2) / 2;
+  return {
+    isJoint: row % 1 < jointHeight || column % 1 < jointWidth,
+    shade: sampleTileNoise(Math.floor(column) / columnCount, Math.floor(row) / rowCount, columnCount, rowCount),
+  };
 }
 
 export const TILES = {

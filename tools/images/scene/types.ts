@@ -15,7 +15,7 @@ export type TileSample = [mix: number, height: number];
 /** A seamless tile over u and v in [0, 1). */
 export type Tile = (u: number, v: number) => TileSample;
 
-interface Pattern {
+export interface Pattern {
   tile: Tile;
   /** Width of one tile: in metres, or in UV units when projection is `uv`. */
   size: number;
@@ -25,13 +25,11 @@ interface Pattern {
   projection?: 'box' | 'grain' | 'uv';
 }
 
-/** An HTML or SVG fragment that is mapped by the mesh's UVs and replaces the material's color. */
+/** An HTML or SVG fragment that is mapped by the mesh's UVs and, where it is opaque, replaces the material's color. */
 export interface Texture {
   markup: string;
   size: ImageSize;
   repeat?: Point2;
-  /** Cuts holes where the markup is transparent. Otherwise the material's color shows there. */
-  isCutout?: boolean;
 }
 
 /** Weights are in [0, 1]. */
@@ -43,7 +41,6 @@ export interface Material {
   roughness?: number;
   specular?: number;
   metallic?: number;
-  clearcoat?: number;
   sheen?: number;
   transmission?: number;
   ior?: number;
@@ -135,8 +132,6 @@ export interface Grade {
   contrast?: number;
   /** 1 is neutral and 0 is monochrome. */
   saturation?: number;
-  /** `photographic` (default) rolls highlights off and deepens shadows. `standard` is plain sRGB. */
-  viewTransform?: 'photographic' | 'standard';
 }
 
 export interface Scene extends Grade {

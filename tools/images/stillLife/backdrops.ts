@@ -6,12 +6,12 @@ import { ASH } from '../scene/materialPresets';
 import { createFabric, createGlow, createMatte, createPaint, createPlaster } from '../scene/materials';
 import { createGroup, repeatNode } from '../scene/nodes';
 import { createBox } from '../scene/primitives';
-import type { Color, GroupNode, Material } from '../scene/types';
+import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 
 // Each backdrop has its horizontal surface at z = 0 and its vertical surface at y = wallY.
 
-function createWorktop(material: Material): GroupNode {
-  return createGroup([createTabletop(material, [3, 1.6])]);
+function createWorktop(material: Material): MeshNode {
+  return createTabletop(material, [3, 1.6]);
 }
 
 export function createPlasterBackdrop(wallColor: Color, surface: Material, wallY = 0.2): GroupNode {

@@ -1,4 +1,4 @@
-import { createArchOutline, createPiercedWall } from '../props/architecture';
+import { createPiercedWall } from '../props/architecture';
 import { createBookRow } from '../props/books';
 import { createRidge } from '../props/landscape';
 import { createBrickWall, createFloorboards, createTabletop, createWall } from '../props/surfaces';
@@ -7,6 +7,7 @@ import { createChisel, createMallet, createWoodShaving } from '../props/woodwork
 import { ASH, LIMESTONE, OAK, WALNUT } from '../scene/materialPresets';
 import { createFabric, createMatte, createMetal, createPaint, createPlaster, createWood } from '../scene/materials';
 import { createGroup, mirrorNodes, placeNode } from '../scene/nodes';
+import { createArchOutline } from '../scene/outlines';
 import { parsePoints2 } from '../scene/points';
 import { createBox, createCylinder, createTube } from '../scene/primitives';
 import type { GroupNode, Material, SceneNode } from '../scene/types';

@@ -6,7 +6,15 @@ import { createGradient, mixColors } from '../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createPointLight } from '../scene/lights';
 import { LIMESTONE, OAK, TERRACOTTA } from '../scene/materialPresets';
-import { createGlow, createMatte, createPaint, createPlaster, createStone, createWood } from '../scene/materials';
+import {
+  createGlow,
+  createMatte,
+  createPaint,
+  createPlaster,
+  createStone,
+  createUnlitPaint,
+  createWood,
+} from '../scene/materials';
 import { createGroup, createMesh, placeNode, repeatNode, scaleNode } from '../scene/nodes';
 import { createBox, createLathe } from '../scene/primitives';
 import type { Color, GroupNode } from '../scene/types';
@@ -25,7 +33,7 @@ export function createHillView(skyColors: Color[], nearColor: Color, farColor: C
     const ridge = createRidge([2.6, 0.34], color, mixColors(color, farColor, 0.5), index + 2);
     return placeNode(ridge, [0.3 - fraction * 0.6, 1.45 - fraction * 0.2, -0.36 - fraction * 0.09]);
   });
-  return createGroup([createMesh(skyGeometry, { color: '#ffffff', isUnlit: true, hasVertexColors: true }), ...ridges]);
+  return createGroup([createMesh(skyGeometry, createUnlitPaint()), ...ridges]);
 }
 
 /** A stone bench with a tiled front, under leaves that hang over an ochre wall at y = 0.11. */

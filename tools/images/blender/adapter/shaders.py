@@ -4,7 +4,7 @@ from bpy.types import Node, NodeSocket, NodeTree
 from mathutils import Vector
 
 SKY_DIRECTIONALITY = 0.75
-NON_DIFFUSE_WEIGHTS = ("metallic", "clearcoat", "sheen", "transmission", "subsurfaceRadius")
+NON_DIFFUSE_WEIGHTS = ("metallic", "sheen", "transmission", "subsurfaceRadius")
 
 
 def add_node(tree: NodeTree, node_type: str, inputs: dict = None, **properties: object) -> Node:
@@ -42,8 +42,8 @@ def add_pattern(tree: NodeTree, pattern: dict) -> tuple:
 
 
 def add_surface_inputs(tree: NodeTree, material: dict) -> tuple:
-    """Return the material's colour, normal and opacity. Each is a value, an output socket or None."""
-    color, normal, opacity = material["color"], None, material.get("opacity")
+    """Return the material's colour and normal. Each is a value, an output socket or None."""
+    color, normal = material["color"], None
     if material.get("hasVertexColors"):
         color = add_output(tree, "Attribute", attribute_name="vertex_color")
     if texture := material.get("texture"):
@@ -51,7 +51,6 @@ def add_surface_inputs(tree: NodeTree, material: dict) -> tuple:
         vector = add_output(tree, "VectorMath", uv, (*texture["repeat"], 1), operation="MULTIPLY")
         image_color, alpha = add_node(tree, "TexImage", {0: vector}, image=bpy.data.images.load(texture["path"])).outputs
         color = add_output(tree, "MixRGB", alpha, color, image_color)
-        opacity = alpha if texture.get("isCutout") else opacity
     if pattern := material.get("pattern"):
         mix, normal = add_pattern(tree, pattern)
         if isinstance(color, NodeSocket):
@@ -59,7 +58,7 @@ def add_surface_inputs(tree: NodeTree, material: dict) -> tuple:
             color = add_output(tree, "MixRGB", mix, color, tint, blend_type="MULTIPLY")
         else:
             color = add_output(tree, "MixRGB", mix, color, material["secondColor"])
-    return color, normal, opacity
+    return color, normal
 
 
 def add_surface_shader(tree: NodeTree, material: dict, color: object, normal: object) -> NodeSocket:
@@ -71,7 +70,6 @@ def add_surface_shader(tree: NodeTree, material: dict, color: object, normal: ob
         "Roughness": material.get("roughness"),
         "Specular": material.get("specular"),
         "Metallic": material.get("metallic"),
-        "Clearcoat": material.get("clearcoat"),
         "Sheen": material.get("sheen"),
         "Transmission": material.get("transmission"),
         "IOR": material.get("ior"),
@@ -94,7 +92,7 @@ def create_material(description: dict, haze: dict | None) -> bpy.types.Material:
     tree = material.node_tree
     tree.nodes.clear()
     ray = add_node(tree, "LightPath").outputs
-    color, normal, opacity = add_surface_inputs(tree, description)
+    color, normal = add_surface_inputs(tree, description)
     shader = add_surface_shader(tree, description, color, normal)
     if description.get("transmission"):
         # Caustics are off, so glass casts a tinted shadow that darkens towards its outline.
@@ -114,7 +112,7 @@ def create_material(description: dict, haze: dict | None) -> bpy.types.Material:
         shader = add_output(tree, "Emission", color, emission)
     elif haze:
         shader = add_haze(tree, shader, ray["Ray Length"], haze)
-    if opacity is not None:
+    if (opacity := description.get("opacity")) is not None:
         shader = add_output(tree, "MixShader", opacity, add_output(tree, "BsdfTransparent"), shader)
     add_node(tree, "OutputMaterial", {"Surface": shader})
     return material

@@ -7,9 +7,9 @@ import { createFramedCamera } from '../../scene/cameras';
 import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
-import { createGlaze, createPlaster, createWood } from '../../scene/materials';
+import { createGlaze, createPlaster, createUnlitPaint, createWood } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createPolygonOutline, createRectangleOutline } from '../../scene/outlines';
 import { createExtrusion, createLathe } from '../../scene/primitives';
 import type { GroupNode, MeshNode, Point2, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
@@ -49,12 +49,12 @@ function createKumikoWindow(): GroupNode {
     createSurfaceGeometry((u, v) => [u - 0.5, 0.03, v - 0.5]),
     ([x, , z]) => getPaperColor(Math.hypot(x + 0.12, z - 0.14) / 0.52),
   );
-  const opening = mapRange(96, (index) => getPolarPoint(WINDOW_RADIUS, (index * 360) / 96));
+  const opening = createPolygonOutline(96, WINDOW_RADIUS);
   return createGroup([
-    createExtrusion(parsePoints2('-2,-1 2,-1 2,2 -2,2', 'm'), 0.012, createPlaster('#6d7355'), { holes: [opening] }),
+    createExtrusion(createRectangleOutline(4, [-1, 2]), 0.012, createPlaster('#6d7355'), { holes: [opening] }),
     createLathe('316,-14 316,8 314,11 300,11 298,8 298,-14', createWood('#7a4d2b'), { rotation: [90, 0, 0] }),
     createGroup(cells.flat(2), { position: [0, 0.021, 0] }),
-    createMesh(paper, { color: '#ffffff', hasVertexColors: true, isUnlit: true, emission: 1.2 }),
+    createMesh(paper, createUnlitPaint(1.2)),
   ]);
 }
 

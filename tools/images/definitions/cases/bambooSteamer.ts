@@ -6,7 +6,7 @@ import { createTwillWeave } from '../../props/weaving';
 import { createLatheGeometry, deformGeometry, smoothProfile } from '../../scene/geometry';
 import { WALNUT } from '../../scene/materialPresets';
 import { createMatte, createPaint, createWood } from '../../scene/materials';
-import { createGroup, createMesh, placeNode, repeatNode, rotateNode } from '../../scene/nodes';
+import { createGroup, createMesh, placeInstances, placeNode, repeatNode, rotateNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
 import { parsePoints2, parsePoints3 } from '../../scene/points';
 import { createBox, createCylinder, createTube } from '../../scene/primitives';
@@ -54,8 +54,8 @@ function createPleatedBun(): MeshNode {
   const geometry = deformGeometry(createLatheGeometry(profile, 168), ([x, y, z]) => {
     const ridge = Math.abs(Math.sin(7 * (Math.atan2(y, x) + z * 32) + sampleNoise(x * 90, y * 90))) - 0.7;
     const pleat = ridge * MathUtils.smoothstep(z, 0.01, 0.03);
-    const swell = 1 + 0.16 * pleat + 0.07 * sampleNoise(x * 40, y * 40, z * 40);
-    return [x * swell, y * swell, z + 0.0026 * pleat * Math.min(1, Math.hypot(x, y) * 200)];
+    const radiusScale = 1 + 0.16 * pleat + 0.07 * sampleNoise(x * 40, y * 40, z * 40);
+    return [x * radiusScale, y * radiusScale, z + 0.0026 * pleat * Math.min(1, Math.hypot(x, y) * 200)];
   });
   return createMesh(
     geometry,
@@ -80,9 +80,7 @@ function createSteamerScene(): Scene {
       createGroup([lid], { position: [0.036, 0.176, 0.095], rotation: [65, 0, 0] }),
       placeNode(tier, [-0.02, -0.03, 0], 26),
       placeNode(tier, [-0.02, -0.03, TIER_HEIGHT]),
-      ...parsePoints3('-72,-16,72 -26,20,72 -22,-38,72', 'mm').map((position, index) =>
-        placeNode(bun, position, index * 70),
-      ),
+      placeInstances(bun, parsePoints3('-72,-16,72 -26,20,72 -22,-38,72', 'mm'), 70),
     ],
     { target: [0.006, 0.04, 0.088], frameSize: 0.42, elevation: 36, lightDirection: [-1, -0.6, 0.85], exposure: 0.1 },
   );

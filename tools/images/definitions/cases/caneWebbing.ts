@@ -6,7 +6,7 @@ import { createCaneWebbing } from '../../props/weaving';
 import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createMetal, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createRectangleOutline, createSemicircleOutline, mirrorOutline } from '../../scene/outlines';
 import { createBox, createExtrusion, createLathe, createTube } from '../../scene/primitives';
 import type { GroupNode, Point2, Point3, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -17,17 +17,15 @@ const PAINT = createPaint('#3f5d4b', 0.5);
 
 /** The origin is the centre of the arch, on the front of the door. */
 function createCanedDoor(): GroupNode {
-  const arch = mapRange(41, (_, fraction) => getPolarPoint(ARCH_RADIUS, fraction * 180));
-  const [rightSide, leftSide] = [1, -1].map((sign) =>
-    mapRange(12, (index): Point2 => [sign * ARCH_RADIUS, -0.025 * (index + 1)]),
-  );
-  const opening = [...rightSide.reverse(), ...arch, ...leftSide];
+  const arch = createSemicircleOutline(ARCH_RADIUS, 41);
+  const leftSide = mapRange(12, (index): Point2 => [-ARCH_RADIUS, -0.025 * (index + 1)]);
+  const opening = [...mirrorOutline(leftSide), ...arch, ...leftSide];
   return createGroup([
-    createExtrusion(parsePoints2('-205,-400 205,-400 205,190 -205,190', 'mm'), 0.006, PAINT, {
+    createExtrusion(createRectangleOutline(0.41, [-0.4, 0.19]), 0.006, PAINT, {
       holes: [opening],
       bevelRadius: 0.0015,
     }),
-    createExtrusion(parsePoints2('-600,-500 600,-500 600,205 -600,205', 'mm'), 0.002, PAINT, {
+    createExtrusion(createRectangleOutline(1.2, [-0.5, 0.205]), 0.002, PAINT, {
       holes: [opening],
       position: [0, 0.005, 0],
     }),

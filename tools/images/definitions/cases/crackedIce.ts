@@ -9,8 +9,9 @@ import { createRandom, type Random } from '../../random';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createGlow, createMatte, createPlaster, createStone, createWood } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints2, parsePoints3 } from '../../scene/points';
+import { createGroup, placeInstances, placeNode } from '../../scene/nodes';
+import { createPolygonOutline, createRectangleOutline } from '../../scene/outlines';
+import { parsePoints3 } from '../../scene/points';
 import { createExtrusion, createPlane } from '../../scene/primitives';
 import type { GroupNode, Point2, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
@@ -47,6 +48,7 @@ function getThickness(polygon: Polygon): number {
 function findCuts(polygon: Polygon, random: Random): [Point2, Point2][] {
   if (ShapeUtils.area(polygon) < MAX_PANE_AREA) return [];
   const candidates = mapRange(CANDIDATE_COUNT, () => splitPolygon(polygon, random));
+  // The best split has the thickest thinner part. Triangles, which are always thin, get a bonus.
   const scores = candidates.map((parts) =>
     Math.min(...parts.map((part) => getThickness(part) * (part.length === 3 ? 1.7 : 1))),
   );
@@ -55,7 +57,7 @@ function findCuts(polygon: Polygon, random: Random): [Point2, Point2][] {
 }
 
 function createOctagon(radius: number): Point2[] {
-  return mapRange(8, (index) => getPolarPoint(radius, 22.5 + index * 45));
+  return createPolygonOutline(8, radius, { startAngle: 22.5 });
 }
 
 function createWindowWall(): GroupNode {
@@ -66,7 +68,7 @@ function createWindowWall(): GroupNode {
     createRandom(11),
   );
   return createGroup([
-    createExtrusion(parsePoints2('-3,-2 3,-2 3,0.86 -3,0.86', 'm'), 0.1, createPlaster('#f0ebe0'), {
+    createExtrusion(createRectangleOutline(6, [-2, 0.86]), 0.1, createPlaster('#f0ebe0'), {
       holes: [createOctagon(WINDOW_RADIUS + 0.03)],
     }),
     createExtrusion(createOctagon(WINDOW_RADIUS + 0.075), 0.13, createStone('#858a8a'), {
@@ -98,9 +100,7 @@ function createGardenScene(): Scene {
       placeNode(createWindowWall(), [0, 0, 1.5]),
       createPlane([20, 20], createMatte('#b9b39c')),
       createWall(createGlow('#dfe6bf', 0.35), 2.6, [10, 5]),
-      ...parsePoints3('-500,1700,1150 450,1900,1000 650,1600,1750', 'mm').map((position, index) =>
-        placeNode(foliage, position, index * 80),
-      ),
+      placeInstances(foliage, parsePoints3('-500,1700,1150 450,1900,1000 650,1600,1750', 'mm'), 80),
       placeNode(createBamboo(3, 4), [-0.62, -0.36, 0], 0, 0.36),
       createSun({ direction: [-1, -0.8, 0.62], strength: 1.35, angularSize: 1 }),
     ],

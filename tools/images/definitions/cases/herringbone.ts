@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { createLeaf } from '../../props/leaves';
+import { createLeaf, GREEN_LEAF_COLORS } from '../../props/leaves';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createLeafCluster } from '../../props/trees';
 import { createRandom, pickItem } from '../../random';
@@ -43,7 +43,7 @@ function createHerringbonePaving(): GroupNode {
   return createGroup(courses.flat(2), { rotation: [0, 0, 45] });
 }
 
-function createCourtyardScene(): Scene {
+function createHerringboneScene(): Scene {
   const random = createRandom(4);
   const mossySand = { ...createMatte('#b9a788'), secondColor: '#55702a', pattern: { tile: TILES.clouds, size: 1.6 } };
   const fallenLeaves = parsePoints3('-330,-420,12 -250,-500,12 300,-180,12 60,260,12', 'mm').map((position) =>
@@ -56,7 +56,7 @@ function createCourtyardScene(): Scene {
       placeNode(createPottedGeranium('#fbf3e6'), [0.4, 0.42, 0], 0, 0.85),
       ...fallenLeaves,
       {
-        ...createLeafCluster(0.42, ['#35592a', '#7b9a3c'], { leafCount: 130, leafLength: 0.11 }),
+        ...createLeafCluster(0.42, GREEN_LEAF_COLORS, { leafCount: 130, leafLength: 0.11 }),
         position: [-2.05, 1.15, 1.8],
       },
     ],
@@ -71,4 +71,4 @@ function createCourtyardScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_herringbone', createCourtyardScene)];
+export default [defineCaseScene('case_herringbone', createHerringboneScene)];

@@ -7,9 +7,8 @@ import { createPaving, createWall } from '../../props/surfaces';
 import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createPointLight, createSun } from '../../scene/lights';
-import { createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, placeNode } from '../../scene/nodes';
-import { parsePoints3 } from '../../scene/points';
+import { createPlaster, createUnlitPaint } from '../../scene/materials';
+import { createGroup, createMesh, placeInstances, placeNode } from '../../scene/nodes';
 import { createBox } from '../../scene/primitives';
 import type { GroupNode, Point3, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
@@ -24,7 +23,7 @@ function createLamplight(): GroupNode {
     ([x, , z]) => getGlowColor(Math.hypot(x + 0.12, z - 0.55) / 0.7),
   );
   return createGroup([
-    createMesh(panes, { color: '#ffffff', hasVertexColors: true, isUnlit: true, emission: 1.8 }),
+    createMesh(panes, createUnlitPaint(1.8)),
     placeNode(createPottedGeranium('#d9482b'), [0.2, -0.09, 0], 0, 0.55),
     createPointLight({ position: [-0.08, -0.24, 0.5], strength: 0.16, color: '#ffa648', radius: 0.1 }),
   ]);
@@ -39,9 +38,7 @@ function createDuskScene(): Scene {
       createBox([0.5, 0.4, 0.9], createPlaster('#a9a29c'), { position: [-1.5, 0.6, 5] }),
       createBox([0.62, 0.5, 0.08], createPlaster('#77736f'), { position: [-1.5, 0.6, 5.9] }),
       createPaving('#9c9a98', [10, 12]),
-      ...[...parsePoints3('-1.1,0,3.3 1,0,1.15', 'm'), LIT_WINDOW_POSITION].map((position) =>
-        placeNode(shutteredWindow, position),
-      ),
+      placeInstances(shutteredWindow, [[-1.1, 0, 3.3], [1, 0, 1.15], LIT_WINDOW_POSITION]),
       placeNode(createLamplight(), LIT_WINDOW_POSITION),
       placeNode(createStreetDoor('#35586b'), [-1.1, 0, 0]),
       placeNode(createBicycle('#22303c'), [0.95, -0.42, 0]),

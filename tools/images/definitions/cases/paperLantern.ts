@@ -6,7 +6,7 @@ import { createGradient } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createPointLight } from '../../scene/lights';
 import { OAK } from '../../scene/materialPresets';
-import { createPaint, createStoneware } from '../../scene/materials';
+import { createPaint, createStoneware, createUnlitPaint } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
 import { getPolarPoint, parsePoints3 } from '../../scene/points';
@@ -25,30 +25,31 @@ function getShadePoint(angle: number, fraction: number, outset = 0): Point3 {
   return [...getPolarPoint(radius, angle), z * 1.12];
 }
 
+/** Returns 0 on the spiral rib and 1 midway between two of its turns. */
+function getSag(u: number, v: number): number {
+  return Math.abs(Math.sin(Math.PI * (v * TURN_COUNT - u)));
+}
+
 /** The paper sags between the turns of the rib, and is darker at its eight seams and where it faces sideways. */
-function createShade(): MeshNode {
+function createLanternPaper(): MeshNode {
   const surface = createSurfaceGeometry(
-    (u, v) => getShadePoint(u * 360, v, -0.0028 * Math.abs(Math.sin(Math.PI * (v * TURN_COUNT - u)))),
+    (u, v) => getShadePoint(u * 360, v, -0.0028 * getSag(u, v)),
     [SEGMENT_COUNT, TURN_COUNT * 8],
   );
   const geometry = paintGeometry(surface, ([x, y, z], [u, v]) => {
     const isSeam = Math.round(u * SEGMENT_COUNT) % (SEGMENT_COUNT / 8) === 9;
-    const fibres = 0.07 * sampleNoise(x * 110, y * 110, z * 240) + 0.05 * sampleNoise(x * 25, y * 25, z * 25);
-    const sag = 0.07 * Math.abs(Math.sin(Math.PI * (v * TURN_COUNT - u)));
-    return getPaperColor(0.1 + 0.8 * (y / 0.2) ** 2 + fibres + sag - (isSeam ? 0.2 : 0));
+    const fibers = 0.07 * sampleNoise(x * 110, y * 110, z * 240) + 0.05 * sampleNoise(x * 25, y * 25, z * 25);
+    const sag = 0.07 * getSag(u, v);
+    return getPaperColor(0.1 + 0.8 * (y / 0.2) ** 2 + fibers + sag - (isSeam ? 0.2 : 0));
   });
-  return createMesh(
-    geometry,
-    { color: '#ffffff', hasVertexColors: true, isUnlit: true, emission: 1.5 },
-    { visibility: 'no_shadow', smoothAngle: 180 },
-  );
+  return createMesh(geometry, createUnlitPaint(1.5), { visibility: 'no_shadow', smoothAngle: 180 });
 }
 
 function createPaperLantern(): GroupNode {
   const lacquer = createPaint('#1b1310', 0.3);
   const ribPoints = mapRange(TURN_COUNT * 30, (_, fraction) => getShadePoint(fraction * TURN_COUNT * 360, fraction));
   return createGroup([
-    createShade(),
+    createLanternPaper(),
     createTube(ribPoints, 0.001, { color: '#b06a2a', isUnlit: true }, { visibility: 'no_shadow' }),
     ...[-0.238, 0.208].map((z) => createBentBand([0.069, 0.069], [z, z + 0.03], lacquer, 0.005)),
     createTube('-68,0,230 -50,0,275 0,0,300 50,0,275 68,0,230', 0.002, lacquer),

@@ -7,7 +7,7 @@ import { OAK } from '../../scene/materialPresets';
 import { createFabric, createMatte, createMetal } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { getPolarPoint } from '../../scene/points';
+import { getGridPoints, getPolarPoint } from '../../scene/points';
 import { createBox, createCylinder, createSphere, createTube } from '../../scene/primitives';
 import type { GroupNode, Material, Point2, Scene, SceneNode } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -28,19 +28,16 @@ function isStitched([x, y]: Point2): boolean {
 
 /** Places node along every circle at each of angles, wherever isIncluded accepts the point. */
 function placeAlongCircles(node: SceneNode, angles: number[], isIncluded: (point: Point2) => boolean): GroupNode[] {
-  return mapRange(81, (index) =>
+  return getGridPoints([9, 9], [CIRCLE_SPACING, CIRCLE_SPACING]).flatMap(([centerX, centerY]) =>
     angles.flatMap((angle) => {
       const [offsetX, offsetY] = getPolarPoint(CIRCLE_RADIUS, angle);
-      const point: Point2 = [
-        ((index % 9) - 4) * CIRCLE_SPACING + offsetX,
-        (Math.floor(index / 9) - 4) * CIRCLE_SPACING + offsetY,
-      ];
+      const point: Point2 = [centerX + offsetX, centerY + offsetY];
       const skew = 9 * sampleNoise(point[0] * 400, point[1] * 400);
       return Math.hypot(...point) < HOOP_RADIUS - 0.004 && isIncluded(point)
         ? [placeNode(node, [...point, CLOTH_HEIGHT], angle + skew)]
         : [];
     }),
-  ).flat();
+  );
 }
 
 function createEmbroidery(): GroupNode {

@@ -49,7 +49,7 @@ function createNorenPanel(swing: number, accentRow?: number): MeshNode {
   return createMesh(geometry, { ...createFabric('#ffffff', 0.3), sheen: 0, texture }, { smoothAngle: 180 });
 }
 
-function createDoorwayScene(): Scene {
+function createNorenScene(): Scene {
   const cedar = createWood('#a9784a');
   const sleeve = createTube('-148,0,0 148,0,0', 0.016, createMatte(darkenColor(INDIGO, 0.1)));
   return createStillLifeScene(
@@ -80,4 +80,4 @@ function createDoorwayScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_seigaiha', createDoorwayScene, DENSE_PATTERN_QUALITY)];
+export default [defineCaseScene('case_seigaiha', createNorenScene, DENSE_PATTERN_QUALITY)];

@@ -17,6 +17,12 @@ const FINGER_START_ANGLE = -122;
 const FINGER_SWEEP_ANGLE = 52;
 const COPPER = createMetal('#e8935c', 0.42);
 
+interface BoxShape {
+  radiusX: number;
+  height: number;
+  fingerCount: number;
+}
+
 function getOvalPoint([radiusX, radiusY]: Point2, fraction: number, z: number, outset: number): Point3 {
   const [x, y] = getPolarPoint(1, FINGER_START_ANGLE + fraction * FINGER_SWEEP_ANGLE);
   return [x * (radiusX + outset), y * (radiusY + outset), z];
@@ -53,7 +59,7 @@ function createSwallowtail(radii: Point2, [bottom, top]: Point2, material: Mater
   ]);
 }
 
-function createOvalBox(radiusX: number, height: number, fingerCount: number, color: Color): GroupNode {
+function createOvalBox(color: Color, { radiusX, height, fingerCount }: BoxShape): GroupNode {
   const material = createBentWood(color, darkenColor(color, 0.24));
   const radii: Point2 = [radiusX, radiusX * 0.68];
   const lidRadii: Point2 = [radii[0] + 0.004, radii[1] + 0.004];
@@ -75,13 +81,13 @@ function createOvalBox(radiusX: number, height: number, fingerCount: number, col
   ]);
 }
 
-function createBoxScene(): Scene {
+function createShakerBoxScene(): Scene {
   return createStillLifeScene(
     [
       createPlasterBackdrop('#d5d0c2', WALNUT),
-      createOvalBox(0.118, 0.094, 3, '#487189'),
-      placeNode(createOvalBox(0.096, 0.078, 3, '#b95538'), [0, 0, 0.094]),
-      placeNode(createOvalBox(0.074, 0.06, 2, '#e5b676'), [0, 0, 0.172]),
+      createOvalBox('#487189', { radiusX: 0.118, height: 0.094, fingerCount: 3 }),
+      placeNode(createOvalBox('#b95538', { radiusX: 0.096, height: 0.078, fingerCount: 3 }), [0, 0, 0.094]),
+      placeNode(createOvalBox('#e5b676', { radiusX: 0.074, height: 0.06, fingerCount: 2 }), [0, 0, 0.172]),
     ],
     {
       target: [0, -0.04, 0.128],
@@ -94,4 +100,4 @@ function createBoxScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_shaker_boxes', createBoxScene)];
+export default [defineCaseScene('case_shaker_boxes', createShakerBoxScene)];

@@ -7,7 +7,7 @@ import { createVessel } from '../../props/vessels';
 import { createRandom, pickItem } from '../../random';
 import { darkenColor } from '../../scene/colors';
 import { createGlaze, createMatte, createPlaster, createStoneware } from '../../scene/materials';
-import { createGroup, placeNode } from '../../scene/nodes';
+import { createGroup, placeInstances, placeNode } from '../../scene/nodes';
 import { getPolarPoint, parsePoints3 } from '../../scene/points';
 import { createExtrusion } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
@@ -34,7 +34,12 @@ function createCrossOutline(): Point2[] {
   ).flat();
 }
 
-function createTileGrid(outline: Point2[], colors: Color[], scale: number, offset: number): GroupNode {
+/** A scale below 1 leaves room for grout. offset moves the grid along both X and Z. */
+function createTileGrid(
+  outline: Point2[],
+  colors: Color[],
+  { scale, offset }: { scale: number; offset: number },
+): GroupNode {
   const random = createRandom(colors.length);
   const variants = colors.map((color) => {
     const glaze = {
@@ -55,15 +60,13 @@ function createTiledWallScene(): Scene {
   const orange = createOrange();
   const bowl = createGroup([
     createVessel('shallowBowl', createStoneware('#efe7d6')),
-    ...parsePoints3('-40,-18,10 36,-24,10 4,42,10 0,0,60', 'mm').map((position, index) =>
-      placeNode(orange, position, index * 100),
-    ),
+    placeInstances(orange, parsePoints3('-40,-18,10 36,-24,10 4,42,10 0,0,60', 'mm'), 100),
   ]);
   return createStillLifeScene(
     [
       createWall(createMatte('#e9dfc9'), 0.002),
-      createTileGrid(STAR_OUTLINE, ['#1d5490', '#24639e', '#1a4680', '#2c70a3'], 0.968, 0),
-      createTileGrid(createCrossOutline(), ['#e8963e', '#df8434', '#eda651'], 0.95, PITCH / 2),
+      createTileGrid(STAR_OUTLINE, ['#1d5490', '#24639e', '#1a4680', '#2c70a3'], { scale: 0.968, offset: 0 }),
+      createTileGrid(createCrossOutline(), ['#e8963e', '#df8434', '#eda651'], { scale: 0.95, offset: PITCH / 2 }),
       createTabletop(createPlaster('#eadfc9', 0), [3, 0.7]),
       placeNode(bowl, [0.11, -0.13, 0]),
     ],

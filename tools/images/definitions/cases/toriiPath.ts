@@ -1,12 +1,11 @@
 import { createTiling, createWall } from '../../props/surfaces';
 import { createTorii } from '../../props/torii';
 import { createLeafCluster } from '../../props/trees';
-import { createLatheGeometry } from '../../scene/geometry';
 import { createSun } from '../../scene/lights';
 import { createMatte, createStone } from '../../scene/materials';
-import { createGroup, createMesh, placeNode, repeatNode } from '../../scene/nodes';
-import { parsePoints2, parsePoints3 } from '../../scene/points';
-import { createBox, createPlane } from '../../scene/primitives';
+import { createGroup, placeInstances, placeNode, repeatNode } from '../../scene/nodes';
+import { parsePoints3 } from '../../scene/points';
+import { createBox, createFacetedLathe, createPlane } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -14,12 +13,10 @@ const GATE_COUNT = 24;
 const GATE_SPACING = 0.62;
 
 function createStoneLantern(): GroupNode {
-  const profile = parsePoints2(
-    '0,0 340,0 340,140 140,220 120,800 300,920 300,1000 190,1000 190,1300 440,1300 440,1350 90,1540 60,1580 110,1660 0,1790',
-    'mm',
-  );
+  const profile =
+    '0,0 340,0 340,140 140,220 120,800 300,920 300,1000 190,1000 190,1300 440,1300 440,1350 90,1540 60,1580 110,1660 0,1790';
   return createGroup([
-    createMesh(createLatheGeometry(profile, 6), createStone('#d3cfc0'), { rotation: [0, 0, 30], smoothAngle: 10 }),
+    createFacetedLathe(profile, 6, createStone('#d3cfc0'), { rotation: [0, 0, 30], smoothAngle: 10 }),
     createBox([0.12, 0.02, 0.18], createMatte('#2a2622'), { position: [0, -0.16, 1.06] }),
   ]);
 }
@@ -41,9 +38,7 @@ function createPathScene(): Scene {
       ),
       repeatNode(createTorii(), GATE_COUNT, [0, GATE_SPACING, 0]),
       placeNode(createStoneLantern(), [0, pathLength + 2.2, 0]),
-      ...parsePoints3('-1,19.5,0.8 1,19.8,0.9 0,20.5,2.4 -1.8,20,2.6 1.6,20,2.6', 'm').map((position, index) =>
-        placeNode(shrub, position, index * 70),
-      ),
+      placeInstances(shrub, parsePoints3('-1,19.5,0.8 1,19.8,0.9 0,20.5,2.4 -1.8,20,2.6 1.6,20,2.6', 'm'), 70),
       createWall(createMatte('#35502a'), 22, [14, 6]),
       createSun({ direction: [-1, -0.42, 0.6], strength: 2.2 }),
     ],

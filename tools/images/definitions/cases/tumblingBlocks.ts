@@ -37,7 +37,7 @@ function createHexagon(): GroupNode {
   );
 }
 
-function createHallScene(): Scene {
+function createMarbleFloorScene(): Scene {
   const columnSpacing = EDGE_LENGTH * Math.sqrt(3);
   const row = repeatNode(createHexagon(), 13, [columnSpacing, 0, 0]);
   return createStillLifeScene(
@@ -64,4 +64,4 @@ function createHallScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_tumbling_blocks', createHallScene)];
+export default [defineCaseScene('case_tumbling_blocks', createMarbleFloorScene)];

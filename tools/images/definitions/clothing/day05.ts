@@ -1,46 +1,33 @@
 import { createDressForm } from '../../props/dressForm';
 import { createWall } from '../../props/surfaces';
 import { createPeggedCloth, createRumpledCloth } from '../../props/textiles';
-import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { OAK, WALNUT } from '../../scene/materialPresets';
-import { createFabric, createMatte, createPlaster } from '../../scene/materials';
+import { createFabric, createPlaster, createReliefFabric } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { createBox, createCylinder } from '../../scene/primitives';
-import { sampleTileNoise } from '../../scene/tiles';
+import { createKnitTile, sampleTileNoise } from '../../scene/tiles';
 import type { Color, Material, Scene, Tile, TileSample } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const SWATCH_COLOR = '#5f8f80';
-
-function sampleKnitTile(u: number, v: number): TileSample {
-  const distanceFromCenter = Math.abs(((u * 8) % 1) * 2 - 1);
-  const loop = Math.abs(Math.sin((v * 10 - distanceFromCenter * 0.9) * Math.PI));
-  const height =
-    Math.sqrt(loop * Math.sin(distanceFromCenter * Math.PI)) * (0.8 + 0.2 * sampleTileNoise(u, v, 200, 60));
-  return [1 - height, height];
-}
+const KNIT_TILE = createKnitTile([8, 10], { slope: -0.9, fuzz: 0.2 });
 
 function sampleCorduroyTile(u: number, v: number): TileSample {
   const height = Math.sqrt(Math.abs(Math.sin(u * 16 * Math.PI))) * (0.8 + 0.2 * sampleTileNoise(u, v, 180));
   return [1 - height, height];
 }
 
-function createReliefFabric(color: Color, tile: Tile, size: number): Material {
-  return {
-    ...createMatte(color),
-    secondColor: darkenColor(color, 0.4),
-    sheen: 0.5,
-    pattern: { tile, size, bumpDepth: 0.002, projection: 'uv' },
-  };
+function createSwatchFabric(color: Color, tile: Tile, size: number): Material {
+  return { ...createReliefFabric(color, { tile, size, bumpDepth: 0.002, projection: 'uv' }, 0.4), sheen: 0.5 };
 }
 
 function createSatin(color: Color): Material {
   return { color, roughness: 0.4, metallic: 0.55, specular: 0.5 };
 }
 
-function createPegRail(): Scene {
+function createPegRailScene(): Scene {
   const cloths = [
     createPeggedCloth([0.34, 0.74], 2, createFabric('#cf9f52', 0.36)),
     createPeggedCloth([0.23, 0.8], 4, createFabric('#efe7d6', 0.3)),
@@ -74,13 +61,13 @@ function createSwatchScene(material: Material, seed: number): Scene {
 }
 
 export default [
-  defineScene('clothing_05_pegs', createPegRail),
+  defineScene('clothing_05_pegs', createPegRailScene),
   defineScene('clothing_05_crisp', () => createSkirtScene(1)),
   defineScene('clothing_05_supple', () => createSkirtScene(0.5)),
   defineScene('clothing_05_fluid', () => createSkirtScene(0)),
   defineScene('clothing_05_satin', () => createSwatchScene(createSatin(SWATCH_COLOR), 5)),
-  defineScene('clothing_05_knit', () => createSwatchScene(createReliefFabric(SWATCH_COLOR, sampleKnitTile, 0.2), 5)),
+  defineScene('clothing_05_knit', () => createSwatchScene(createSwatchFabric(SWATCH_COLOR, KNIT_TILE, 0.2), 5)),
   defineScene('clothing_05_corduroy', () =>
-    createSwatchScene(createReliefFabric('#c08434', sampleCorduroyTile, 0.14), 1),
+    createSwatchScene(createSwatchFabric('#c08434', sampleCorduroyTile, 0.14), 1),
   ),
 ];

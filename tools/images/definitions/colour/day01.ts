@@ -16,7 +16,7 @@ import type { Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createPencilWheel(): Scene {
+function createPencilWheelScene(): Scene {
   const pencils = mapRange(24, (index) => {
     const hue = 28 + index * 15;
     // Yellows are lightest and violets darkest, as in a box of real pencils.
@@ -32,7 +32,7 @@ function createPencilWheel(): Scene {
   });
 }
 
-function createRedSpools(): Scene {
+function createRedSpoolsScene(): Scene {
   const spools = [36, 24, 7].map((hue, index) =>
     placeNode(createSpool(formatOklch(0.56 - index * 0.035, 0.185, hue)), [(index - 1) * 0.05, 0, 0], index * 14 - 20),
   );
@@ -53,10 +53,10 @@ function createHuePlate(hue: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_01_pencils', createPencilWheel),
+  defineScene('colour_01_pencils', createPencilWheelScene),
   definePlate('colour_01_plate_red', createHuePlate(28)),
   definePlate('colour_01_plate_blue', createHuePlate(252)),
   defineSetting('colour_01_red_door', createDoorway(formatOklch(0.52, 0.135, 30), '#efe7d6')),
   defineSetting('colour_01_blue_door', createDoorway(formatOklch(0.52, 0.135, 252), '#efe7d6')),
-  defineScene('colour_01_spools', createRedSpools),
+  defineScene('colour_01_spools', createRedSpoolsScene),
 ];

@@ -16,7 +16,7 @@ import type { Scene } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createCrockery(saturation: number): Scene {
+function createCrockeryScene(saturation: number): Scene {
   const nodes = [
     createPlasterBackdrop('#cfcac0', createFabric('#d9d3c6'), 0.22),
     placeNode(createVessel('bottle', createGlaze('#1d3580')), [0.075, 0.1, 0]),
@@ -27,7 +27,7 @@ function createCrockery(saturation: number): Scene {
   return { ...createStillLifeScene(nodes, { target: [0, 0, 0.115], frameSize: 0.46, elevation: 16 }), saturation };
 }
 
-function createGreenChair(): Scene {
+function createGreenChairScene(): Scene {
   const nodes = [
     createFloorBackdrop('#c4806c', '#6a4a36', 0.34),
     rotateNode(createSpindleChair(createPaint('#5f9178', 0.6)), -18),
@@ -45,11 +45,11 @@ function createRiver(skyLightness: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_02_crockery', () => createCrockery(1)),
-  defineScene('colour_02_crockery_grey', () => createCrockery(0)),
+  defineScene('colour_02_crockery', () => createCrockeryScene(1)),
+  defineScene('colour_02_crockery_grey', () => createCrockeryScene(0)),
   definePlate('colour_02_plate_light', createValuePlate(0.93)),
   definePlate('colour_02_plate_dark', createValuePlate(0.52)),
   defineSetting('colour_02_river_light', createRiver(0.9)),
   defineSetting('colour_02_river_dark', createRiver(0.54)),
-  defineScene('colour_02_chair', createGreenChair),
+  defineScene('colour_02_chair', createGreenChairScene),
 ];

@@ -15,7 +15,7 @@ import { createRods } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createDyedCloths(): Scene {
+function createDyedClothsScene(): Scene {
   const cloths = [0.19, 0.13, 0.075, 0.02].map((chroma, index) =>
     placeNode(createHangingCloth([0.3, 1.35], createFabric(formatOklch(0.63, chroma, 34), 0.5), index + 1), [
       (index - 1.5) * 0.335,
@@ -38,7 +38,7 @@ function createDyedCloths(): Scene {
   });
 }
 
-function createYellowBicycle(): Scene {
+function createYellowBicycleScene(): Scene {
   const nodes = [
     createWall(createPlaster('#aab3b0'), 0),
     createPaving('#aaa49a', [8, 8]),
@@ -68,10 +68,10 @@ function createHuts(chroma: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_03_cloths', createDyedCloths),
+  defineScene('colour_03_cloths', createDyedClothsScene),
   definePlate('colour_03_plate_vivid', createSaturationPlate(1)),
   definePlate('colour_03_plate_muted', createSaturationPlate(0.33)),
   defineSetting('colour_03_huts_vivid', createHuts(0.16)),
   defineSetting('colour_03_huts_muted', createHuts(0.06)),
-  defineScene('colour_03_bicycle', createYellowBicycle),
+  defineScene('colour_03_bicycle', createYellowBicycleScene),
 ];

@@ -16,7 +16,7 @@ import type { Scene } from '../../scene/types';
 import { createBoardedBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createTwoWalls(): Scene {
+function createTwoWallsScene(): Scene {
   const chair = createSpindleChair(createPaint('#f1ece0'));
   const nodes = [
     placeNode(createWall(createPlaster('#dc8a4c'), 0.36, [3, 3.5]), [-1.5, 0, 0]),
@@ -39,7 +39,7 @@ function createTwoWalls(): Scene {
   });
 }
 
-function createYellowBowls(): Scene {
+function createYellowBowlsScene(): Scene {
   const stacks = ['#e6da4c', '#f3ba2c'].map((color, index) =>
     placeNode(repeatNode(createVessel('bowl', createGlaze(color, color)), 4, [0, 0, 0.024]), [
       (index - 0.5) * 0.17,
@@ -65,15 +65,15 @@ function createTemperaturePlate(hue: number): FilledShape[] {
   return createFrond(coordinates.map(([lightness, chroma]) => formatOklch(lightness, chroma, hue)));
 }
 
-function createCorner(wallHue: number, chairHue: number): FilledShape[] {
+function createCornerInHues(wallHue: number, chairHue: number): FilledShape[] {
   return createReadingCorner(formatOklch(0.82, 0.042, wallHue), formatOklch(0.54, 0.1, chairHue), '#ddd3bd');
 }
 
 export default [
-  defineScene('colour_04_walls', createTwoWalls),
+  defineScene('colour_04_walls', createTwoWallsScene),
   definePlate('colour_04_plate_warm', createTemperaturePlate(112)),
   definePlate('colour_04_plate_cool', createTemperaturePlate(178)),
-  defineSetting('colour_04_corner_warm', createCorner(62, 42)),
-  defineSetting('colour_04_corner_cool', createCorner(222, 250)),
-  defineScene('colour_04_bowls', createYellowBowls),
+  defineSetting('colour_04_corner_warm', createCornerInHues(62, 42)),
+  defineSetting('colour_04_corner_cool', createCornerInHues(222, 250)),
+  defineScene('colour_04_bowls', createYellowBowlsScene),
 ];

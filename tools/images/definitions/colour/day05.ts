@@ -16,7 +16,7 @@ import type { Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createGreyBottles(): Scene {
+function createGreyBottlesScene(): Scene {
   const nodes = [
     createPlasterBackdrop('#bdb6a8', createPlaster('#a59c8e', 0), 0.2),
     placeNode(createVessel('bottle', createPlaster('#e0dacb', 0.001)), [-0.012, 0.07, 0], 0, 1.08),
@@ -27,7 +27,7 @@ function createGreyBottles(): Scene {
   return createStillLifeScene(nodes, { target: [0, 0, 0.135], frameSize: 0.47, elevation: 11, exposure: 0.35 });
 }
 
-function createPebbleRows(): Scene {
+function createPebbleRowsScene(): Scene {
   const random = createRandom(7);
   const pebbles = [250, 140, 80, 20].flatMap((hue, row) =>
     mapRange(3, (column) => {
@@ -66,10 +66,10 @@ function createCanal(hue: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_05_bottles', createGreyBottles),
+  defineScene('colour_05_bottles', createGreyBottlesScene),
   definePlate('colour_05_plate_neutral', createGreyPlate(0)),
   definePlate('colour_05_plate_tinted', createGreyPlate(0.024)),
   defineSetting('colour_05_canal_warm', createCanal(70)),
   defineSetting('colour_05_canal_cool', createCanal(245)),
-  defineScene('colour_05_pebbles', createPebbleRows),
+  defineScene('colour_05_pebbles', createPebbleRowsScene),
 ];

@@ -37,7 +37,7 @@ const TWO_GROUNDS = [
   createCenteredSquare(CLAY_COLOR, 1012, 170),
 ];
 
-function createTwoCloths(): Scene {
+function createTwoClothsScene(): Scene {
   const nodes = ['#f1ece0', '#2c3a38'].flatMap((color, index) => {
     const y = 0.5 - index;
     return [
@@ -82,7 +82,7 @@ export default [
     fillPlate(formatOklch(0.26, 0.02, 85)),
     createCenteredSquare(MID_GREY, undefined, 250),
   ]),
-  defineScene('colour_06_saucers', createTwoCloths),
+  defineScene('colour_06_saucers', createTwoClothsScene),
   defineIllustration(
     'colour_06_scarves',
     () => drawSvg(drawFashionPlate(SCARF_WEARERS, { color: '#dcd8cf', motif: 'stonework' })),

@@ -23,7 +23,7 @@ import { placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createPaintTins(): Scene {
+function createPaintTinsScene(): Scene {
   const rows = [
     [30, 150, 255].map((hue) => formatOklch(0.6, 0.13, hue)),
     [0.84, 0.62, 0.38].map((lightness) => formatOklch(lightness, 0.075, 250)),
@@ -52,7 +52,7 @@ function createOchrePlate(topLightness: number): FilledShape[] {
   ]);
 }
 
-function createTram(chroma: number): FilledShape[] {
+function createYellowTramStreet(chroma: number): FilledShape[] {
   return createTramStreet(formatOklch(0.8, chroma, 85), formatOklch(0.72, 0.035, 240));
 }
 
@@ -68,10 +68,10 @@ const RAINCOAT_OUTFIT: Figure = {
 };
 
 export default [
-  defineScene('colour_07_tins', createPaintTins),
+  defineScene('colour_07_tins', createPaintTinsScene),
   definePlate('colour_07_plate_light', createOchrePlate(0.86)),
   definePlate('colour_07_plate_dark', createOchrePlate(0.56)),
-  defineSetting('colour_07_tram_muted', createTram(0.055)),
-  defineSetting('colour_07_tram_vivid', createTram(0.16)),
+  defineSetting('colour_07_tram_muted', createYellowTramStreet(0.055)),
+  defineSetting('colour_07_tram_vivid', createYellowTramStreet(0.16)),
   defineFashionPlate('colour_07_outfit', [RAINCOAT_OUTFIT], { color: '#d9d2c8', motif: 'sunPatch' }),
 ];

@@ -21,7 +21,7 @@ import type { Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createBlueTable(): Scene {
+function createBlueTableScene(): Scene {
   const nodes = [
     createPlasterBackdrop('#7f9dbd', createFabric('#27406b'), 0.22),
     placeNode(createVessel('pearVase', createGlaze('#1c3a78')), [0.07, 0.11, 0], 0, 1.1),
@@ -38,7 +38,7 @@ function createBlueTable(): Scene {
   });
 }
 
-function createClayPots(): Scene {
+function createClayPotsScene(): Scene {
   const nodes = [
     createWall(createPlaster('#e3b08e'), 0.34),
     createTiling(
@@ -86,7 +86,7 @@ function createPlumOutfit(topLightness: number): Figure {
 }
 
 export default [
-  defineScene('colour_08_blue_table', createBlueTable),
+  defineScene('colour_08_blue_table', createBlueTableScene),
   definePlate('colour_08_plate_close', createArchPlate(0.035)),
   definePlate('colour_08_plate_wide', createArchPlate(0.15)),
   defineOutfitOverlay('colour_08_overlay', (color) => createTonalOutfit([color, color, color]), {
@@ -95,5 +95,5 @@ export default [
   }),
   defineFashionPlate('colour_08_outfit_light', [createPlumOutfit(0.9)], { color: '#d3d0c9', motif: 'arch' }),
   defineFashionPlate('colour_08_outfit_dark', [createPlumOutfit(0.56)], { color: '#d3d0c9', motif: 'arch' }),
-  defineScene('colour_08_pots', createClayPots),
+  defineScene('colour_08_pots', createClayPotsScene),
 ];

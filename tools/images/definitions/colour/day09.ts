@@ -17,7 +17,7 @@ import type { Point3, Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createFruitPlate(): Scene {
+function createFruitPlateScene(): Scene {
   const nodes = [
     createTabletop(createFabric('#77787a')),
     scaleNode(createVessel('plate', createStoneware('#ece6d8')), [1.15, 1.8, 1]),
@@ -36,7 +36,7 @@ function createFruitPlate(): Scene {
   });
 }
 
-function createYarnRow(): Scene {
+function createYarnRowScene(): Scene {
   const positions: Point3[] = [
     [-0.1, 0, 0],
     [-0.05, 0.03, 0.083],
@@ -68,10 +68,10 @@ function createFields(hues: number[]): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_09_fruit', createFruitPlate),
+  defineScene('colour_09_fruit', createFruitPlateScene),
   definePlate('colour_09_plate_single', createWavePlate(0)),
   definePlate('colour_09_plate_spread', createWavePlate(27)),
   defineSetting('colour_09_fields_cool', createFields([220, 128, 170])),
   defineSetting('colour_09_fields_warm', createFields([58, 88, 36])),
-  defineScene('colour_09_yarn', createYarnRow),
+  defineScene('colour_09_yarn', createYarnRowScene),
 ];

@@ -9,13 +9,12 @@ import { createKettle } from '../../props/kettles';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createStone } from '../../scene/materials';
-import { placeNode, scaleNode } from '../../scene/nodes';
+import { placeInstances, placeNode, scaleNode } from '../../scene/nodes';
 import type { Point3, Scene } from '../../scene/types';
 import { createPlasterBackdrop, createTiledBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createOrangeBowl(): Scene {
-  const orange = createOrange();
+function createOrangeBowlScene(): Scene {
   const positions: Point3[] = [
     [-0.042, -0.025, 0.04],
     [0.034, -0.034, 0.04],
@@ -26,7 +25,7 @@ function createOrangeBowl(): Scene {
   const nodes = [
     createPlasterBackdrop('#3c76c0', createFabric('#4d86cc'), 0.2),
     scaleNode(createVessel('bowl', createGlaze('#1d448f')), [1.42, 1.42, 1.1]),
-    ...positions.map((position, index) => placeNode(orange, position, index * 70)),
+    placeInstances(createOrange(), positions, 70),
   ];
   return createStillLifeScene(nodes, {
     target: [0.012, -0.02, 0.08],
@@ -37,7 +36,7 @@ function createOrangeBowl(): Scene {
   });
 }
 
-function createRedKettle(): Scene {
+function createRedKettleScene(): Scene {
   const nodes = [
     createTiledBackdrop('#7ba392', createStone('#e4e0d6')),
     placeNode(createKettle(createGlaze('#bd2a24')), [0.01, 0.02, 0], 14),
@@ -54,10 +53,10 @@ function createPond(chromaScale: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_10_oranges', createOrangeBowl),
+  defineScene('colour_10_oranges', createOrangeBowlScene),
   definePlate('colour_10_plate_neighbour', createDotPlate(32)),
   definePlate('colour_10_plate_opposite', createDotPlate(246)),
   defineSetting('colour_10_pond_vivid', createPond(1)),
   defineSetting('colour_10_pond_muted', createPond(0.45)),
-  defineScene('colour_10_kettle', createRedKettle),
+  defineScene('colour_10_kettle', createRedKettleScene),
 ];

@@ -21,7 +21,7 @@ const CREAM = '#efe5cf';
 const NAVY = '#263c5e';
 const RUST = '#c8552b';
 
-function createArmchairRoom(): Scene {
+function createArmchairRoomScene(): Scene {
   const nodes = [
     createFloorBackdrop('#e8dfcc', '#dcc39c', 0.55),
     placeNode(createArmchair(createFabric('#2c4670', 0.4)), [-0.22, 0, 0], 16),
@@ -37,7 +37,7 @@ function createArmchairRoom(): Scene {
   });
 }
 
-function createRedBoat(): Scene {
+function createRedBoatScene(): Scene {
   const tree = createTree(['#3f6b35', '#86a548'], { leafCount: 170, leafLength: 0.12 });
   const treePositions: Point3[] = [
     [-6.5, 6, -2],
@@ -69,10 +69,10 @@ function createProportionPlate(creamWeight: number, navyWeight: number, rustWeig
 }
 
 export default [
-  defineScene('colour_11_room', createArmchairRoom),
+  defineScene('colour_11_room', createArmchairRoomScene),
   definePlate('colour_11_plate_equal', createProportionPlate(1, 1, 1)),
   definePlate('colour_11_plate_unequal', createProportionPlate(13, 6, 1)),
   defineSetting('colour_11_blanket_dark', createWovenBlanket([CREAM, NAVY, RUST], 106, 8)),
   defineSetting('colour_11_blanket_light', createWovenBlanket([CREAM, NAVY, RUST], 26, 8)),
-  defineScene('colour_11_boat', createRedBoat),
+  defineScene('colour_11_boat', createRedBoatScene),
 ];

@@ -29,7 +29,7 @@ const PIGMENTS = [
   { color: '#263a56', zh: '花青', pinyin: 'huāqīng', en: 'Indigo' },
 ];
 
-function createPigmentDishes(): Scene {
+function createPigmentDishesScene(): Scene {
   const dishes = PIGMENTS.map(({ color }, index) =>
     placeNode(createPigmentDish(color, index + 1), [
       (index % 2) * 0.114 - 0.08,
@@ -58,7 +58,7 @@ function drawPigmentChart(language: Language): string {
   return drawSvg([drawFilledShapes([fillPlate('#f1eadb')]), ...swatches]);
 }
 
-function createPorcelainShelf(): Scene {
+function createPorcelainShelfScene(): Scene {
   const nodes = [
     createScreenBackdrop(WALNUT),
     placeNode(createVessel('moonJar', createGlaze('#182c6c')), [-0.075, 0.08, 0], 0, 0.85),
@@ -73,7 +73,7 @@ function createDyePlate(hue: number): FilledShape[] {
 }
 
 export default [
-  defineScene('colour_13_pigments', createPigmentDishes),
+  defineScene('colour_13_pigments', createPigmentDishesScene),
   defineIllustration('colour_13_names', drawPigmentChart, { localized: true, lossless: true }),
   definePlate('colour_13_plate_indigo', createDyePlate(256)),
   definePlate('colour_13_plate_madder', createDyePlate(26)),
@@ -85,5 +85,5 @@ export default [
     'colour_13_wall_faded',
     createPalaceWall(formatOklch(0.52, 0.09, 32), formatOklch(0.78, 0.07, 80), formatOklch(0.55, 0.04, 170)),
   ),
-  defineScene('colour_13_porcelain', createPorcelainShelf),
+  defineScene('colour_13_porcelain', createPorcelainShelfScene),
 ];

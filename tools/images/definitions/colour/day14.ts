@@ -31,7 +31,7 @@ const OATMEAL = '#ddd0b6';
 const MOSS = '#5b6b45';
 const PERSIMMON = '#e5731f';
 
-function createGatheredThings(): Scene {
+function createPaletteObjectsScene(): Scene {
   const nodes = [
     createTabletop(OAK),
     createDrapedCloth([0.6, 0.7], createFabric(OATMEAL), { wrinkleHeight: 0.002, seed: 4 }),
@@ -70,7 +70,7 @@ const PALETTE_OUTFIT: Figure = {
 };
 
 export default [
-  defineScene('colour_14_gathered', createGatheredThings),
+  defineScene('colour_14_gathered', createPaletteObjectsScene),
   definePlate('colour_14_plate_orange', createPalettePlate(50)),
   definePlate('colour_14_plate_blue', createPalettePlate(250)),
   defineSetting('colour_14_corner_light', createReadingCorner(OATMEAL, MOSS, PERSIMMON)),

@@ -16,7 +16,10 @@ function createTulipScene(): Scene {
     [
       placeNode(createWallNiche(), [0.068, 0, 0]),
       createVessel('budVase', createGlaze('#35527c')),
-      createTulip({ path: '0,0,60 0,0,140 12,0,230 48,-6,305 92,-14,345' }, '#e0402c', [0.24, 0.3], -62),
+      createTulip({ path: '0,0,60 0,0,140 12,0,230 48,-6,305 92,-14,345' }, '#e0402c', {
+        leafFractions: [0.24, 0.3],
+        leafAngle: -62,
+      }),
     ],
     {
       target: [0.068, 0, 0.21],

@@ -20,7 +20,7 @@ const STEM_LENGTHS = { short: 0.062, medium: 0.15, long: 0.25 };
 
 function createTulipVase(profile: string, paths: string[]): GroupNode {
   const tulips = paths.map((path, index) =>
-    createTulip({ path }, '#f6c432', index % 2 ? [] : [0.28], index ? -50 : 50),
+    createTulip({ path }, '#f6c432', { leafFractions: index % 2 ? [] : [0.28], leafAngle: index ? -50 : 50 }),
   );
   return createGroup([createLathe(profile, createStoneware('#efe7d6')), ...tulips]);
 }

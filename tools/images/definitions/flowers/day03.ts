@@ -38,7 +38,7 @@ function createMagnoliaScene(): Scene {
   );
 }
 
-function createCallaScene(paths: string[]): Scene {
+function createCallaTrioScene(paths: string[]): Scene {
   return createStillLifeScene(
     [
       createPlasterBackdrop('#a5644a', LIMESTONE, 0.24),
@@ -81,7 +81,7 @@ function createEmptyWallScene(): Scene {
 export default [
   defineScene('flowers_03_magnolia', createMagnoliaScene),
   ...Object.entries(CALLA_PATHS).map(([name, paths]) =>
-    defineScene(`flowers_03_${name}`, () => createCallaScene(paths)),
+    defineScene(`flowers_03_${name}`, () => createCallaTrioScene(paths)),
   ),
   defineScene('flowers_03_irises', createIrisScene),
   defineScene('flowers_03_wall', createEmptyWallScene, { size: [540, 600] }),

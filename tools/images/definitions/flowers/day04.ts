@@ -1,5 +1,5 @@
 import { createBlade } from '../../props/flowers/blade';
-import { CAMELLIA_LEAF, createCamellia, createEucalyptus } from '../../props/flowers/branches';
+import { CAMELLIA_LEAF, createCamellia, createCamelliaBud, createEucalyptus } from '../../props/flowers/branches';
 import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum, createCosmos } from '../../props/flowers/gardenFlowers';
 import type { StemPose } from '../../props/flowers/stem';
@@ -27,11 +27,10 @@ function createPrunedScene(): Scene {
     [
       createScreenBackdrop(ASH, 0.24),
       scaleNode(createVessel('pearVase', createGlaze('#3a3430')), 0.68),
-      createCamellia(
+      createCamelliaBud(
         { path: '0,0,110 -3,0,165 -26,0,222 -80,0,262 -108,0,325 -150,0,360' },
         '#d42a3c',
         [0.62, 0.86, 0.95],
-        true,
       ),
       createCamellia({ path: '-8,0,180 14,-8,208 36,-16,228', facing: [0.1, -1, 0.5] }, '#d42a3c', []),
       placeNode(fallenLeaf, [-0.08, -0.06, 0.002], 100),

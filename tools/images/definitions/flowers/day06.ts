@@ -1,7 +1,8 @@
-import { createGinkgo, createGinkgoLeaf, createWinterberry } from '../../props/flowers/branches';
+import { createWinterberry } from '../../props/flowers/branches';
 import { createTulip } from '../../props/flowers/bulbs';
 import { createBunchPoses } from '../../props/flowers/bunch';
 import { createChrysanthemum, createPoppy } from '../../props/flowers/gardenFlowers';
+import { createGinkgo, createGinkgoLeaf } from '../../props/flowers/ginkgo';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { OAK } from '../../scene/materialPresets';
@@ -39,7 +40,7 @@ function createAutumnScene(): Scene {
   );
 }
 
-function createTulipScene(colors: Color[]): Scene {
+function createTulipBunchScene(colors: Color[]): Scene {
   const poses = createBunchPoses({
     stemCount: 9,
     mouthRadius: 0.03,
@@ -53,7 +54,10 @@ function createTulipScene(colors: Color[]): Scene {
       createTiledBackdrop('#8f9c98', OAK, 0.24),
       scaleNode(createVessel('cylinderVase', createStoneware('#efe7d6')), [1, 1, 0.89]),
       ...poses.map(({ path }, index) =>
-        createTulip({ path }, colors[index % colors.length], index > 2 ? [0.2] : [], index * 137 - 30),
+        createTulip({ path }, colors[index % colors.length], {
+          leafFractions: index > 2 ? [0.2] : [],
+          leafAngle: index * 137 - 30,
+        }),
       ),
     ],
     { target: [0, 0, 0.215], frameSize: 0.56, elevation: 10, lightDirection: [-1, -0.7, 0.55] },
@@ -86,8 +90,8 @@ function createPoppyStems(): GroupNode {
 
 export default [
   defineScene('flowers_06_autumn', createAutumnScene),
-  defineScene('flowers_06_vivid', () => createTulipScene(['#e02420', '#f9c414', '#7c2c9c'])),
-  defineScene('flowers_06_muted', () => createTulipScene(['#e6b0a8', '#f6e8cc', '#c9aec4'])),
+  defineScene('flowers_06_vivid', () => createTulipBunchScene(['#e02420', '#f9c414', '#7c2c9c'])),
+  defineScene('flowers_06_muted', () => createTulipBunchScene(['#e6b0a8', '#f6e8cc', '#c9aec4'])),
   defineScene('flowers_06_winter', createWinterScene),
   defineCutout('flowers_06_poppies', createPoppyStems, [900, 900], {
     target: [0, 0, 0.05],

@@ -1,7 +1,8 @@
-import { createCamellia, createEucalyptus, createGinkgo, createWinterberry } from '../../props/flowers/branches';
+import { createCamellia, createEucalyptus, createWinterberry } from '../../props/flowers/branches';
 import { createNarcissus, createTulip } from '../../props/flowers/bulbs';
 import { createSmallBottle } from '../../props/flowers/containers';
 import { createChrysanthemum, createCosmos, createPoppy, createPoppyBud } from '../../props/flowers/gardenFlowers';
+import { createGinkgo } from '../../props/flowers/ginkgo';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { LIMESTONE } from '../../scene/materialPresets';
@@ -83,7 +84,7 @@ function createBalanceScene({ eucalyptusPaths, tulipPaths }: Layout): Scene {
       placeNode(createWallNiche(), [0, 0.015, 0], 0, [1.11, 1, 1.015]),
       scaleNode(createVessel('moonJar', createGlaze('#3c5a50')), 0.6),
       ...eucalyptusPaths.map((path) => createEucalyptus(path, 10)),
-      ...tulipPaths.map((path) => createTulip({ path }, '#dc4660', [])),
+      ...tulipPaths.map((path) => createTulip({ path }, '#dc4660')),
       createChrysanthemum({ path: '0,0,70 0,-16,125 0,-34,148', facing: [0, -1, 0.55] }, '#f2b0a8', [0.7, 0.72]),
     ],
     { target: [0, 0, 0.205], frameSize: 0.57, elevation: 8, lightDirection: [-0.45, -1, 0.4] },

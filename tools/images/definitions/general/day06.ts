@@ -1,22 +1,29 @@
 import { mapRange } from '../../mapRange';
-import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
 import { createPaving, createWall } from '../../props/surfaces';
 import { createTree } from '../../props/trees';
 import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
-import { createLatheGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { createGroup, placeNode } from '../../scene/nodes';
+import { createArchOutline } from '../../scene/outlines';
 import { parsePoints2 } from '../../scene/points';
-import { createBox, createExtrusion, createLathe, createSphere, createTube } from '../../scene/primitives';
+import {
+  createBox,
+  createExtrusion,
+  createFacetedLathe,
+  createLathe,
+  createSphere,
+  createTube,
+} from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createMoonBridge(): Scene {
+function createStoneBridgeScene(): Scene {
   const stone = createPlaster('#b5a88e', 0.01);
   const deck = mapRange(41, (_, fraction): Point2 => {
     const x = 7 - 14 * fraction;
@@ -62,9 +69,7 @@ function createNicheScene(isRounded: boolean): Scene {
   const ochre = createPaint('#dda032', 0.55);
   const vase = isRounded
     ? createLathe('0,0 36,1 72,45 78,95 50,155 22,195 22,240 18,240 16,200', blue)
-    : createMesh(createLatheGeometry(parsePoints2('0,0 46,0 96,85 24,195 32,240 26,240 18,195', 'mm'), 4), blue, {
-        smoothAngle: 5,
-      });
+    : createFacetedLathe('0,0 46,0 96,85 24,195 32,240 26,240 18,195', 4, blue, { smoothAngle: 5 });
   const ornament = isRounded
     ? createSphere(0.042, ochre, { position: [0, 0, 0.042] })
     : createBox([0.068, 0.068, 0.072], ochre, { bevelRadius: 0.0006 });
@@ -84,7 +89,7 @@ function createNicheScene(isRounded: boolean): Scene {
   });
 }
 
-function createBicycleWall(): Scene {
+function createBicycleWallScene(): Scene {
   return {
     nodes: [
       createPaving('#cfc4ae', [8, 10]),
@@ -98,8 +103,8 @@ function createBicycleWall(): Scene {
 }
 
 export default [
-  defineScene('general_06_bridge', createMoonBridge),
+  defineScene('general_06_bridge', createStoneBridgeScene),
   defineScene('general_06_angular', () => createNicheScene(false)),
   defineScene('general_06_rounded', () => createNicheScene(true)),
-  defineScene('general_06_bicycle', createBicycleWall),
+  defineScene('general_06_bicycle', createBicycleWallScene),
 ];

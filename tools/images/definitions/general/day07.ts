@@ -13,23 +13,20 @@ import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createPointLight, createSun } from '../../scene/lights';
 import { ASH, WALNUT } from '../../scene/materialPresets';
 import { createFabric, createPaint, createPlaster, createStoneware } from '../../scene/materials';
-import { placeNode, scaleNode } from '../../scene/nodes';
+import { placeInstances, placeNode, scaleNode } from '../../scene/nodes';
 import { parsePoints3 } from '../../scene/points';
 import { offsetPoint } from '../../scene/transforms';
 import type { Scene } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 
-function createBlindScene(): Scene {
-  const orange = createOrange();
+function createBlindShadowScene(): Scene {
   return {
     nodes: [
       createPlasterBackdrop('#9dbbc4', createFabric('#e8e0cf', 0.2)),
       placeNode(createKettle(createPaint('#efe9dc', 0.2)), [0.075, 0.07, 0], 15),
       placeNode(createMug(createStoneware('#35597a'), '#3a2010'), [0.11, -0.16, 0], -25),
       placeNode(createVessel('plate', WALNUT), [-0.115, -0.1, 0]),
-      ...parsePoints3('-155,-85,8 -82,-72,8 -108,-142,8', 'mm').map((position, index) =>
-        placeNode(orange, position, index * 70),
-      ),
+      placeInstances(createOrange(), parsePoints3('-155,-85,8 -82,-72,8 -108,-142,8', 'mm'), 70),
       createWindowLight({
         direction: [-1, -0.75, 0.6],
         target: [0, 0, 0.16],
@@ -47,20 +44,21 @@ function createBlindScene(): Scene {
   };
 }
 
-function createPlantScene(angularSize: number): Scene {
+function createPlantScene(light: 'hard' | 'soft'): Scene {
+  const sun = light === 'hard' ? { strength: 1.6, angularSize: 0.5 } : { strength: 1.05, angularSize: 55 };
   return {
     nodes: [
       createFloorBackdrop('#e3c3a4', '#c9a678', 0.33),
       placeNode(createStool(ASH), [-0.14, 0, 0], 20),
       placeNode(createPottedPlant(createStoneware('#efe9dc')), [-0.14, 0, STOOL_HEIGHT], 0, 1.35),
-      createSun({ direction: [-1, -0.95, 0.42], strength: angularSize < 5 ? 1.6 : 1.05, angularSize }),
+      createSun({ direction: [-1, -0.95, 0.42], ...sun }),
     ],
-    sky: createIndoorSky(angularSize < 5 ? 0.36 : 0.55),
+    sky: createIndoorSky(light === 'hard' ? 0.36 : 0.55),
     camera: createFrontalCamera([-0.17, 1.28], 0.8),
   };
 }
 
-function createLanternWall(): Scene {
+function createLanternGateScene(): Scene {
   const lanternPositions = parsePoints3('-0.95,-0.42,2.62 0.95,-0.42,2.62', 'm');
   return {
     nodes: [
@@ -85,8 +83,8 @@ function createLanternWall(): Scene {
 }
 
 export default [
-  defineScene('general_07_breakfast', createBlindScene, { size: [1440, 1800] }),
-  defineScene('general_07_soft_plant', () => createPlantScene(55)),
-  defineScene('general_07_hard_plant', () => createPlantScene(0.5)),
-  defineScene('general_07_lanterns', createLanternWall),
+  defineScene('general_07_breakfast', createBlindShadowScene, { size: [1440, 1800] }),
+  defineScene('general_07_soft_plant', () => createPlantScene('soft')),
+  defineScene('general_07_hard_plant', () => createPlantScene('hard')),
+  defineScene('general_07_lanterns', createLanternGateScene),
 ];

@@ -11,7 +11,7 @@ import type { Color, Point3, Scene } from '../../scene/types';
 import { createCurtainBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createDarkStillLife(): Scene {
+function createLowKeyJugScene(): Scene {
   const target: Point3 = [0, 0, 0.13];
   return {
     nodes: [
@@ -36,7 +36,7 @@ function createDarkStillLife(): Scene {
   };
 }
 
-function createPearScene(wallColor: Color, tableColor: Color, vesselColor: Color): Scene {
+function createJarAndPearScene(wallColor: Color, tableColor: Color, vesselColor: Color): Scene {
   const pear = createPear('#d6b648', '#bd8430');
   const nodes = [
     createCurtainBackdrop(wallColor, createFabric(tableColor)),
@@ -47,14 +47,12 @@ function createPearScene(wallColor: Color, tableColor: Color, vesselColor: Color
   return createStillLifeScene(nodes, { target: [0, 0, 0.125], frameSize: 0.46, skyStrength: 0.58 });
 }
 
-function createMistyHills(): Scene {
-  const ridges = ['#1f3038', '#4a626c', '#82979e', '#b4c1c2'].map((color, index) =>
-    placeNode(createRidge([170, 22], color, mixColors(color, '#ece9dd', index ? 0.6 : 0.05), index * 3 + 2), [
-      index % 2 ? 17 : -16,
-      index,
-      index * 11 - 1,
-    ]),
-  );
+function createMistyHillsScene(): Scene {
+  const ridges = ['#1f3038', '#4a626c', '#82979e', '#b4c1c2'].map((color, index) => {
+    const mistColor = mixColors(color, '#ece9dd', index === 0 ? 0.05 : 0.6);
+    const ridge = createRidge([170, 22], color, mistColor, index * 3 + 2);
+    return placeNode(ridge, [index % 2 ? 17 : -16, index, index * 11 - 1]);
+  });
   return {
     nodes: [...ridges, createCelestialDisc([-13, 20, 62], 3, '#fffaf0')],
     sky: { color: '#dcdcd2', strength: 1 },
@@ -63,8 +61,8 @@ function createMistyHills(): Scene {
 }
 
 export default [
-  defineScene('general_08_jug', createDarkStillLife),
-  defineScene('general_08_pale', () => createPearScene('#f6f1e6', '#f4efe4', '#eeeae0')),
-  defineScene('general_08_dark', () => createPearScene('#3a3a3c', '#3a3735', '#2c2c2e')),
-  defineScene('general_08_hills', createMistyHills),
+  defineScene('general_08_jug', createLowKeyJugScene),
+  defineScene('general_08_pale', () => createJarAndPearScene('#f6f1e6', '#f4efe4', '#eeeae0')),
+  defineScene('general_08_dark', () => createJarAndPearScene('#3a3a3c', '#3a3735', '#2c2c2e')),
+  defineScene('general_08_hills', createMistyHillsScene),
 ];

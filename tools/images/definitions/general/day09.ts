@@ -24,7 +24,7 @@ import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CREAM = createStoneware('#ece4d4');
 
-function createLake(skyColors: Color[], hillColor: Color): Scene {
+function createLoneBoatScene(skyColors: Color[], hillColor: Color): Scene {
   return {
     nodes: [
       createStillWater('#f1f4f1', 0.004),
@@ -62,7 +62,7 @@ function createShelfCollection(): SceneNode[] {
   ];
 }
 
-function createShelves(collection: SceneNode[]): Scene {
+function createShelvesScene(collection: SceneNode[]): Scene {
   const nodes = [
     createWall(createPlaster('#ebe4d5', 0), 0.115),
     repeatNode(createBox([2, 0.23, 0.022], OAK, { position: [0, 0, -0.352] }), 3, [0, 0, 0.33]),
@@ -100,9 +100,9 @@ function drawSnowPoster(language: Language): string {
 }
 
 export default [
-  defineScene('general_09_lake', () => createLake(['#f4f0e4', '#e9ece6', '#cfdcde'], '#a9babb')),
-  defineScene('general_09_night_lake', () => createLake(['#414c56', '#28323c', '#161d26'], '#11171d')),
-  defineScene('general_09_full_shelves', () => createShelves(createShelfCollection())),
-  defineScene('general_09_one_jar', () => createShelves([])),
+  defineScene('general_09_lake', () => createLoneBoatScene(['#f4f0e4', '#e9ece6', '#cfdcde'], '#a9babb')),
+  defineScene('general_09_night_lake', () => createLoneBoatScene(['#414c56', '#28323c', '#161d26'], '#11171d')),
+  defineScene('general_09_full_shelves', () => createShelvesScene(createShelfCollection())),
+  defineScene('general_09_one_jar', () => createShelvesScene([])),
   defineIllustration('general_09_poster', drawSnowPoster, { localized: true }),
 ];

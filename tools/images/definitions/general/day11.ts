@@ -1,7 +1,7 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
-import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createPiercedWall } from '../../props/architecture';
 import { createTabletop, createWall } from '../../props/surfaces';
 import { createMug } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
@@ -9,11 +9,13 @@ import { defineScene } from '../../scene/defineScene';
 import { createSun } from '../../scene/lights';
 import { createGlaze, createMatte, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode, repeatNode, scaleNode } from '../../scene/nodes';
+import { createArchOutline } from '../../scene/outlines';
+import { getGridPoints } from '../../scene/points';
 import { createBox } from '../../scene/primitives';
-import type { Color, GroupNode, Point3, Scene } from '../../scene/types';
+import type { Color, GroupNode, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createArcade(isSunny: boolean): Scene {
+function createArcadeScene(isSunny: boolean): Scene {
   const plaster = createPlaster('#ecc9a0', 0);
   const openings = mapRange(11, (index) => createArchOutline(1.5, 3, (index - 5) * 2.1));
   const rib = createPiercedWall([3.4, 0.4, 4.8], [createArchOutline(2.7, 4.1)], plaster);
@@ -40,13 +42,12 @@ function createCupOnSaucer(color: Color): GroupNode {
   ]);
 }
 
-function createCupRows(hasAccent: boolean): Scene {
+function createCupRowsScene(hasAccent: boolean): Scene {
   const cup = createCupOnSaucer('#f1ebdd');
   const accentCup = createCupOnSaucer('#d9482a');
-  const cups = mapRange(12, (index) => {
-    const position: Point3 = [((index % 3) - 1) * 0.16, (Math.floor(index / 3) - 1.5) * 0.155, 0];
-    return hasAccent && index === 5 ? placeNode(accentCup, position, 130) : placeNode(cup, position, 35);
-  });
+  const cups = getGridPoints([3, 4], [0.16, 0.155]).map((position, index) =>
+    hasAccent && index === 5 ? placeNode(accentCup, position, 130) : placeNode(cup, position, 35),
+  );
   return createStillLifeScene([createTabletop(createMatte('#6f9aa3'), [2, 2]), ...cups], {
     target: [0.004, 0, 0.03],
     frameSize: 0.68,
@@ -81,9 +82,9 @@ function drawBirdsOnWires(): string {
 }
 
 export default [
-  defineScene('general_11_arcade', () => createArcade(true)),
-  defineScene('general_11_overcast_arcade', () => createArcade(false)),
-  defineScene('general_11_even_cups', () => createCupRows(false)),
-  defineScene('general_11_red_cup', () => createCupRows(true)),
+  defineScene('general_11_arcade', () => createArcadeScene(true)),
+  defineScene('general_11_overcast_arcade', () => createArcadeScene(false)),
+  defineScene('general_11_even_cups', () => createCupRowsScene(false)),
+  defineScene('general_11_red_cup', () => createCupRowsScene(true)),
   defineIllustration('general_11_birds', drawBirdsOnWires),
 ];

@@ -1,4 +1,4 @@
-import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createSpindleChair } from '../../props/chairs';
@@ -14,7 +14,8 @@ import { createSun } from '../../scene/lights';
 import { WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
-import { sampleTileNoise } from '../../scene/tiles';
+import { createArchOutline } from '../../scene/outlines';
+import { sampleRunningBond, sampleTileNoise } from '../../scene/tiles';
 import type { Material, Scene, SceneNode, TileSample } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -22,11 +23,8 @@ import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 const ARCH_COLOR = '#c8603c';
 
 function sampleBrickwork(u: number, v: number): TileSample {
-  const row = v * 14;
-  const column = u * 6 + (Math.floor(row) % 2) / 2;
-  const isMortar = row % 1 < 0.13 || column % 1 < 0.055;
-  const brickShade = sampleTileNoise(Math.floor(column) / 6, Math.floor(row) / 14, 6, 14);
-  return isMortar ? [1, 0] : [0.3 * brickShade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
+  const { isJoint, shade } = sampleRunningBond([u, v], [6, 14], [0.055, 0.13]);
+  return isJoint ? [1, 0] : [0.3 * shade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
 }
 
 const BRICKWORK: Material = {
@@ -35,7 +33,7 @@ const BRICKWORK: Material = {
   pattern: { tile: sampleBrickwork, size: 3.6, bumpDepth: 0.03 },
 };
 
-function createTallArch(wall: Material): Scene {
+function createTallArchScene(wall: Material): Scene {
   return {
     nodes: [
       createTabletop(createMatte('#e6d3b4'), [80, 70]),
@@ -64,7 +62,7 @@ function createMiniatureBoats(): SceneNode[] {
   return [placeNode(boat, [0.06, -0.1, 0], 10, 0.0065), placeNode(boat, [0.105, -0.02, 0], 10, 0.005)];
 }
 
-function createGiantPear(): Scene {
+function createGiantPearScene(): Scene {
   return {
     nodes: [
       createFloorBackdrop('#b9cbd0', '#c39462', 1),
@@ -78,11 +76,11 @@ function createGiantPear(): Scene {
 }
 
 export default [
-  defineScene('general_12_arch', () => createTallArch(createPlaster(ARCH_COLOR, 0))),
-  defineScene('general_12_brick_arch', () => createTallArch(BRICKWORK)),
+  defineScene('general_12_arch', () => createTallArchScene(createPlaster(ARCH_COLOR, 0))),
+  defineScene('general_12_brick_arch', () => createTallArchScene(BRICKWORK)),
   defineScene('general_12_rock_with_cup', () =>
     createRockScene([placeNode(createFilledTeacup(createGlaze('#c9553a')), [0.07, -0.08, 0])]),
   ),
   defineScene('general_12_rock_with_boats', () => createRockScene(createMiniatureBoats())),
-  defineScene('general_12_pear', createGiantPear),
+  defineScene('general_12_pear', createGiantPearScene),
 ];

@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createTiledCoping } from '../../props/chineseGarden';
@@ -16,6 +16,7 @@ import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPlaster, createStone } from '../../scene/materials';
 import { placeNode, rotateNode } from '../../scene/nodes';
+import { createArchOutline } from '../../scene/outlines';
 import { getPolarPoint, parsePoints3 } from '../../scene/points';
 import { createBox, createExtrusion, createPlane } from '../../scene/primitives';
 import type { Camera, Point2, Point3, Scene } from '../../scene/types';

@@ -1,4 +1,3 @@
-import { mapRange } from '../../mapRange';
 import { createRowingBoat } from '../../props/boats';
 import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
 import { createPottedGeranium } from '../../props/pottedPlants';
@@ -12,26 +11,27 @@ import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { createGroup, createMesh, placeInstances, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
+import { getGridPoints } from '../../scene/points';
 import { createCylinder, createHoop } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 
-function createParasolRows(): Scene {
+function createParasolRowsScene(): Scene {
   const parasol = createParasol('#d9512e');
   const shore = createSurfaceGeometry((u, v) => [(u - 0.5) * 20, (v - 0.5) * 25, 0], [260, 520]);
   const getSeaColor = createGradient('#a9d6c4', '#4fb0b0', '#26869f', '#1c6488');
   const geometry = paintGeometry(shore, ([x, y]) => {
     const depth = y + 0.5 + x * 0.16 + 0.9 * sampleNoise(x * 0.25) + 0.22 * sampleNoise(x * 1.3, y * 1.3);
     if (depth < 0) return mixColors('#ecd9b2', '#c9b48c', Math.exp(depth * 1.3));
-    const foam =
-      Math.exp(-((depth / 0.35) ** 2)) + 0.6 * Math.exp(-(((depth - 1.6 - sampleNoise(x * 0.4, 5.5)) / 0.14) ** 2));
-    return mixColors(getSeaColor(depth / 14), '#ffffff', Math.min(1, foam));
+    const shoreFoam = Math.exp(-((depth / 0.35) ** 2));
+    const waveFoam = 0.6 * Math.exp(-(((depth - 1.6 - sampleNoise(x * 0.4, 5.5)) / 0.14) ** 2));
+    return mixColors(getSeaColor(depth / 14), '#ffffff', Math.min(1, shoreFoam + waveFoam));
   });
   return {
     nodes: [
       createMesh(geometry, { ...createMatte('#ffffff'), hasVertexColors: true }),
-      ...mapRange(8, (index) => placeNode(parasol, [(index % 4) * 3.2 - 7.4, -4.6 - Math.floor(index / 4) * 3.7, 0])),
+      placeNode(placeInstances(parasol, getGridPoints([4, 2], [3.2, 3.7])), [-2.6, -6.45, 0]),
       placeNode(createRowingBoat('#f4efe4'), [5.6, 7.6, 0.15], 35, 0.8),
       createSun({ direction: [-0.5, 0.3, 1], strength: 1.05 }),
     ],
@@ -40,7 +40,7 @@ function createParasolRows(): Scene {
   };
 }
 
-function createDoorway(doorX: number, potXs: number[], windowXs: number[]): Scene {
+function createYellowDoorScene({ doorX, windowX, potXs }: { doorX: number; windowX: number; potXs: number[] }): Scene {
   const pot = createPottedGeranium('#f4efe4');
   const roundWindow = createGroup(
     [createCylinder(0.24, 0.01, createPaint('#1f2a30', 0.15)), createHoop(0.26, 0.04, createMatte('#f2ede2'))],
@@ -52,7 +52,7 @@ function createDoorway(doorX: number, potXs: number[], windowXs: number[]): Scen
       createWall(createPlaster('#5f8fb8', 0.004), 0, [10, 6]),
       placeNode(createStreetDoor('#e0a838'), [doorX, 0, 0]),
       ...potXs.map((x) => placeNode(pot, [x, -0.4, 0], 0, 1.2)),
-      ...windowXs.map((x) => placeNode(roundWindow, [x, 0, 3.05])),
+      placeNode(roundWindow, [windowX, 0, 3.05]),
       createSun({ direction: [-0.2, -0.8, 1], strength: 1.35, angularSize: 3 }),
     ],
     sky: createClearSky(),
@@ -60,7 +60,7 @@ function createDoorway(doorX: number, potXs: number[], windowXs: number[]): Scen
   };
 }
 
-function createNightJetty(): Scene {
+function createNightJettyScene(): Scene {
   return {
     nodes: [
       createStillWater('#9aa6b8', 0.006),
@@ -75,8 +75,8 @@ function createNightJetty(): Scene {
 }
 
 export default [
-  defineScene('general_14_parasols', createParasolRows, { size: [1440, 1800] }),
-  defineScene('general_14_offset_door', () => createDoorway(-0.8, [0.7, 1.3], [1])),
-  defineScene('general_14_centred_door', () => createDoorway(0, [-1.2, 1.2], [0])),
-  defineScene('general_14_jetty', createNightJetty),
+  defineScene('general_14_parasols', createParasolRowsScene, { size: [1440, 1800] }),
+  defineScene('general_14_offset_door', () => createYellowDoorScene({ doorX: -0.8, windowX: 1, potXs: [0.7, 1.3] })),
+  defineScene('general_14_centred_door', () => createYellowDoorScene({ doorX: 0, windowX: 0, potXs: [-1.2, 1.2] })),
+  defineScene('general_14_jetty', createNightJettyScene),
 ];

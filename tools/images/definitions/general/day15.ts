@@ -8,16 +8,31 @@ import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createMatte, createPaint } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
 import { createBox } from '../../scene/primitives';
-import type { Color, GroupNode, Scene, SceneNode } from '../../scene/types';
+import type { GroupNode, Scene, SceneNode } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-/** Colours of the wall, table, bottle, jug, tin, small vase and bowl. */
-const VIVID_COLORS = ['#f0cf7a', '#d98a4c', '#1f5cb8', '#f6ecd0', '#dd4426', '#1f9470', '#f2b01e'];
+const VIVID_COLORS = {
+  wall: '#f0cf7a',
+  table: '#d98a4c',
+  bottle: '#1f5cb8',
+  jug: '#f6ecd0',
+  tin: '#dd4426',
+  vase: '#1f9470',
+  bowl: '#f2b01e',
+};
 
-const MUTED_COLORS = ['#d9d0bb', '#b8a591', '#6b7a8c', '#ebe6da', '#ab8474', '#879688', '#c9b78e'];
+const MUTED_COLORS = {
+  wall: '#d9d0bb',
+  table: '#b8a591',
+  bottle: '#6b7a8c',
+  jug: '#ebe6da',
+  tin: '#ab8474',
+  vase: '#879688',
+  bowl: '#c9b78e',
+};
 
-function createBottleGroup([wall, table, bottle, jug, tin, vase, bowl]: Color[]): Scene {
+function createBottleGroupScene({ wall, table, bottle, jug, tin, vase, bowl }: typeof VIVID_COLORS): Scene {
   const nodes = [
     createPlasterBackdrop(wall, createMatte(table), 0.24),
     placeNode(createVessel('bottle', createPaint(bottle, 0.7)), [-0.012, 0.09, 0]),
@@ -41,7 +56,7 @@ function createAfternoonSun(): GroupNode {
   });
 }
 
-function createTableForTwo(light: SceneNode): Scene {
+function createTableForTwoScene(light: SceneNode): Scene {
   const chair = createSpindleChair(OAK);
   return {
     nodes: [
@@ -59,8 +74,8 @@ function createTableForTwo(light: SceneNode): Scene {
 }
 
 export default [
-  defineScene('general_15_muted', () => createBottleGroup(MUTED_COLORS)),
-  defineScene('general_15_vivid', () => createBottleGroup(VIVID_COLORS)),
-  defineScene('general_15_two_chairs', () => createTableForTwo(createAfternoonSun())),
-  defineScene('general_15_soft_chairs', () => createTableForTwo(createSoftLight([-1, -0.7, 0.45], 0.8))),
+  defineScene('general_15_muted', () => createBottleGroupScene(MUTED_COLORS)),
+  defineScene('general_15_vivid', () => createBottleGroupScene(VIVID_COLORS)),
+  defineScene('general_15_two_chairs', () => createTableForTwoScene(createAfternoonSun())),
+  defineScene('general_15_soft_chairs', () => createTableForTwoScene(createSoftLight([-1, -0.7, 0.45], 0.8))),
 ];

@@ -4,19 +4,21 @@ import { mapRange } from '../../mapRange';
 import { createApple, createLemon, createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
-import { createRandom } from '../../random';
+import { createRandom, type Random } from '../../random';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createMatte, createPaint } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode, repeatRadially, rotateNode, scaleNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { getGridPoints, getPolarPoint, parsePoints3 } from '../../scene/points';
 import { createCylinder, createLathe } from '../../scene/primitives';
 import { offsetPoint } from '../../scene/transforms';
 import type { Color, GroupNode, Point2, Point3, Scene, SceneNode } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const BUTTON_COLORS = ['#c9502e', '#2f5584', '#e2b040'];
+const GRID_POINTS = getGridPoints([4, 5], [0.072, 0.074]);
+const CLUSTER_CENTERS = parsePoints3('-55,112,0 68,5,0 -48,-112,0', 'mm');
 
-function createCitrusPlates(): Scene {
+function createCitrusPlatesScene(): Scene {
   const fruits = [createOrange(), createLemon(), createApple('#9cb83e', '#b9c45a')];
   const plate = scaleNode(createVessel('plate', createGlaze('#f1ece0')), 1.08);
   const servings = parsePoints3('-85,195,0 105,5,0 -75,-195,0', 'mm').map((position, plateIndex) => {
@@ -40,24 +42,28 @@ function createSewingButton(color: Color): GroupNode {
   ]);
 }
 
-function arrangeButtons(isClustered: boolean): SceneNode[] {
+/** The same twenty buttons, wherever getPosition puts them. */
+function arrangeButtons(getPosition: (index: number, random: Random) => Point3): SceneNode[] {
   const random = createRandom(12);
   const buttons = BUTTON_COLORS.map(createSewingButton);
-  const clusterCenters = parsePoints3('-55,112,0 68,5,0 -48,-112,0', 'mm');
   return mapRange(20, (index) => {
-    const member = Math.floor(index / 3);
-    const position: Point3 = isClustered
-      ? offsetPoint(clusterCenters[index % 3], [
-          ...getPolarPoint(member ? random(0.04, 0.043) : 0, member * 60 + (index % 3) * 25),
-          0,
-        ])
-      : [
-          ((index % 4) - 1.5) * 0.072 + random(-0.013, 0.013),
-          (Math.floor(index / 4) - 2) * 0.074 + random(-0.013, 0.013),
-          0,
-        ];
-    return placeNode(buttons[(index + member) % 3], position, random(0, 90));
+    const colorIndex = (index + Math.floor(index / 3)) % 3;
+    return placeNode(buttons[colorIndex], getPosition(index, random), random(0, 90));
   });
+}
+
+function getScatteredPosition(index: number, random: Random): Point3 {
+  return offsetPoint(GRID_POINTS[index], [random(-0.013, 0.013), random(-0.013, 0.013), 0]);
+}
+
+/** The first member of each cluster is its centre, and the others form a ring around it. */
+function getClusteredPosition(index: number, random: Random): Point3 {
+  const [clusterIndex, memberIndex] = [index % 3, Math.floor(index / 3)];
+  const radius = memberIndex === 0 ? 0 : random(0.04, 0.043);
+  return offsetPoint(CLUSTER_CENTERS[clusterIndex], [
+    ...getPolarPoint(radius, memberIndex * 60 + clusterIndex * 25),
+    0,
+  ]);
 }
 
 function arrangeMirroredButtons(): SceneNode[] {
@@ -100,9 +106,9 @@ function drawGeese(): string {
 }
 
 export default [
-  defineScene('general_16_plates', createCitrusPlates),
-  defineScene('general_16_scattered', () => createButtonScene(arrangeButtons(false))),
-  defineScene('general_16_clustered', () => createButtonScene(arrangeButtons(true))),
+  defineScene('general_16_plates', createCitrusPlatesScene),
+  defineScene('general_16_scattered', () => createButtonScene(arrangeButtons(getScatteredPosition))),
+  defineScene('general_16_clustered', () => createButtonScene(arrangeButtons(getClusteredPosition))),
   defineScene('general_16_mirrored', () => createButtonScene(arrangeMirroredButtons())),
   defineIllustration('general_16_geese', drawGeese),
 ];

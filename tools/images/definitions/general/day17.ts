@@ -30,7 +30,7 @@ const TILE_MOTIFS = [
   'M24 0a40 40 0 1 0 80 0 40 40 0 1 0-80 0M130 78V130H78Z',
 ];
 
-function createPotteryShelves(colors: Color[]): Scene {
+function createPotteryShelvesScene(colors: Color[]): Scene {
   function getGlaze(index: number): Material {
     return createGlaze(colors[index % colors.length]);
   }
@@ -53,7 +53,7 @@ function createPotteryShelves(colors: Color[]): Scene {
   });
 }
 
-function createHutRow(colors: Color[]): Scene {
+function createHutRowScene(colors: Color[]): Scene {
   const huts = colors.map((color, index) => placeNode(createBeachHut(color), [(index - 1.5) * 2.42, 0, 0]));
   return {
     nodes: [
@@ -73,7 +73,7 @@ function drawTileWall(): string {
     const motif = TILE_MOTIFS[(index * 3) % TILE_MOTIFS.length];
     const quadrants = mapRange(
       4,
-      (turn) => `<path d="${motif}" transform="rotate(${turn * 90})" fill="${ink}" stroke="${ink}"/>`,
+      (quadrantIndex) => `<path d="${motif}" transform="rotate(${quadrantIndex * 90})" fill="${ink}" stroke="${ink}"/>`,
     );
     return `<g transform="translate(${((index % 4) + 0.5) * TILE_SIZE} ${(Math.floor(index / 4) + 0.5) * TILE_SIZE})">
       <rect x="-131" y="-131" width="262" height="262" rx="5" fill="${ground}"/>${quadrants.join('')}
@@ -87,11 +87,11 @@ function drawTileWall(): string {
 }
 
 export default [
-  defineScene('general_17_huts', () => createHutRow(['#d9654a', '#e9bd52', '#5f9a94', '#3f6c9c'])),
-  defineScene('general_17_faded_huts', () => createHutRow(['#a88a80', '#c9bfa2', '#879692', '#6c7886'])),
-  defineScene('general_17_one_glaze', () => createPotteryShelves(['#7fa392'])),
+  defineScene('general_17_huts', () => createHutRowScene(['#d9654a', '#e9bd52', '#5f9a94', '#3f6c9c'])),
+  defineScene('general_17_faded_huts', () => createHutRowScene(['#a88a80', '#c9bfa2', '#879692', '#6c7886'])),
+  defineScene('general_17_one_glaze', () => createPotteryShelvesScene(['#7fa392'])),
   defineScene('general_17_six_glazes', () =>
-    createPotteryShelves(['#7fa392', '#c9452a', '#2c5494', '#e0a830', '#2e2c2c', '#d9938a']),
+    createPotteryShelvesScene(['#7fa392', '#c9452a', '#2c5494', '#e0a830', '#2e2c2c', '#d9938a']),
   ),
   defineIllustration('general_17_tiles', drawTileWall),
 ];

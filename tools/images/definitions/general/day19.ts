@@ -24,7 +24,7 @@ import type { Material, Scene, SceneNode } from '../../scene/types';
 import { createFloorBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createConcreteFacade(): Scene {
+function createConcreteFacadeScene(): Scene {
   const concrete = createPlaster('#c4bfb2', 0.01);
   const bay = createGroup([
     createBox([2.4, 1.3, 0.18], concrete, { position: [0, 0.65, 0] }),
@@ -91,7 +91,7 @@ function createCollectedOrnaments(): SceneNode[] {
   ];
 }
 
-function createSideboardScene(ornaments: SceneNode[]): Scene {
+function createWhiteVaseScene(ornaments: SceneNode[]): Scene {
   const nodes = [
     createPlasterBackdrop('#2f5c5a', WALNUT),
     placeNode(createVessel('pearVase', createGlaze('#f1ebdd')), [0.03, 0.03, 0], 0, 1.4),
@@ -100,7 +100,7 @@ function createSideboardScene(ornaments: SceneNode[]): Scene {
   return createStillLifeScene(nodes, { target: [0, 0, 0.37], frameSize: 1.02, elevation: 8, skyStrength: 0.6 });
 }
 
-function createVividCorner(): Scene {
+function createVividCornerScene(): Scene {
   const nodes = [
     createFloorBackdrop('#f58cb0', '#e6c9a0', 0.45),
     createCylinder(0.66, 0.008, createFabric('#7a4cc0', 0.5), { position: [0, -0.25, 0] }),
@@ -112,8 +112,8 @@ function createVividCorner(): Scene {
 }
 
 export default [
-  defineScene('general_19_concrete', createConcreteFacade),
-  defineScene('general_19_bare', () => createSideboardScene([])),
-  defineScene('general_19_collected', () => createSideboardScene(createCollectedOrnaments())),
-  defineScene('general_19_loud_corner', createVividCorner),
+  defineScene('general_19_concrete', createConcreteFacadeScene),
+  defineScene('general_19_bare', () => createWhiteVaseScene([])),
+  defineScene('general_19_collected', () => createWhiteVaseScene(createCollectedOrnaments())),
+  defineScene('general_19_loud_corner', createVividCornerScene),
 ];

@@ -1,28 +1,27 @@
+import { createVeinedGinkgoLeaf } from '../../props/flowers/ginkgo';
 import { createLiquidSurface } from '../../props/liquids';
 import { createCushion } from '../../props/softFurnishings';
 import { createTabletop } from '../../props/surfaces';
 import { createTeapot } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
-import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import { createLatheGeometry, createSurfaceGeometry } from '../../scene/geometry';
 import { ASH, OAK } from '../../scene/materialPresets';
-import { createFoliage, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
-import { sampleNoise } from '../../scene/noise';
-import { getPolarPoint, parsePoints2 } from '../../scene/points';
-import { createExtrusion, createTube } from '../../scene/primitives';
-import type { GroupNode, Material, Scene, SceneNode, Tile } from '../../scene/types';
+import { createGlaze, createPaint, createPlaster, createReliefFabric } from '../../scene/materials';
+import { createGroup, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { parsePoints2 } from '../../scene/points';
+import { createExtrusion, createFacetedLathe } from '../../scene/primitives';
+import { createKnitTile } from '../../scene/tiles';
+import type { GroupNode, Material, Scene, SceneNode } from '../../scene/types';
 import { createPaintedBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const CLAY = createPaint('#7c4a36', 0.42);
 
 function createFacetedTeapot(): GroupNode {
-  const body = parsePoints2('0,0 56,0 76,40 50,92 42,92 42,99 10,104 12,120 0,120', 'mm');
+  const profile = '0,0 56,0 76,40 50,92 42,92 42,99 10,104 12,120 0,120';
   const options = { position: [0, -0.007, 0], bevelRadius: 0.0006 } as const;
   return createGroup([
-    createMesh(createLatheGeometry(body, 6), CLAY, { smoothAngle: 5, rotation: [0, 0, 30] }),
+    createFacetedLathe(profile, 6, CLAY, { smoothAngle: 5, rotation: [0, 0, 30] }),
     createExtrusion(parsePoints2('-60,24 -92,40 -118,92 -104,92 -84,60 -56,56', 'mm'), 0.014, CLAY, options),
     createExtrusion(parsePoints2('50,84 114,84 102,24 62,24 62,33 95,33 103,75 50,75', 'mm'), 0.014, CLAY, options),
   ]);
@@ -33,24 +32,7 @@ function createTeapotScene(teapot: SceneNode): Scene {
   return createStillLifeScene(nodes, { target: [0, 0, 0.075], frameSize: 0.36, elevation: 15 });
 }
 
-/** A close-up needs modelled veins, which the branch prop only paints. */
-function createVeinedGinkgoLeaf(): GroupNode {
-  const material = createFoliage('#f2c230', '#e0a020');
-  const blade = createSurfaceGeometry(
-    (u, v) => {
-      const notch = 0.3 * Math.exp(-(((u - 0.5) * 28) ** 2));
-      const radius = 0.05 * v * (1 - notch + 0.07 * sampleNoise(u * 13));
-      return [
-        ...getPolarPoint(radius, 90 + (0.5 - u) * (70 + 65 * v)),
-        0.00025 * v * Math.sin(u * 130) + 0.004 * v * v * (1 + Math.sin(u * 8)),
-      ];
-    },
-    [120, 10],
-  );
-  return createGroup([createMesh(blade, material), createTube('0,3,0 1,-18,0 7,-38,0', 0.0009, material)]);
-}
-
-function createLeafBowl(): Scene {
+function createLeafBowlScene(): Scene {
   const nodes = [
     createTabletop(createPlaster('#b9b5a8')),
     scaleNode(createVessel('bowl', createGlaze('#1c3050')), [1.5, 1.5, 0.9]),
@@ -68,17 +50,8 @@ function createLeafBowl(): Scene {
 
 function createCushionScene(isKnitted: boolean): Scene {
   const color = '#d29a3e';
-  const knit: Tile = (u, v) => {
-    const column = Math.abs(((u * 8) % 1) - 0.5) * 2;
-    const height = Math.sqrt(Math.sin(Math.PI * column) * Math.abs(Math.sin(Math.PI * (v * 12 + column))));
-    return [1 - height, height];
-  };
   const material: Material = isKnitted
-    ? {
-        ...createMatte(color),
-        secondColor: darkenColor(color, 0.45),
-        pattern: { tile: knit, size: 0.3, bumpDepth: 0.005 },
-      }
+    ? createReliefFabric(color, { tile: createKnitTile([8, 12]), size: 0.3, bumpDepth: 0.005 }, 0.45)
     : { color, roughness: 0.36, metallic: 0.45 };
   const nodes = [
     createPaintedBackdrop('#5f7684', OAK, 0.16),
@@ -88,7 +61,7 @@ function createCushionScene(isKnitted: boolean): Scene {
 }
 
 export default [
-  defineScene('general_20_leaf', createLeafBowl),
+  defineScene('general_20_leaf', createLeafBowlScene),
   defineScene('general_20_round_teapot', () => createTeapotScene(createTeapot(CLAY))),
   defineScene('general_20_faceted_teapot', () => createTeapotScene(createFacetedTeapot())),
   defineScene('general_20_knitted_cushion', () => createCushionScene(true)),

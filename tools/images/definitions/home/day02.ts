@@ -23,13 +23,20 @@ import { createDaylitScene, createSunlitScene } from './roomScenes';
 
 type CounterState = 'everything' | 'grouped' | 'essentials';
 
+const STICKY_NOTES = [
+  { x: -0.12, z: 1.2, angle: 8, color: '#f6d83c' },
+  { x: 0.02, z: 1.27, angle: -6, color: '#f58aa5' },
+  { x: 0.13, z: 1.14, angle: 12, color: '#7fd0c0' },
+  { x: -0.02, z: 1.1, angle: -10, color: '#f6d83c' },
+  { x: 0.24, z: 1.3, angle: 4, color: '#f58aa5' },
+];
+
 function createDeskScene(): Scene {
-  const notes = parsePoints3('-0.12,1.2,8 0.02,1.27,-6 0.13,1.14,12 -0.02,1.1,-10 0.24,1.3,4', 'm').map(
-    ([x, z, angle], index) =>
-      createBox([0.075, 0.002, 0.075], createMatte(['#f6d83c', '#f58aa5', '#7fd0c0'][index % 3]), {
-        position: [x, -0.002, z],
-        rotation: [0, angle, 0],
-      }),
+  const notes = STICKY_NOTES.map(({ x, z, angle, color }) =>
+    createBox([0.075, 0.002, 0.075], createMatte(color), {
+      position: [x, -0.002, z],
+      rotation: [0, angle, 0],
+    }),
   );
   const cables = `0.1,-0.06,0.72 0.02,-0.06,0.4 0.16,-0.05,0.2 0.3,-0.03,0.32;
     -0.42,-0.06,0.72 -0.36,-0.08,0.25 -0.27,-0.2,0.05 -0.2,-0.3,0.01 -0.12,-0.36,0.006 0.1,-0.42,0.006

@@ -29,14 +29,15 @@ function createBedsideScene(): Scene {
   return createLamplitScene(nodes, createLevelCamera([-1.3, -3, 1.1], [-0.8, -0.25, 0.88], 1.65));
 }
 
-function createEveningScene(lighting: Lighting): Scene {
+function createLivingRoomScene(lighting: Lighting): Scene {
   const smallLampStrength = lighting === 'three_lamps' ? 0.2 : 0;
+  const ceilingLamp = createSphere(0.17, createGlow('#fff2dc', 3), {
+    position: [0, -1.3, 2.44],
+    scale: [1, 1, 0.45],
+    visibility: 'no_shadow',
+  });
   const ceilingLight = [
-    createSphere(0.17, createGlow('#fff2dc', 3), {
-      position: [0, -1.3, 2.44],
-      scale: [1, 1, 0.45],
-      visibility: 'no_shadow',
-    }),
+    ceilingLamp,
     createAreaLight({ position: [0, -1.3, 2.34], target: [0, -1.3, 0], size: 0.3, strength: 0.35, color: '#ffe2bc' }),
     createPointLight({ position: [0, -1.3, 2.15], strength: 0.9, color: '#ffe2bc', radius: 0.1 }),
   ];
@@ -50,12 +51,12 @@ function createEveningScene(lighting: Lighting): Scene {
     placeNode(createRoundTable(0.21, 0.55, FURNITURE_WALNUT), [1.03, -0.36, 0]),
     placeNode(createBedsideLamp(createGlaze('#b8552f'), smallLampStrength), [1.03, -0.34, 0.55]),
     placeNode(createPaperLamp(smallLampStrength / 2), [0.72, -1.5, 0.01], 0, 0.85),
-    ...(lighting === 'ceiling' ? ceilingLight : [{ ...ceilingLight[0], material: createMatte('#f0ece4') }]),
+    ...(lighting === 'ceiling' ? ceilingLight : [{ ...ceilingLamp, material: createMatte('#f0ece4') }]),
   ];
   return createLamplitScene(nodes, createLevelCamera([0, -5.6, 1.25], [0, -0.4, 1.14], 3.3));
 }
 
-function createSupperScene(): Scene {
+function createPendantScene(): Scene {
   const bowl = createVessel('bowl', createStoneware('#ece4d2'));
   const nodes = [
     createRoom('#c5c5b5'),
@@ -74,8 +75,8 @@ function createSupperScene(): Scene {
 
 export default [
   defineScene('home_04_bedside', createBedsideScene),
-  defineScene('home_04_ceiling', () => createEveningScene('ceiling')),
-  defineScene('home_04_one_lamp', () => createEveningScene('one_lamp')),
-  defineScene('home_04_three_lamps', () => createEveningScene('three_lamps')),
-  defineScene('home_04_supper', createSupperScene),
+  defineScene('home_04_ceiling', () => createLivingRoomScene('ceiling')),
+  defineScene('home_04_one_lamp', () => createLivingRoomScene('one_lamp')),
+  defineScene('home_04_three_lamps', () => createLivingRoomScene('three_lamps')),
+  defineScene('home_04_supper', createPendantScene),
 ];

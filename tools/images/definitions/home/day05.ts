@@ -9,22 +9,22 @@ import { createTabletop, createTiling, createWall } from '../../props/surfaces';
 import { createDrapedCloth } from '../../props/textiles';
 import { createJug, createVessel } from '../../props/vessels';
 import { createLevelCamera } from '../../scene/cameras';
-import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import {
   createFabric,
   createGlaze,
-  createMatte,
   createMetal,
   createPaint,
   createPlaster,
+  createReliefFabric,
   createStone,
   createWood,
 } from '../../scene/materials';
 import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
 import { createHoop, createRods } from '../../scene/primitives';
+import { createKnitTile } from '../../scene/tiles';
 import { offsetPoint } from '../../scene/transforms';
-import type { Color, Material, Point3, Scene, SceneNode, TileSample } from '../../scene/types';
+import type { Color, Material, Point3, Scene, SceneNode } from '../../scene/types';
 import { createFloorPlant, createSeatCushion } from './furnishings';
 import { FURNITURE_OAK, FURNITURE_WALNUT } from './materials';
 import { createDaylitScene, createSunlitScene } from './roomScenes';
@@ -32,23 +32,13 @@ import { createDaylitScene, createSunlitScene } from './roomScenes';
 const CHAIR_POSITION: Point3 = [-0.2, -0.72, 0];
 const CHAIR_ANGLE = 16;
 const PLANT_POSITION: Point3 = [0.5, -0.3, 0];
-
-/** Columns of V-shaped knitted stitches. */
-function sampleKnit(u: number, v: number): TileSample {
-  const offset = Math.abs(((u * 12) % 1) - 0.5) * 2;
-  const height = Math.sqrt(Math.abs(Math.sin(Math.PI * offset) * Math.sin(Math.PI * (v * 16 + offset))));
-  return [1 - height, height];
-}
+const KNIT_TILE = createKnitTile([12, 16]);
 
 function createChunkyKnit(color: Color, tileSize: number): Material {
-  return {
-    ...createMatte(color),
-    secondColor: darkenColor(color, 0.38),
-    pattern: { tile: sampleKnit, size: tileSize, bumpDepth: tileSize / 70 },
-  };
+  return createReliefFabric(color, { tile: KNIT_TILE, size: tileSize, bumpDepth: tileSize / 70 }, 0.38);
 }
 
-function createTouchScene(): Scene {
+function createBasketAndJugScene(): Scene {
   const nodes = [
     createWall(createPlaster('#d9cdb8', 0.005), 0.24),
     createTabletop(createWood('#a9794a', 0.4), [2, 0.9]),
@@ -140,7 +130,7 @@ function createBathroomScene(): Scene {
 }
 
 export default [
-  defineScene('home_05_surfaces', createTouchScene),
+  defineScene('home_05_surfaces', createBasketAndJugScene),
   defineScene('home_05_smooth', () => createArmchairScene(createSmoothFurnishings())),
   defineScene('home_05_textured', () => createArmchairScene(createTexturedFurnishings())),
   defineScene('home_05_bathroom', createBathroomScene),

@@ -73,8 +73,8 @@ function createElevationScene(nodes: SceneNode[], centerHeight: number, orthogra
   return createDaylitScene(nodes, { position: [0, -3, centerHeight], target: [0, 0, centerHeight], orthographicSize });
 }
 
-/** size is the frame in metres. The object stands on its bottom edge. */
-function defineCutout(id: string, createObject: () => SceneNode, [width, height]: Point2): ImageDefinition {
+/** width and height are the frame's, in metres. The object stands on its bottom edge. */
+function defineElevationCutout(id: string, createObject: () => SceneNode, [width, height]: Point2): ImageDefinition {
   const size = [Math.round(width * CUTOUT_PIXELS_PER_METRE), Math.round(height * CUTOUT_PIXELS_PER_METRE)] as const;
   return defineScene(
     id,
@@ -82,10 +82,7 @@ function defineCutout(id: string, createObject: () => SceneNode, [width, height]
       ...createElevationScene([createObject()], height / 2, Math.max(width, height)),
       sampleCount: CUTOUT_SAMPLE_COUNT,
     }),
-    {
-      size,
-      transparent: true,
-    },
+    { size, transparent: true },
   );
 }
 
@@ -103,9 +100,13 @@ export default [
   defineScene('home_06_low', () => createBenchScene(1.2)),
   defineScene('home_06_floor', createFloorSeatingScene),
   defineScene('home_06_sideboard', createEmptySideboardScene, { size: [900, 900] }),
-  defineCutout('home_06_vase', () => createVaseOfLeaves('#2f5578'), [0.56, 0.72]),
-  defineCutout('home_06_lamp', createSmallLamp, [0.34, 0.43]),
-  defineCutout('home_06_books', () => createBookStack(BOOK_COLORS.slice(0, 4)), [0.28, 0.12]),
-  defineCutout('home_06_jar', () => scaleNode(createVessel('moonJar', createGlaze('#e0a636')), 0.65), [0.16, 0.14]),
-  defineCutout('home_06_print', () => createWallPrint('moon', 0.26, [0, 0.185]), [0.3, 0.37]),
+  defineElevationCutout('home_06_vase', () => createVaseOfLeaves('#2f5578'), [0.56, 0.72]),
+  defineElevationCutout('home_06_lamp', createSmallLamp, [0.34, 0.43]),
+  defineElevationCutout('home_06_books', () => createBookStack(BOOK_COLORS.slice(0, 4)), [0.28, 0.12]),
+  defineElevationCutout(
+    'home_06_jar',
+    () => scaleNode(createVessel('moonJar', createGlaze('#e0a636')), 0.65),
+    [0.16, 0.14],
+  ),
+  defineElevationCutout('home_06_print', () => createWallPrint('moon', 0.26, [0, 0.185]), [0.3, 0.37]),
 ];

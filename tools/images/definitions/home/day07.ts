@@ -27,7 +27,7 @@ const WALL_COLOR = '#d5d0c2';
 const CORNER_X = 0.95;
 const CAMERA = createLevelCamera([-1.6, -4.2, 1.3], [0.22, -0.5, 0.92], 2.95);
 
-function createCorner(): GroupNode {
+function createRoomCorner(): GroupNode {
   return createGroup([createRoom(WALL_COLOR), createRightWall(WALL_COLOR, CORNER_X)]);
 }
 
@@ -35,7 +35,7 @@ function createChair(): GroupNode {
   return createGroup([createArmchair(createFabric('#41648a', 0.6)), createSeatCushion(OCHRE_WOOL, 0)]);
 }
 
-function createStrayThings(): SceneNode[] {
+function createClutter(): SceneNode[] {
   const carton = createGroup([
     createBox([0.42, 0.32, 0.26], createMatte('#c29a66')),
     createBox([0.05, 0.322, 0.261], createPaint('#a87a44')),
@@ -56,10 +56,10 @@ function createStrayThings(): SceneNode[] {
   ];
 }
 
-/** The furniture as it was first put down, lined up along the wall. */
-function createUnarrangedScene(strayThings: SceneNode[]): Scene {
+/** The furniture lined up along the wall. */
+function createUnarrangedScene(clutter: SceneNode[]): Scene {
   const nodes = [
-    createCorner(),
+    createRoomCorner(),
     placeNode(createChair(), [-0.42, -0.55, 0]),
     placeNode(createFloorLamp(), [0.68, -0.27, 0]),
     placeNode(createRoundTable(0.2, 0.48, FURNITURE_WALNUT), [0.26, -0.24, 0]),
@@ -67,12 +67,12 @@ function createUnarrangedScene(strayThings: SceneNode[]): Scene {
     placeNode(createBookStack(BOOK_COLORS.slice(1, 4)), [0.1, -0.95, 0], 25),
     createWallPrint('arches', 0.38, [-0.25, 1.95]),
   ];
-  return createDaylitScene([...nodes, ...strayThings], CAMERA);
+  return createDaylitScene([...nodes, ...clutter], CAMERA);
 }
 
 function createArrangedCorner(lampStrength: number): SceneNode[] {
   return [
-    createCorner(),
+    createRoomCorner(),
     placeNode(createChair(), [0.1, -0.72, 0], -38),
     placeNode(createFloorLamp(lampStrength), [0.69, -0.82, 0]),
     placeNode(createRoundTable(0.2, 0.48, FURNITURE_WALNUT), [-0.5, -0.5, 0]),
@@ -103,7 +103,7 @@ function createBalconyScene(): Scene {
 }
 
 export default [
-  defineScene('home_07_found', () => createUnarrangedScene(createStrayThings())),
+  defineScene('home_07_found', () => createUnarrangedScene(createClutter())),
   defineScene('home_07_cleared', () => createUnarrangedScene([])),
   defineScene('home_07_gathered', () => createDaylitScene(createArrangedCorner(0), CAMERA)),
   defineScene('home_07_evening', () => createLamplitScene(createArrangedCorner(0.55), CAMERA)),

@@ -8,6 +8,7 @@ import { smoothProfile } from '../../scene/geometry';
 import { OAK, WALNUT } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createStoneware } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
+import { mirrorOutline } from '../../scene/outlines';
 import { parsePoints2 } from '../../scene/points';
 import { createLathe } from '../../scene/primitives';
 import type { Point2, Scene } from '../../scene/types';
@@ -20,6 +21,7 @@ const CUP_PROFILES = {
   cone: '0,0 16,0 18,1 18,5 18.5,7 19.2,9 33,43 46.5,77 47,80 45,79 31,44 16,12 0,10',
 };
 
+const PIXELS_PER_METRE = 3300;
 const VASE_PROFILES = {
   low: '38,0 40,10 68,36 75,70 55,118 25,160 16,198 19,224 26,240',
   middle: '34,0 36,10 57,52 75,112 64,160 32,196 18,214 19,229 24,240',
@@ -40,7 +42,7 @@ function createCupScene(profile: string): Scene {
   );
 }
 
-function createLampScene(): Scene {
+function createLampPairScene(): Scene {
   return createStillLifeScene(
     [
       createPaintedBackdrop('#e3dccb', WALNUT),
@@ -53,9 +55,12 @@ function createLampScene(): Scene {
 
 /** Draws a vase in side view, with its right contour traced and a guide line at its widest point. */
 function drawVaseProfile(profile: string): string {
-  const points = smoothProfile(parsePoints2(profile, 'm'), 16);
-  const rightSide = points.map(([radius, height]): Point2 => [540 + radius * 3.3, 930 - height * 3.3]);
-  const leftSide = rightSide.map(([x, y]): Point2 => [1080 - x, y]).reverse();
+  const points = smoothProfile(parsePoints2(profile, 'mm'), 16);
+  const rightSide = points.map(([radius, height]): Point2 => [
+    540 + radius * PIXELS_PER_METRE,
+    930 - height * PIXELS_PER_METRE,
+  ]);
+  const leftSide = mirrorOutline(rightSide, 540);
   const [widestX, widestY] = rightSide.reduce((widest, point) => (point[0] > widest[0] ? point : widest));
   return drawSvg(
     `<radialGradient id="glaze" gradientUnits="userSpaceOnUse" cx="430" cy="${widestY - 60}" r="520">
@@ -76,7 +81,7 @@ export default [
   ...Object.entries(CUP_PROFILES).map(([name, profile]) =>
     defineScene(`objects_01_${name}`, () => createCupScene(profile)),
   ),
-  defineScene('objects_01_lamps', createLampScene),
+  defineScene('objects_01_lamps', createLampPairScene),
   ...Object.entries(VASE_PROFILES).map(([name, profile]) =>
     defineIllustration(`objects_01_belly_${name}`, () => drawVaseProfile(profile), { size: [1080, 1080] }),
   ),

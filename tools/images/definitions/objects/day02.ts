@@ -18,7 +18,7 @@ const HANDLE_PATHS = {
   loop: '39,0,76 58,0,80 77,0,71 83,0,48 75,0,24 57,0,14 36,0,14',
 };
 
-function createKettleScene(): Scene {
+function createEnamelKettleScene(): Scene {
   return createStillLifeScene(
     [createTiledBackdrop('#ece7da', OAK), placeNode(createKettle(createPaint('#27476e', 0.2)), [0.022, 0, 0], 18)],
     {
@@ -32,7 +32,7 @@ function createKettleScene(): Scene {
   );
 }
 
-function createMugScene(handlePath: string): Scene {
+function createMugHandleScene(handlePath: string): Scene {
   const glaze = createGlaze('#d6a04a');
   const mug = createGroup([
     createVessel('mug', glaze),
@@ -69,7 +69,7 @@ function createRibbedCup(): GroupNode {
   ]);
 }
 
-function createTeaScene(): Scene {
+function createSideHandleScene(): Scene {
   return createStillLifeScene(
     [
       createPlasterBackdrop('#d8cfba', createFabric('#77866a'), 0.5),
@@ -81,8 +81,8 @@ function createTeaScene(): Scene {
 }
 
 export default [
-  defineScene('objects_02_kettle', createKettleScene),
-  defineScene('objects_02_ring', () => createMugScene(HANDLE_PATHS.ring)),
-  defineScene('objects_02_loop', () => createMugScene(HANDLE_PATHS.loop)),
-  defineScene('objects_02_side_handle', createTeaScene),
+  defineScene('objects_02_kettle', createEnamelKettleScene),
+  defineScene('objects_02_ring', () => createMugHandleScene(HANDLE_PATHS.ring)),
+  defineScene('objects_02_loop', () => createMugHandleScene(HANDLE_PATHS.loop)),
+  defineScene('objects_02_side_handle', createSideHandleScene),
 ];

@@ -75,7 +75,7 @@ function createTumblerScene(material: Material): Scene {
   );
 }
 
-function createLampScene(): Scene {
+function createGlobeLampScene(): Scene {
   return {
     nodes: [createShelfBackdrop('#7a7078', LIMESTONE), createGlobeLamp()],
     sky: { color: '#c9d4f0', strength: 0.4, brightDirection: [-1, -1, 0.3] },
@@ -88,5 +88,5 @@ export default [
   ...Object.entries(TUMBLER_MATERIALS).map(([name, material]) =>
     defineScene(`objects_03_${name}`, () => createTumblerScene(material)),
   ),
-  defineScene('objects_03_lamp', createLampScene),
+  defineScene('objects_03_lamp', createGlobeLampScene),
 ];

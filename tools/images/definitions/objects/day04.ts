@@ -2,7 +2,8 @@ import { mapRange } from '../../mapRange';
 import { createStool } from '../../props/stools';
 import { defineScene } from '../../scene/defineScene';
 import { createWood } from '../../scene/materials';
-import { createGroup, rotateNode } from '../../scene/nodes';
+import { createGroup, placeInstances, repeatRadially, rotateNode } from '../../scene/nodes';
+import { getGridPoints } from '../../scene/points';
 import { createBox } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
@@ -27,12 +28,7 @@ function createStepStoolScene(bevelRadius: number): Scene {
       scale: [3, 3, 1],
       bevelRadius,
     }),
-    ...mapRange(4, (index) =>
-      createBox([0.056, 0.056, 0.25], wood, {
-        position: [index % 2 ? 0.105 : -0.105, index < 2 ? 0.055 : -0.055, 0],
-        bevelRadius,
-      }),
-    ),
+    placeInstances(createBox([0.056, 0.056, 0.25], wood, { bevelRadius }), getGridPoints([2, 2], [0.21, 0.11])),
   ]);
   return createStillLifeScene([createFloorBackdrop('#35506e', '#d9cdb8', 0.28), rotateNode(stool, -30)], {
     target: [0, 0, 0.16],
@@ -52,7 +48,7 @@ function createFingerJointedBox(): GroupNode {
   ]);
   const lidWood = createWood('#86583a', 0.2);
   return createGroup([
-    ...mapRange(4, (index) => rotateNode(side, index * 90)),
+    repeatRadially(side, 4),
     createBox([0.121, 0.121, 0.013], lidWood, { position: [0, 0, 0.0855], bevelRadius: 0.0045 }),
     createBox([0.1, 0.1, 0.01], lidWood, { position: [0, 0, 0.08] }),
   ]);

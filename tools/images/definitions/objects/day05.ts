@@ -47,8 +47,8 @@ function createLotusBowl(): MeshNode {
   );
   const geometry = deformGeometry(blank, ([x, y, z]) => {
     const isOutside = Math.hypot(x, y) > 0.0715 * Math.sqrt(Math.max(0, 1 - ((0.077 - z) / 0.068) ** 2));
-    const swell = isOutside && z > 0.01 ? 1 + 0.035 * getPetalRelief([x, y, z]) : 1;
-    return [x * swell, y * swell, z];
+    const radiusScale = isOutside && z > 0.01 ? 1 + 0.035 * getPetalRelief([x, y, z]) : 1;
+    return [x * radiusScale, y * radiusScale, z];
   });
   return createMesh(geometry, { ...PORCELAIN, hasVertexColors: true }, { smoothAngle: 180 });
 }
@@ -62,7 +62,7 @@ function createBowlScene(): Scene {
   });
 }
 
-function createJarScene(texture: Texture): Scene {
+function createPaintedJarScene(texture: Texture): Scene {
   return createStillLifeScene(
     [
       createBookshelf(),
@@ -103,8 +103,8 @@ function createBlankPlateScene(): Scene {
 
 export default [
   defineScene('objects_05_lotus_bowl', createBowlScene),
-  defineScene('objects_05_sprig', () => createJarScene(createSprigTexture())),
-  defineScene('objects_05_scroll', () => createJarScene(createScrollTexture())),
+  defineScene('objects_05_sprig', () => createPaintedJarScene(createSprigTexture())),
+  defineScene('objects_05_scroll', () => createPaintedJarScene(createScrollTexture())),
   defineScene('objects_05_pleats', createPleatedLampScene),
   defineScene('objects_05_plate', createBlankPlateScene, { size: [720, 720] }),
 ];

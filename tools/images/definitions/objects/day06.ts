@@ -42,7 +42,7 @@ function createCrackleScene(): Scene {
   );
 }
 
-function createKettleScene(copper: Material, caneColor: Color): Scene {
+function createCopperKettleScene(copper: Material, caneColor: Color): Scene {
   return createStillLifeScene(
     [createTiledBackdrop('#a9c2b4', LIMESTONE), placeNode(createKettle(copper, caneColor), [0.028, 0, 0], 25)],
     { target: [0, 0, 0.12], frameSize: 0.39, elevation: 13 },
@@ -91,7 +91,7 @@ function createWornStoolScene(): Scene {
 export default [
   defineScene('objects_06_crackle', createCrackleScene),
   ...Object.entries(KETTLE_AGES).map(([age, finishes]) =>
-    defineScene(`objects_06_${age}`, () => createKettleScene(...finishes)),
+    defineScene(`objects_06_${age}`, () => createCopperKettleScene(...finishes)),
   ),
   defineScene('objects_06_stool', createWornStoolScene),
 ];

@@ -31,14 +31,12 @@ const ORANGE_ENAMEL = createPaint('#c2623a', 0.25);
 /** A gold seam through the given angles about Z and the matching fractions of BOWL_PROFILE. */
 function createSeam(angles: number[], profileFractions: number[]): MeshNode {
   const profile = smoothProfile(BOWL_PROFILE);
+  const radii = profile.map(([radius]) => radius);
+  const heights = profile.map(([, height]) => height);
   const points = mapRange(70, (_, fraction) => {
     const position = interpolateValues(profileFractions, fraction);
-    const [radius, height] = [0, 1].map((axis) =>
-      interpolateValues(
-        profile.map((point) => point[axis]),
-        position,
-      ),
-    );
+    const radius = interpolateValues(radii, position);
+    const height = interpolateValues(heights, position);
     const angle = interpolateValues(angles, fraction) + 4 * sampleNoise(height * 90, angles[0] + 0.5);
     return [...getPolarPoint(radius, angle), height] as const;
   });
@@ -58,7 +56,7 @@ function createMendedBowl(): GroupNode {
   ]);
 }
 
-function createBedsideScene(): Scene {
+function createBedsideStoolScene(): Scene {
   return createStillLifeScene(
     [
       createFloorBackdrop('#d9d2c0', '#9a7550', 0.24),
@@ -109,7 +107,7 @@ function createEmptyShelfScene(): Scene {
 }
 
 export default [
-  defineScene('objects_07_bedside', createBedsideScene),
+  defineScene('objects_07_bedside', createBedsideStoolScene),
   defineScene('objects_07_matched', () => createTrioScene(CREAM_GLAZE, CREAM_GLAZE, CREAM_GLAZE)),
   defineScene('objects_07_mixed', () => createTrioScene(BLUE_GLAZE, createWood('#94582e', 0.15), OCHRE_GLAZE)),
   defineScene('objects_07_mended', createMendedBowlScene),

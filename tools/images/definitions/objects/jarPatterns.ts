@@ -8,7 +8,7 @@ const COBALT = '#21408c';
 const COBALT_WASH = '#7d9bd0';
 const TEXTURE_SIZE = [2400, 1200] as const;
 
-function drawLine(path: string): string {
+function drawCobaltLine(path: string): string {
   return `<path d="${path}" fill="none" stroke="${COBALT}" stroke-width="7" stroke-linecap="round"/>`;
 }
 
@@ -29,17 +29,17 @@ function drawScroll(center: Point, startAngle: number): string {
     getPointAtAngle(center, 150 - 68 * fraction, startAngle + index * 30),
   );
   const leaves = points.slice(0, 13).map((point, index) => drawLeaf(point, 58, startAngle + index * 30 + 48));
-  return drawLine(createCurvePath(points)) + leaves.join('') + drawFlower(center, 78);
+  return drawCobaltLine(createCurvePath(points)) + leaves.join('') + drawFlower(center, 78);
 }
 
 function createJarTexture(elements: string[]): Texture {
-  const bands = [150, 890].map((y) => drawLine(`M0 ${y}H2400`));
+  const bands = [150, 890].map((y) => drawCobaltLine(`M0 ${y}H2400`));
   return { markup: drawSvg([...bands, ...elements], TEXTURE_SIZE), size: TEXTURE_SIZE };
 }
 
 export function createSprigTexture(): Texture {
   return createJarTexture([
-    drawLine('M1150 690Q1160 560 1230 460'),
+    drawCobaltLine('M1150 690Q1160 560 1230 460'),
     drawLeaf([1158, 632], 76, -150),
     drawLeaf([1170, 588], 76, -12),
     drawFlower([1230, 460], 70),

@@ -35,7 +35,7 @@ function createLemonBowl(): GroupNode {
   ]);
 }
 
-function createBreakfastScene(camera: Camera): Scene {
+function createLemonTableScene(camera: Camera): Scene {
   const cream = createStoneware('#ece4d2');
   const plate = createVessel('plate', cream);
   return {
@@ -69,10 +69,10 @@ function createParasolScene(): Scene {
 export default [
   defineScene('photography_01_bicycle', createBicycleScene),
   defineScene('photography_01_table', () =>
-    createBreakfastScene({ position: [0, -1.25, 1.35], target: [0, 0.1, 0.08], focalLength: 66 }),
+    createLemonTableScene({ position: [0, -1.25, 1.35], target: [0, 0.1, 0.08], focalLength: 66 }),
   ),
   defineScene('photography_01_lemons', () =>
-    createBreakfastScene({ position: [0, -0.39, 0.55], target: [0, 0, 0.05], focalLength: 66, shift: [0, -0.04] }),
+    createLemonTableScene({ position: [0, -0.39, 0.55], target: [0, 0, 0.05], focalLength: 66, shift: [0, -0.04] }),
   ),
   defineScene('photography_01_parasol', createParasolScene),
 ];

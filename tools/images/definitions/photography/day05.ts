@@ -44,7 +44,7 @@ function createPuddleScene(): Scene {
 }
 
 /** elevation is the camera's angle above the table. */
-function createTeaScene(elevation: number): Scene {
+function createTeaSetScene(elevation: number): Scene {
   const [distance, height] = getPolarPoint(1.12, elevation);
   const celadon = createGlaze('#a5c4b2');
   const cup = createFilledTeacup(celadon);
@@ -72,8 +72,8 @@ function createOverheadLanternScene(): Scene {
 
 export default [
   defineScene('photography_05_puddle', createPuddleScene),
-  defineScene('photography_05_level', () => createTeaScene(2)),
-  defineScene('photography_05_seated', () => createTeaScene(40)),
-  defineScene('photography_05_above', () => createTeaScene(90)),
+  defineScene('photography_05_level', () => createTeaSetScene(2)),
+  defineScene('photography_05_seated', () => createTeaSetScene(40)),
+  defineScene('photography_05_above', () => createTeaSetScene(90)),
   defineScene('photography_05_lanterns', createOverheadLanternScene),
 ];

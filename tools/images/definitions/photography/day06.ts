@@ -10,15 +10,21 @@ import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createWood } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
-import { parsePoints3 } from '../../scene/points';
 import type { Scene } from '../../scene/types';
 import { createSunnyScene } from './outdoorScenes';
 import { createBeach } from './settings';
 import { createTableAgainstWall } from './tableProps';
 
+const RIDGES = [
+  { x: -8, y: 600, height: 22 },
+  { x: 30, y: 900, height: 40 },
+  { x: -50, y: 1300, height: 64 },
+  { x: 70, y: 1800, height: 104 },
+];
+
 function createPagodaScene(): Scene {
   const mistColor = '#f0b080';
-  const ridges = parsePoints3('-8,600,22 30,900,40 -50,1300,64 70,1800,104', 'm').map(([x, y, height], index) => {
+  const ridges = RIDGES.map(({ x, y, height }, index) => {
     const color = mixColors('#4a3440', mistColor, 0.05 + index * 0.23);
     return placeNode(
       createRidge([y * 0.26, height], color, mixColors(color, mistColor, index ? 0.7 : 0.1), index + 11),

@@ -62,7 +62,7 @@ function createBacklitLeafScene(): Scene {
   };
 }
 
-function createJugScene(direction: Point3, angularSize = 2.5): Scene {
+function createJugAndPearScene(direction: Point3, angularSize = 2.5): Scene {
   return {
     nodes: [
       createTabletop(createPlaster('#6f909a', 0.0015), [5, 5]),
@@ -97,9 +97,9 @@ function createPavilionScene(): Scene {
 
 export default [
   defineScene('photography_08_leaves', createBacklitLeafScene),
-  defineScene('photography_08_front', () => createJugScene([0.03, -1, 0.46])),
-  defineScene('photography_08_side', () => createJugScene(SIDE_DIRECTION)),
-  defineScene('photography_08_cloud', () => createJugScene(SIDE_DIRECTION, 80)),
-  defineScene('photography_08_back', () => createJugScene([-0.2, 1, 0.46])),
+  defineScene('photography_08_front', () => createJugAndPearScene([0.03, -1, 0.46])),
+  defineScene('photography_08_side', () => createJugAndPearScene(SIDE_DIRECTION)),
+  defineScene('photography_08_cloud', () => createJugAndPearScene(SIDE_DIRECTION, 80)),
+  defineScene('photography_08_back', () => createJugAndPearScene([-0.2, 1, 0.46])),
   defineScene('photography_08_pavilion', createPavilionScene),
 ];

@@ -15,6 +15,12 @@ import type { Camera, Scene } from '../../scene/types';
 import { createMorningScene, createSunnyScene } from './outdoorScenes';
 import { createLake, MORNING_LAKE } from './settings';
 
+const CYPRESSES = [
+  { x: 0, scale: 1 },
+  { x: -1.7, scale: 0.72 },
+  { x: 1.5, scale: 0.6 },
+];
+
 function createGateScene(): Scene {
   const shrub = createLeafCluster(1.5, ['#4f7a2c', '#b5c850'], { leafCount: 2200, leafLength: 0.2 });
   const nodes = [
@@ -50,9 +56,7 @@ function createLavenderScene(): Scene {
   const nodes = [
     createPlane([4000, 4000], createStone('#bd9a6c', 2)),
     repeatNode(placeNode(row, [-16.8, 0, 0]), 22, [1.6, 0, 0]),
-    ...parsePoints2('0,1 -1.7,0.72 1.5,0.6', 'm').map(([x, scale]) =>
-      placeNode(createCypress(), [x, 38, 0], 0, [scale * 1.3, scale * 1.3, scale]),
-    ),
+    ...CYPRESSES.map(({ x, scale }) => placeNode(createCypress(), [x, 38, 0], 0, [scale * 1.3, scale * 1.3, scale])),
     placeNode(createRidge([2400, 90], '#9aa5c5', '#dcd2d0', 4), [200, 1500, 0]),
     createPaintedSky(['#fbe2c0', '#c9d8e6', '#86b0dc'], { cloudColor: '#fff0e0' }),
   ];

@@ -1,5 +1,4 @@
-import { mapRange } from '../../mapRange';
-import { createArchOutline, createPiercedWall } from '../../props/architecture';
+import { createPiercedWall } from '../../props/architecture';
 import { createSailingBoat } from '../../props/boats';
 import { createSpindleChair } from '../../props/chairs';
 import { createTiledCoping } from '../../props/chineseGarden';
@@ -12,17 +11,14 @@ import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createMatte, createPaint, createPlaster, createStone } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { createArchOutline, createPolygonOutline, createRectangleOutline } from '../../scene/outlines';
 import { createBox, createHoop } from '../../scene/primitives';
-import type { Point2, Scene } from '../../scene/types';
+import type { Scene } from '../../scene/types';
 import { createSunnyScene } from './outdoorScenes';
 import { createSea } from './settings';
 
 function createMoonGateScene(): Scene {
-  const opening = mapRange(72, (index): Point2 => {
-    const [x, z] = getPolarPoint(1.15, index * 5);
-    return [x, z + 1.12];
-  });
+  const opening = createPolygonOutline(72, 1.15, { centerHeight: 1.12 });
   const whitewash = createPlaster('#efebe2', 0.0012);
   const nodes = [
     placeNode(createPaving('#aeaca4', [9, 14], 0.45), [0, 1, 0]),
@@ -64,8 +60,8 @@ function createTerraceScene(cameraY: number): Scene {
   );
 }
 
-function createDoorwaysScene(): Scene {
-  const opening = parsePoints2('-0.5,-0.1 0.5,-0.1 0.5,2.1 -0.5,2.1', 'm');
+function createEnfiladeScene(): Scene {
+  const opening = createRectangleOutline(1, [-0.1, 2.1]);
   const trim = createMatte('#ece6d8');
   const architrave = createGroup([
     mirrorNodes([createBox([0.09, 0.18, 2.09], trim, { position: [0.53, 0.06, 0] })]),
@@ -100,5 +96,5 @@ export default [
   defineScene('photography_11_moon_gate', createMoonGateScene),
   defineScene('photography_11_open', () => createTerraceScene(0.6)),
   defineScene('photography_11_arch', () => createTerraceScene(-5.4)),
-  defineScene('photography_11_doorways', createDoorwaysScene),
+  defineScene('photography_11_doorways', createEnfiladeScene),
 ];

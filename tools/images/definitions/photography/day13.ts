@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { createArchOutline, createHandrail, createPiercedWall, createStaircase } from '../../props/architecture';
+import { createHandrail, createPiercedWall, createStaircase } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createApple } from '../../props/fruit';
 import { createPaving } from '../../props/surfaces';
@@ -10,6 +10,7 @@ import { createIndoorSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
+import { createArchOutline } from '../../scene/outlines';
 import { createBox } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
 import { createSunnyScene } from './outdoorScenes';

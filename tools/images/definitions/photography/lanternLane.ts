@@ -9,7 +9,7 @@ import type { GroupNode } from '../../scene/types';
 const LANE_LENGTH = 24;
 
 /** A white house front at y = 0 with two storeys of lattice windows. */
-function createHouseFront(emission: number): GroupNode {
+function createLaneFacade(emission: number): GroupNode {
   const timber = createMatte('#3a281e');
   const latticeWindow = createGroup([
     createBox([0.8, 0.02, 1], createGlow('#c99a5a', emission)),
@@ -31,7 +31,7 @@ export function createLanternLane(emission: number): GroupNode {
     ...parsePoints2('-0.9,4.35 0,4.25 0.9,4.35', 'm').map(([x, z]) => placeNode(lantern, [x, 0, z])),
   ]);
   return createGroup([
-    mirrorNodes([placeNode(createHouseFront(emission), [-1.7, 8, 0], 90)]),
+    mirrorNodes([placeNode(createLaneFacade(emission), [-1.7, 8, 0], 90)]),
     repeatNode(lanternString, 11, [0, 1.5, 0]),
   ]);
 }

@@ -5,15 +5,14 @@ import { createSurfaceGeometry } from '../../scene/geometry';
 import { createMatte, createPlaster } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { parsePoints3 } from '../../scene/points';
 import { createPlane } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { Color, GroupNode, MeshNode } from '../../scene/types';
 
 /** A plastered wall at y = 0 with a pavement in front of it. */
-export function createStreet(wallColor: Color, wallHeight = 7): GroupNode {
+export function createStreet(wallColor: Color): GroupNode {
   return createGroup([
-    createWall(createPlaster(wallColor, 0.0012), 0, [20, wallHeight]),
+    createWall(createPlaster(wallColor, 0.0012), 0, [20, 7]),
     placeNode(createPaving('#d3c7b2', [12, 7.2]), [0, -3.5, 0]),
   ]);
 }
@@ -23,13 +22,14 @@ export function createBeach(shoreDistance: number): GroupNode {
   const sand = { ...createPlaster('#d8bf98'), pattern: { tile: TILES.stone, size: 3, bumpDepth: 0.022 } };
   return createGroup([
     createPlane([600, 200], sand, { position: [0, shoreDistance - 100, 0] }),
-    createSurf(shoreDistance, shoreDistance * 0.12, '#f6f6f0', -0.01),
-    createSurf(shoreDistance, shoreDistance * 0.9, '#63b5b2', -0.02),
+    createSurf('#f6f6f0', { y: shoreDistance, z: -0.01, depth: shoreDistance * 0.12 }),
+    createSurf('#63b5b2', { y: shoreDistance, z: -0.02, depth: shoreDistance * 0.9 }),
     placeNode(createSea(), [0, 0, -0.05]),
   ]);
 }
 
-function createSurf(y: number, depth: number, color: Color, z: number): MeshNode {
+/** A strip of water at height z that starts at y and has an irregular far edge, about depth further on. */
+function createSurf(color: Color, { y, z, depth }: { y: number; z: number; depth: number }): MeshNode {
   const geometry = createSurfaceGeometry(
     (u, v) => [(u - 0.5) * 300, y + v * depth * (1 + sampleNoise(u * 70)), z],
     [900, 1],
@@ -58,10 +58,16 @@ export const MORNING_LAKE: LakePalette = {
   waterColor: '#4d7f84',
 };
 
+const RIDGES = [
+  { x: -330, y: 700, height: 62 },
+  { x: 420, y: 1100, height: 125 },
+  { x: -150, y: 1700, height: 235 },
+];
+
 /** Calm water at z = 0 with three ranges of hills behind it. */
 export function createLake({ skyColors, hillColor, waterColor }: LakePalette): GroupNode {
   const [mistColor] = skyColors;
-  const ridges = parsePoints3('-330,700,62 420,1100,125 -150,1700,235', 'm').map(([x, y, height], index) => {
+  const ridges = RIDGES.map(({ x, y, height }, index) => {
     const color = mixColors(hillColor, mistColor, 0.12 + index * 0.28);
     return placeNode(createRidge([y * 1.3, height], color, mixColors(color, mistColor, 0.5), index + 2), [x, y, 0]);
   });

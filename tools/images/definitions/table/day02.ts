@@ -40,8 +40,8 @@ function createOsmanthus(count: number, radius: number, height: number): GroupNo
 function createTangyuan(seed: number): GroupNode {
   const ball = createSphere(0.017, { color: '#fbf1dc', roughness: 0.18, subsurfaceRadius: 0.003, emission: 0.04 });
   const geometry = deformGeometry(ball.geometry, ([x, y, z]) => {
-    const swell = 1 + 0.13 * sampleNoiseAt([x + seed, y, 0], 0.019);
-    return [x * swell, y * swell, z * 0.8];
+    const radiusScale = 1 + 0.13 * sampleNoiseAt([x + seed, y, 0], 0.019);
+    return [x * radiusScale, y * radiusScale, z * 0.8];
   });
   return createGroup([{ ...ball, geometry }, createOsmanthus(2 + seed, 0.007, 0.0127)]);
 }

@@ -45,7 +45,7 @@ function createToastScene(lightDirection: Point3): Scene {
       { ...createVessel('flatPlate', CELADON), scale: [0.78, 0.78, 1] },
       placeNode(createBreadSlice(1), [0, -0.008, 0.006], 20, [1.05, 1.1, 1.3]),
       placeNode(createFriedEgg(), [0, 0, 0.023], 20, 0.95),
-      createSlicedRings(SPRING_ONION_COLORS, 6, 0.012, [-0.025, -0.008, 0.029]),
+      createSlicedRings(SPRING_ONION_COLORS, [-0.025, -0.008, 0.029], { count: 6, radius: 0.012 }),
     ],
     // A lower light puts less on the table, so exposure compensates.
     { frameSize: 0.26, elevation: 44, lightDirection, skyStrength: 0.28, exposure: 0.75 * (1 - lightDirection[2]) },

@@ -4,7 +4,6 @@ import { createCitrusSlice, createFigHalf } from '../../props/food/cutFruit';
 import { createCutPiece } from '../../props/food/cutPiece';
 import {
   createCucumberRow,
-  createDumplingPinwheel,
   createPakChoiRow,
   createPorkHeap,
   createRiceBowl,
@@ -24,7 +23,7 @@ import { createFabric, createWood } from '../../scene/materials';
 import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
 import { parsePoints3 } from '../../scene/points';
 import type { GroupNode, Scene, SceneNode } from '../../scene/types';
-import { createGreensPlate, createPorkBowl } from './sharedDishes';
+import { createDumplingPlate, createGreensPlate, createPorkBowl } from './sharedDishes';
 import { CELADON, CHOPSTICKS, createTableScene, INDIGO_GLAZE, PORCELAIN, STONEWARE, TOP_VIEW } from './tableScene';
 
 function createSharedMealScene(): Scene {
@@ -41,8 +40,7 @@ function createSharedMealScene(): Scene {
       placeNode(createPorkBowl(), [-0.095, 0.085, 0]),
       placeNode(createGreensPlate(), [0.115, 0.095, 0], -6),
       placeNode(createTofuDish(CELADON), [-0.135, -0.1, 0]),
-      placeNode(createVessel('flatPlate', INDIGO_GLAZE), [0.05, -0.085, 0], 0, [0.76, 0.76, 1]),
-      placeNode(createDumplingPinwheel(), [0.05, -0.085, 0.006]),
+      placeNode(createDumplingPlate(), [0.05, -0.085, 0]),
       placeNode(createSoySauceDish(PORCELAIN), [0.19, -0.06, 0], 0, 0.9),
     ],
     { ...TOP_VIEW, frameSize: 0.73 },

@@ -1,10 +1,10 @@
-import { createPakChoiRow, createPorkHeap } from '../../props/food/dishes';
+import { createDumplingPinwheel, createPakChoiRow, createPorkHeap } from '../../props/food/dishes';
 import { createShallowLiquid } from '../../props/liquids';
 import { createRectangularDish } from '../../props/tableware';
 import { createVessel } from '../../props/vessels';
 import { createGroup, placeNode } from '../../scene/nodes';
 import type { GroupNode } from '../../scene/types';
-import { PORCELAIN, STONEWARE } from './tableScene';
+import { INDIGO_GLAZE, PORCELAIN, STONEWARE } from './tableScene';
 
 export function createPorkBowl(): GroupNode {
   return createGroup([
@@ -18,5 +18,12 @@ export function createGreensPlate(): GroupNode {
   return createGroup([
     createRectangularDish([0.19, 0.14], PORCELAIN),
     placeNode(createPakChoiRow(5), [0, -0.004, 0.008]),
+  ]);
+}
+
+export function createDumplingPlate(): GroupNode {
+  return createGroup([
+    { ...createVessel('flatPlate', INDIGO_GLAZE), scale: [0.76, 0.76, 1] },
+    placeNode(createDumplingPinwheel(), [0, 0, 0.006]),
   ]);
 }

@@ -29,6 +29,7 @@ export interface Blade {
   crease?: number;
   lobeCount?: number;
   veinColor?: Color;
+  /** If set, the blade has the glossier, more opaque finish of a leaf. */
   roughness?: number;
 }
 
@@ -83,8 +84,8 @@ export function createBlade(blade: Blade, seed = 0): MeshNode {
     const waves = ruffle * sampleNoise(across * 3.5, fraction * 2.5, seed + 0.4);
     const creases = crease * sampleNoise((across * 9) / (fraction + 0.15), fraction * 1.5, seed + 5.6);
     const fold = veinColor ? 0.22 * Math.abs(across) : 0;
-    const lift = cupRadius * (1 - Math.cos(arcAngle)) + width * (fold + 2 * fraction * (waves + creases));
-    const [inward, upward] = getPolarPoint(lift, interpolateValues(blade.angles, fraction));
+    const midribOffset = cupRadius * (1 - Math.cos(arcAngle)) + width * (fold + 2 * fraction * (waves + creases));
+    const [inward, upward] = getPolarPoint(midribOffset, interpolateValues(blade.angles, fraction));
     return [cupRadius * Math.sin(arcAngle), y - inward, z + upward];
   }
 
@@ -97,18 +98,18 @@ export function createBlade(blade: Blade, seed = 0): MeshNode {
   return createMesh(geometry, { ...PETAL_MATERIAL, ...finish }, { smoothAngle: 180 });
 }
 
-/** A ring of `count` overlapping blades about +Z. `spread` tilts each one outwards by that angle. */
+/** A ring of `count` overlapping blades about +Z. A positive tiltAngle tilts each one outwards. */
 export function createWhorl(
   blade: Blade,
   count: number,
-  { spread = 0, turn = 0, scale = 1, seed = 1 } = {},
+  { tiltAngle = 0, startAngle = 0, scale = 1, seed = 1 } = {},
 ): GroupNode {
   const random = createRandom(seed);
   const variants = mapRange(3, (index) => createBlade(blade, index));
   return createGroup(
     mapRange(count, (index) =>
       createGroup([variants[index % variants.length]], {
-        rotation: [random(-4, 4) - spread, 4, turn + (360 * (index + random(-0.08, 0.08))) / count],
+        rotation: [random(-4, 4) - tiltAngle, 4, startAngle + (360 * (index + random(-0.08, 0.08))) / count],
         scale: scale * random(0.94, 1.04),
       }),
     ),

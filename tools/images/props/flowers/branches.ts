@@ -1,19 +1,17 @@
 import { createRandom } from '../../random';
-import { createGradient, darkenColor, mixColors } from '../../scene/colors';
-import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
+import { darkenColor, mixColors } from '../../scene/colors';
 import { createMatte, createPaint, createStone } from '../../scene/materials';
-import { createGroup, createMesh } from '../../scene/nodes';
-import { sampleNoise } from '../../scene/noise';
-import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
+import { createGroup } from '../../scene/nodes';
+import { GOLDEN_ANGLE } from '../../scene/points';
 import { createLathe, createSphere, createTube } from '../../scene/primitives';
 import type { Color, GroupNode } from '../../scene/types';
-import { type Blade, createBlade, createWhorl, PETAL_MATERIAL } from './blade';
+import { type Blade, createBlade, createWhorl } from './blade';
 import { createStamens } from './flowerCenters';
 import {
   arrangeLeaves,
   attachToStem,
   createFloweringStem,
-  spreadFractions,
+  getEvenFractions,
   type StemPath,
   type StemPose,
   TWIG_BARK,
@@ -62,9 +60,9 @@ export function createCamelliaHead(color: Color): GroupNode {
   const colors = [darkenColor(color, 0.12), color, mixColors(color, '#ffffff', 0.08)];
   const petal = { ...CAMELLIA_PETAL, angles: [72, 52, 56, 78], colors };
   return createGroup([
-    createWhorl(petal, 5, { spread: 14 }),
-    createWhorl(petal, 5, { turn: 36, spread: -4, scale: 0.84, seed: 2 }),
-    createStamens(0.005, 0.0075, 0.02),
+    createWhorl(petal, 5, { tiltAngle: 14 }),
+    createWhorl(petal, 5, { startAngle: 36, tiltAngle: -4, scale: 0.84, seed: 2 }),
+    createStamens({ baseRadius: 0.005, tipRadius: 0.0075, height: 0.02 }),
   ]);
 }
 
@@ -75,20 +73,27 @@ function createWoodyBud(color: Color): GroupNode {
   ]);
 }
 
-/** A camellia shoot that ends in an open flower, or in a bud if isBud is true. */
-export function createCamellia(pose: StemPose, color: Color, leafFractions: number[], isBud = false): GroupNode {
+function createCamelliaShoot(head: GroupNode, pose: StemPose, leafFractions: number[], seed: number): GroupNode {
   return createGroup([
-    createFloweringStem(isBud ? createWoodyBud(color) : createCamelliaHead(color), pose, 0.0026, '#5c4632'),
-    arrangeLeaves(createBlade(CAMELLIA_LEAF), pose.path, leafFractions, isBud ? 2 : 5),
+    createFloweringStem(head, pose, 0.0026, '#5c4632'),
+    arrangeLeaves(createBlade(CAMELLIA_LEAF), pose.path, leafFractions, seed),
   ]);
+}
+
+export function createCamellia(pose: StemPose, color: Color, leafFractions: number[]): GroupNode {
+  return createCamelliaShoot(createCamelliaHead(color), pose, leafFractions, 5);
+}
+
+export function createCamelliaBud(pose: StemPose, color: Color, leafFractions: number[]): GroupNode {
+  return createCamelliaShoot(createWoodyBud(color), pose, leafFractions, 2);
 }
 
 /** A leafless branch with a flower at its tip, and a side shoot with a flower or a bud at each of shootFractions. */
 export function createMagnolia(path: StemPath, shootFractions: number[]): GroupNode {
   const flower = createGroup([
-    createWhorl(MAGNOLIA_PETAL, 3, { spread: -5 }),
-    createWhorl(MAGNOLIA_PETAL, 3, { turn: 60, spread: 10 }),
-    createWhorl(MAGNOLIA_PETAL, 2, { turn: 100, spread: 36, scale: 0.92 }),
+    createWhorl(MAGNOLIA_PETAL, 3, { tiltAngle: -5 }),
+    createWhorl(MAGNOLIA_PETAL, 3, { startAngle: 60, tiltAngle: 10 }),
+    createWhorl(MAGNOLIA_PETAL, 2, { startAngle: 100, tiltAngle: 36, scale: 0.92 }),
     createSphere(0.005, createMatte('#75683e')),
   ]);
   const shootPath = '0,0,0 0,16,14 0,27,40';
@@ -103,42 +108,14 @@ export function createMagnolia(path: StemPath, shootFractions: number[]): GroupN
 export function createEucalyptus(path: StemPath, leafCount = 12): GroupNode {
   return createGroup([
     createTube(path, [0.002, 0.0008], createMatte('#8a6450')),
-    arrangeLeaves(createBlade(EUCALYPTUS_LEAF), path, spreadFractions(leafCount, 0.38), leafCount),
-  ]);
-}
-
-/** A notched yellow fan on a stalk, upright and facing the viewer. */
-export function createGinkgoLeaf(): GroupNode {
-  const getColor = createGradient('#c9bc3c', '#f2c62c', '#eeb020');
-  const fan = createSurfaceGeometry(
-    (u, v) => {
-      const notch = 0.3 * Math.exp(-(((u - 0.5) / 0.035) ** 2));
-      const radius = 0.036 * v * (1 - notch + 0.09 * sampleNoise(u * 11));
-      const [x, z] = getPolarPoint(radius, 90 + (u - 0.5) * (70 + 65 * v));
-      return [x, 0.007 * v * sampleNoise(u * 3, v), 0.022 + z];
-    },
-    [40, 8],
-  );
-  return createGroup([
-    createTube('0,0,0 1,0,12 0,0,25', 0.0006, createMatte('#c2ae40')),
-    createMesh(
-      paintGeometry(fan, (_, [u, v]) => getColor(v + 0.3 * sampleNoise(u * 23))),
-      PETAL_MATERIAL,
-    ),
-  ]);
-}
-
-export function createGinkgo(path: StemPath, leafCount: number): GroupNode {
-  return createGroup([
-    createTube(path, [0.004, 0.0016], TWIG_BARK),
-    arrangeLeaves(createGinkgoLeaf(), path, spreadFractions(leafCount, 0.42), leafCount),
+    arrangeLeaves(createBlade(EUCALYPTUS_LEAF), path, getEvenFractions(leafCount, 0.38), leafCount),
   ]);
 }
 
 export function createWinterberry(path: StemPath, berryCount: number, bareFraction = 0.45): GroupNode {
   const random = createRandom(berryCount);
   const berry = createSphere(0.0046, createPaint('#cc1e18', 0.3), { position: [0.0062, 0, 0] });
-  const clusterFractions = spreadFractions(Math.ceil(berryCount / 4), bareFraction, 0.95);
+  const clusterFractions = getEvenFractions(Math.ceil(berryCount / 4), bareFraction, 0.95);
   const berries = clusterFractions.flatMap((fraction) =>
     [0, 1, 2, 3].map((index) =>
       attachToStem(

@@ -52,20 +52,31 @@ const NARCISSUS_PETAL: Blade = {
   colors: ['#f1efc0', '#fdfaf0', '#fdfaf0'],
 };
 
-export function createTulip(pose: StemPose, color: Color, leafFractions = [0.5], leafTurn = 60): GroupNode {
+interface TulipLeaves {
+  /** Where each leaf joins the stem, as a fraction of its length. */
+  leafFractions?: number[];
+  /** Rotation of the first leaf about the stem. Its sign alternates from leaf to leaf. */
+  leafAngle?: number;
+}
+
+export function createTulip(
+  pose: StemPose,
+  color: Color,
+  { leafFractions = [], leafAngle = 0 }: TulipLeaves = {},
+): GroupNode {
   const colors = ['#d9dc96', color, color, mixColors(color, '#fff2dc', 0.3)];
   const petal = { ...TULIP_PETAL, angles: [88, 50, 14, 0, -8, -26], colors };
   const head = createGroup([
-    createWhorl(petal, 3, { scale: 0.95, spread: -2 }),
-    createWhorl(petal, 3, { turn: 60, spread: 5 }),
+    createWhorl(petal, 3, { scale: 0.95, tiltAngle: -2 }),
+    createWhorl(petal, 3, { startAngle: 60, tiltAngle: 5 }),
   ]);
   const leaves = leafFractions.map((fraction, index) =>
-    attachToStem(createBlade(TULIP_LEAF, index), pose.path, fraction, leafTurn * (-1) ** index, 1 - 0.22 * index),
+    attachToStem(createBlade(TULIP_LEAF, index), pose.path, fraction, leafAngle * (-1) ** index, 1 - 0.22 * index),
   );
   return createGroup([createFloweringStem(head, pose, 0.0034, '#93b062'), ...leaves]);
 }
 
-export function createIris(pose: StemPose, turn = 0): GroupNode {
+export function createIris(pose: StemPose, headAngle: number): GroupNode {
   const standard = {
     ...IRIS_FALL,
     length: 0.06,
@@ -76,9 +87,13 @@ export function createIris(pose: StemPose, turn = 0): GroupNode {
   };
   const sheath = { ...TULIP_LEAF, length: 0.06, width: 0.016, angles: [8, 3, 0, 6], cupAngle: 90 };
   const head = createGroup([
-    createWhorl(IRIS_FALL, 3, { turn: turn + 180 }),
-    createWhorl({ ...standard, colors: ['#8c9a58', '#7f72d0', '#8678d6'] }, 3, { turn }),
-    createWhorl({ ...standard, colors: ['#8678d6', '#b0a6e8'] }, 3, { turn: turn + 180, spread: 24, scale: 0.62 }),
+    createWhorl(IRIS_FALL, 3, { startAngle: headAngle + 180 }),
+    createWhorl({ ...standard, colors: ['#8c9a58', '#7f72d0', '#8678d6'] }, 3, { startAngle: headAngle }),
+    createWhorl({ ...standard, colors: ['#8678d6', '#b0a6e8'] }, 3, {
+      startAngle: headAngle + 180,
+      tiltAngle: 24,
+      scale: 0.62,
+    }),
     placeNode(createWhorl(sheath, 2), [0, 0, -0.045]),
   ]);
   return createFloweringStem(head, pose, 0.0034, '#63904a');
@@ -104,7 +119,7 @@ export function createStrapLeaf(length: number, width: number, bendAngle: number
 export function createNarcissus(pose: StemPose): GroupNode {
   const head = createGroup([
     createWhorl(NARCISSUS_PETAL, 3),
-    createWhorl(NARCISSUS_PETAL, 3, { turn: 60, spread: 7 }),
+    createWhorl(NARCISSUS_PETAL, 3, { startAngle: 60, tiltAngle: 7 }),
     createLathe('0,2 5,3 7.5,8 9.5,12 8.5,12 6,7 0,4', { ...createMatte('#f9b418'), emission: 0.1 }),
   ]);
   return createFloweringStem(head, pose, 0.0024);
@@ -130,10 +145,10 @@ function createSpathe(): MeshNode {
   );
 }
 
-export function createCalla(pose: StemPose, turn = 0): GroupNode {
+export function createCalla(pose: StemPose, headAngle: number): GroupNode {
   const spadix = createTube('0,0,20 0,-1,50 0,0,72', [0.003, 0.004, 0.004, 0.0034, 0.002], createMatte('#f7c22e'));
   return createFloweringStem(
-    createGroup([createSpathe(), spadix], { rotation: [0, 0, turn] }),
+    createGroup([createSpathe(), spadix], { rotation: [0, 0, headAngle] }),
     pose,
     0.0048,
     '#86aa56',

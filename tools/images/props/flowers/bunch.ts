@@ -28,13 +28,13 @@ export function createBunchPoses({
   return mapRange(stemCount, (index) => {
     const azimuth = index * GOLDEN_ANGLE + 60;
     const radialFraction = Math.sqrt((index + 0.3) / stemCount);
-    const [rise, reach] = getPolarPoint(random(...lengthRange), spreadAngle * radialFraction);
+    const [rise, run] = getPolarPoint(random(...lengthRange), spreadAngle * radialFraction);
     const radius = mouthRadius * radialFraction;
     const path: Point3[] = [
       [...getPolarPoint(radius * 0.5, azimuth), mouthHeight - 0.06],
       [...getPolarPoint(radius, azimuth), mouthHeight],
-      [...getPolarPoint(radius + reach * 0.4, azimuth + random(-8, 8)), mouthHeight + rise * 0.55],
-      [...getPolarPoint(radius + reach, azimuth), mouthHeight + rise],
+      [...getPolarPoint(radius + run * 0.4, azimuth + random(-8, 8)), mouthHeight + rise * 0.55],
+      [...getPolarPoint(radius + run, azimuth), mouthHeight + rise],
     ];
     const [x, y] = getPolarPoint(radialFraction * 0.8, azimuth);
     return { path, facing: [x + random(-0.2, 0.2), y * 0.4 - 0.8, random(0.4, 0.9)] };

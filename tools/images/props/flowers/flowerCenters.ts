@@ -21,7 +21,15 @@ export function createFloretDisc(radius: number, floretCount: number, colors: Co
 }
 
 /** A ring of stamens from a circle of baseRadius to one of tipRadius at `height`. */
-export function createStamens(baseRadius: number, tipRadius: number, height: number): GroupNode {
+export function createStamens({
+  baseRadius,
+  tipRadius,
+  height,
+}: {
+  baseRadius: number;
+  tipRadius: number;
+  height: number;
+}): GroupNode {
   const random = createRandom(2);
   const tip: Point3 = [tipRadius, 0, height];
   const stamen = createGroup([

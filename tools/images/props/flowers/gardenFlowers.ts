@@ -57,10 +57,10 @@ export function createPoppy(pose: StemPose, color: Color): GroupNode {
   const colors = ['#d8d060', color, color, mixColors(color, '#ffe9c8', 0.22)];
   const petal = { ...POPPY_PETAL, angles: [86, 70, 58, 50], colors };
   const head = createGroup([
-    createWhorl(petal, 2, { spread: -3, scale: 0.94, turn: 25 }),
-    createWhorl(petal, 3, { spread: 10, turn: 100 }),
+    createWhorl(petal, 2, { tiltAngle: -3, scale: 0.94, startAngle: 25 }),
+    createWhorl(petal, 3, { tiltAngle: 10, startAngle: 100 }),
     createSphere(0.0052, createMatte('#a9bc52'), { position: [0, 0, 0.009], scale: [1, 1, 1.3] }),
-    createStamens(0.003, 0.012, 0.014),
+    createStamens({ baseRadius: 0.003, tipRadius: 0.012, height: 0.014 }),
   ]);
   return createFloweringStem(head, pose, 0.0019);
 }
@@ -74,12 +74,8 @@ function createFeatheryLeaf(): GroupNode {
   const green = createMatte('#628c40');
   const threads = mapRange(10, (index) => {
     const height = 12 + Math.floor(index / 2) * 9;
-    const reach = (-1) ** index * (24 - index * 1.6);
-    return createTube(
-      `0,0,${height} ${reach * 0.6},-1,${height + 7} ${reach},2,${height + 19}`,
-      [0.0007, 0.0003],
-      green,
-    );
+    const tipX = (-1) ** index * (24 - index * 1.6);
+    return createTube(`0,0,${height} ${tipX * 0.6},-1,${height + 7} ${tipX},2,${height + 19}`, [0.0007, 0.0003], green);
   });
   return createGroup([createTube('0,0,0 0,0,40 2,3,72', [0.0008, 0.0003], green), ...threads]);
 }
@@ -133,8 +129,8 @@ export function createSunflower(pose: StemPose): GroupNode {
     createLathe('3,-8 6,-2 16,4 26,9 0,10', createMatte('#7d9a48')),
     createWhorl(bract, 13),
     placeNode(createWhorl(bract, 9, { scale: 0.68 }), [0, 0, -0.003], 12),
-    placeNode(createWhorl(SUNFLOWER_PETAL, 18, { spread: 4 }), [0, 0, 0.011]),
-    placeNode(createWhorl(SUNFLOWER_PETAL, 18, { spread: -4, scale: 0.93, seed: 3 }), [0, 0, 0.011], 10),
+    placeNode(createWhorl(SUNFLOWER_PETAL, 18, { tiltAngle: 4 }), [0, 0, 0.011]),
+    placeNode(createWhorl(SUNFLOWER_PETAL, 18, { tiltAngle: -4, scale: 0.93, seed: 3 }), [0, 0, 0.011], 10),
     placeNode(createFloretDisc(0.029, 260, ['#3a3014', '#33200e', '#4a2a10', '#7a4a14']), [0, 0, 0.011]),
   ]);
   return createGroup([

@@ -1,10 +1,10 @@
-import { CatmullRomCurve3, MathUtils } from 'three';
+import { MathUtils } from 'three';
 
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
+import { createCurve } from '../../scene/geometry';
 import { createPaint, createStone } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
-import { parsePoints3 } from '../../scene/points';
 import { createTube } from '../../scene/primitives';
 import { createVector, getRotationTowards } from '../../scene/transforms';
 import type { Color, GroupNode, Point3, SceneNode } from '../../scene/types';
@@ -20,14 +20,10 @@ export interface StemPose {
   facing?: Point3;
 }
 
-function createStemCurve(path: StemPath): CatmullRomCurve3 {
-  return new CatmullRomCurve3((typeof path === 'string' ? parsePoints3(path, 'mm') : path).map(createVector));
-}
-
-/** Places node at a fraction of the length of path, with its +Z along the path and turned about it by `turn`. */
-export function attachToStem(node: SceneNode, path: StemPath, fraction: number, turn = 0, scale = 1): GroupNode {
-  const curve = createStemCurve(path);
-  return createGroup([placeNode(node, [0, 0, 0], turn, scale)], {
+/** Places node at a fraction of the length of path, with its +Z along the path and rotated about it by angle. */
+export function attachToStem(node: SceneNode, path: StemPath, fraction: number, angle = 0, scale = 1): GroupNode {
+  const curve = createCurve(path);
+  return createGroup([placeNode(node, [0, 0, 0], angle, scale)], {
     position: curve.getPointAt(fraction).toArray(),
     rotation: getRotationTowards(curve.getTangentAt(fraction).toArray()),
   });
@@ -40,7 +36,7 @@ export function createFloweringStem(
   radius: number,
   color: Color = '#7d9a48',
 ): GroupNode {
-  const curve = createStemCurve(path);
+  const curve = createCurve(path);
   const tangent = curve.getTangentAt(1);
   const direction = facing ? createVector(facing).normalize() : tangent;
   const bend = curve.getPointAt(1).addScaledVector(tangent, 0.007).addScaledVector(direction, 0.005);
@@ -54,7 +50,7 @@ export function createFloweringStem(
 
 /** Sets leaf on alternate sides of path at each of fractions. The leaves mostly face the viewer. */
 export function arrangeLeaves(leaf: SceneNode, path: StemPath, fractions: number[], seed = 1): GroupNode {
-  const curve = createStemCurve(path);
+  const curve = createCurve(path);
   const random = createRandom(seed);
   return createGroup(
     fractions.map((fraction, index) => {
@@ -68,6 +64,6 @@ export function arrangeLeaves(leaf: SceneNode, path: StemPath, fractions: number
   );
 }
 
-export function spreadFractions(count: number, start: number, end = 1): number[] {
+export function getEvenFractions(count: number, start: number, end = 1): number[] {
   return mapRange(count, (_, fraction) => MathUtils.lerp(start, end, fraction));
 }

@@ -16,24 +16,31 @@ const CITRUS_FRUITS = {
 
 type CitrusKind = keyof typeof CITRUS_FRUITS;
 
+/** Distances are fractions of the face's radius. */
+interface Chambers {
+  count: number;
+  innerDistance: number;
+  outerDistance: number;
+  wallWidth: number;
+}
+
+const CITRUS_CHAMBERS: Chambers = { count: 10, innerDistance: 0.06, outerDistance: 0.88, wallWidth: 0.002 };
+const TOMATO_CHAMBERS: Chambers = { count: 6, innerDistance: 0.26, outerDistance: 0.8, wallWidth: 0.04 };
+const CUCUMBER_CHAMBERS: Chambers = { count: 10, innerDistance: 0.18, outerDistance: 0.5, wallWidth: 0.04 };
+
 /** Noise that is stretched along each radius of the face. */
-function sampleFibres({ x, y, distance }: FacePoint, density: number): number {
+function sampleFibers({ x, y, distance }: FacePoint, density: number): number {
   const scale = density / (distance + 0.15);
   return sampleNoise(x * scale, y * scale, distance * 3);
 }
 
-/** Returns 1 inside each of chamberCount rounded chambers, and 0 on the walls around them. */
-function getChamberWeight(
-  { angle, distance }: FacePoint,
-  chamberCount: number,
-  [inner, outer]: number[],
-  wall: number,
-): number {
-  const phase = (angle + 0.07 * Math.sin(3 * angle)) * (chamberCount / 2);
-  const wallDistance = (Math.abs(Math.sin(phase)) * 2 * distance) / chamberCount;
-  const clearance =
-    wallDistance * Math.sqrt(smoothstep(outer - distance, 0, 0.14) * smoothstep(distance - inner, 0, 0.1));
-  return smoothstep(clearance, wall, wall + 0.022);
+/** Returns 1 inside each rounded chamber of a fruit, and 0 on the walls around them. */
+function getChamberWeight({ angle, distance }: FacePoint, chambers: Chambers): number {
+  const { count, innerDistance, outerDistance, wallWidth } = chambers;
+  const phase = (angle + 0.07 * Math.sin(3 * angle)) * (count / 2);
+  const wallDistance = (Math.abs(Math.sin(phase)) * 2 * distance) / count;
+  const endFalloff = smoothstep(outerDistance - distance, 0, 0.14) * smoothstep(distance - innerDistance, 0, 0.1);
+  return smoothstep(wallDistance * Math.sqrt(endFalloff), wallWidth, wallWidth + 0.022);
 }
 
 function createCitrusPiece(kind: CitrusKind, isHalf: boolean): MeshNode {
@@ -46,14 +53,14 @@ function createCitrusPiece(kind: CitrusKind, isHalf: boolean): MeshNode {
     [peelColor, 0.96],
     peelColor,
   );
-  const getFleshWeight = (point: FacePoint): number => getChamberWeight(point, 10, [0.06, 0.88], 0.002);
+  const getFleshWeight = (point: FacePoint): number => getChamberWeight(point, CITRUS_CHAMBERS);
   return createCutPiece({
     radius,
     height: isHalf ? radius : 0.005,
     isHalf,
     getColor: (point) =>
-      mixColors(getRindColor(point.distance), getFleshColor(0.5 + sampleFibres(point, 14)), getFleshWeight(point)),
-    getRelief: (point) => 0.0004 * getFleshWeight(point) * (0.5 + sampleFibres(point, 14)),
+      mixColors(getRindColor(point.distance), getFleshColor(0.5 + sampleFibers(point, 14)), getFleshWeight(point)),
+    getRelief: (point) => 0.0004 * getFleshWeight(point) * (0.5 + sampleFibers(point, 14)),
   });
 }
 
@@ -65,9 +72,10 @@ export function createCitrusHalf(kind: CitrusKind): MeshNode {
   return createCitrusPiece(kind, true);
 }
 
-export function createTomatoSlice(color = '#cc2c16'): MeshNode {
+export function createTomatoSlice(): MeshNode {
+  const color = '#cc2c16';
   const getWallColor = createGradient(mixColors(color, '#ffd0a0', 0.45), mixColors(color, '#ffb090', 0.2), color);
-  const getPulpWeight = (point: FacePoint): number => getChamberWeight(point, 6, [0.26, 0.8], 0.04);
+  const getPulpWeight = (point: FacePoint): number => getChamberWeight(point, TOMATO_CHAMBERS);
   return createCutPiece({
     radius: 0.033,
     height: 0.006,
@@ -79,7 +87,7 @@ export function createTomatoSlice(color = '#cc2c16'): MeshNode {
       );
       const pulpColor = mixColors(darkenColor(color, 0.17), '#e0a048', seedWeight);
       return mixColors(
-        getWallColor(point.distance + 0.5 * (1 - point.distance ** 8) * sampleFibres(point, 5)),
+        getWallColor(point.distance + 0.5 * (1 - point.distance ** 8) * sampleFibers(point, 5)),
         pulpColor,
         getPulpWeight(point),
       );
@@ -106,11 +114,11 @@ export function createFigHalf(): MeshNode {
     height: 0.02,
     isHalf: true,
     getColor: (point) => {
-      const fleshColor = getFleshColor(point.distance + 0.3 * getPulpWeight(point) * sampleFibres(point, 9));
+      const fleshColor = getFleshColor(point.distance + 0.3 * getPulpWeight(point) * sampleFibers(point, 9));
       const seedWeight = smoothstep(sampleNoise(point.x * 17, point.y * 17), 0.34, 0.52);
       return mixColors(fleshColor, '#f0c27c', seedWeight * getPulpWeight(point));
     },
-    getRelief: (point) => 0.0007 * getPulpWeight(point) * (sampleFibres(point, 9) - 0.5),
+    getRelief: (point) => 0.0007 * getPulpWeight(point) * (sampleFibers(point, 9) - 0.5),
     getOutline: ({ angle, distance }) => 1 + 0.45 * distance ** 2 * Math.exp(-(Math.abs(angle / 0.36) ** 1.4)),
   });
 }
@@ -127,6 +135,6 @@ export function createCucumberSlice(): MeshNode {
   return createCutPiece({
     radius: 0.017,
     height: 0.004,
-    getColor: (point) => mixColors(getColor(point.distance), '#f4f4d4', getChamberWeight(point, 10, [0.18, 0.5], 0.04)),
+    getColor: (point) => mixColors(getColor(point.distance), '#f4f4d4', getChamberWeight(point, CUCUMBER_CHAMBERS)),
   });
 }

@@ -53,9 +53,9 @@ export function createNoodleBowl(material: Material): GroupNode {
     placeNode(pakChoi, [-0.052, 0.036, 0.068], -72, 0.86),
     createGroup([egg], { position: [0.05, -0.012, 0.06], rotation: [8, 6, 20] }),
     createGroup([egg], { position: [0.018, -0.048, 0.06], rotation: [6, 8, -35] }),
-    createSlicedRings(SPRING_ONION_COLORS, 30, 0.019, [-0.006, 0, 0.0835]),
-    createSlicedRings(CHILLI_COLORS, 4, 0.014, [-0.004, 0, 0.086]),
-    createSlicedRings(SPRING_ONION_COLORS, 7, 0.016, [-0.026, -0.058, 0.064]),
+    createSlicedRings(SPRING_ONION_COLORS, [-0.006, 0, 0.0835], { count: 30, radius: 0.019 }),
+    createSlicedRings(CHILLI_COLORS, [-0.004, 0, 0.086], { count: 4, radius: 0.014 }),
+    createSlicedRings(SPRING_ONION_COLORS, [-0.026, -0.058, 0.064], { count: 7, radius: 0.016 }),
   ]);
 }
 
@@ -70,7 +70,7 @@ export function createSoySauceDish(material: Material): GroupNode {
   return createGroup([
     createVessel('sauceDish', material),
     createShallowLiquid(0.0335, 0.0125, '#2c1006', '#8a4414'),
-    createSlicedRings(CHILLI_COLORS, 3, 0.014, [0, 0, 0.0125]),
+    createSlicedRings(CHILLI_COLORS, [0, 0, 0.0125], { count: 3, radius: 0.014 }),
   ]);
 }
 
@@ -80,14 +80,17 @@ export function createDumplingPinwheel(): GroupNode {
     ...mapRange(5, (index) =>
       placeNode(createDumpling(index % 2), [...getPolarPoint(0.041, index * 72), 0], index * 72 - 36),
     ),
-    createSlicedRings(SPRING_ONION_COLORS, 9, 0.012, [0, 0, 0.002]),
+    createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0.002], { count: 9, radius: 0.012 }),
   ]);
 }
 
 /** A heap that rests on z = 0. */
 export function createPorkHeap(count: number, heapRadius: number, { maxTilt = 16, seed = 1 } = {}): GroupNode {
   const pork = createBraisedPork();
-  const garnishedPork = createGroup([pork, createSlicedRings(SPRING_ONION_COLORS, 2, 0.009, [0, 0, 0.016])]);
+  const garnishedPork = createGroup([
+    pork,
+    createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0.016], { count: 2, radius: 0.009 }),
+  ]);
   return createHeap([pork, garnishedPork], {
     count,
     pieceRadius: 0.0158,
@@ -125,10 +128,10 @@ export function createCucumberRow(count: number): GroupNode {
 
 export function createTofuDish(material: Material, isGarnished = true): GroupNode {
   const garnishes = [
-    createSlicedRings(SPRING_ONION_COLORS, 48, 0.023, [0, 0, 0.042]),
-    createSlicedRings(SPRING_ONION_COLORS, 14, 0.012, [0, 0, 0.0455]),
-    createSlicedRings(CHILLI_COLORS, 8, 0.02, [0, 0, 0.0465]),
-    createSlicedRings(SPRING_ONION_COLORS, 5, 0.01, [0.022, -0.043, 0.0135]),
+    createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0.042], { count: 48, radius: 0.023 }),
+    createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0.0455], { count: 14, radius: 0.012 }),
+    createSlicedRings(CHILLI_COLORS, [0, 0, 0.0465], { count: 8, radius: 0.02 }),
+    createSlicedRings(SPRING_ONION_COLORS, [0.022, -0.043, 0.0135], { count: 5, radius: 0.01 }),
   ];
   return createGroup([
     { ...createVessel('shallowBowl', material), scale: 0.75 },

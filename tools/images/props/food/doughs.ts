@@ -3,7 +3,7 @@ import { MathUtils } from 'three';
 import { createGradient, mixColors } from '../../scene/colors';
 import { createSurfaceGeometry, smoothProfile } from '../../scene/geometry';
 import { sampleNoise, sampleNoiseAt } from '../../scene/noise';
-import { parsePoints2 } from '../../scene/points';
+import { getPointAtFraction, getPolarPoint, parsePoints2 } from '../../scene/points';
 import type { MeshNode } from '../../scene/types';
 import { createCutPiece, type FacePoint } from './cutPiece';
 import { paintFood } from './foodMesh';
@@ -20,15 +20,15 @@ const DUMPLING_SECTION = smoothProfile(
 export function createDumpling(seed = 0): MeshNode {
   const geometry = createSurfaceGeometry(
     (u, v) => {
-      const [y, z] = DUMPLING_SECTION[Math.round(v * (DUMPLING_SECTION.length - 1))];
+      const [y, z] = getPointAtFraction(DUMPLING_SECTION, v);
       const along = Math.sin((u - 0.5) * Math.PI);
       const fullness = Math.max(0, 1 - along ** 2);
       const phase = along * 17 + z * 190 * Math.tanh(along * 4) + 2 * sampleNoise(along * 2, seed + 0.5);
       const pleat = Math.sin(phase + 0.35 * Math.sin(phase)) * smoothstep(z, 0.012, 0.03) * fullness ** 0.3;
-      const swell = 1 + 0.16 * sampleNoiseAt([along * 0.037 + seed, y, z], 0.012);
+      const radiusScale = 1 + 0.16 * sampleNoiseAt([along * 0.037 + seed, y, z], 0.012);
       return [
         along * 0.037 + 0.0012 * pleat,
-        y * swell * fullness ** 0.7 + 0.0019 * pleat - 0.012 * along ** 2,
+        y * radiusScale * fullness ** 0.7 + 0.0019 * pleat - 0.012 * along ** 2,
         z * 0.9 * fullness ** 0.36 + 0.0002 * pleat,
       ];
     },
@@ -60,10 +60,11 @@ export function createPancake(seed: number): MeshNode {
   );
   const geometry = createSurfaceGeometry(
     (u, v) => {
-      const [radius, z] = profile[Math.round(v * (profile.length - 1))];
-      const [x, y] = [radius * Math.cos(u * 2 * Math.PI), radius * Math.sin(u * 2 * Math.PI)];
-      const swell = 1 + 0.06 * sampleNoiseAt([x, y, seed], 0.037) + 0.022 * sampleNoiseAt([x, y, z * 2 + seed], 0.0047);
-      return [x * swell, y * swell, z + 0.04 * radius * sampleNoiseAt([x, y, seed], 0.033)];
+      const [radius, z] = getPointAtFraction(profile, v);
+      const [x, y] = getPolarPoint(radius, u * 360);
+      const radiusScale =
+        1 + 0.06 * sampleNoiseAt([x, y, seed], 0.037) + 0.022 * sampleNoiseAt([x, y, z * 2 + seed], 0.0047);
+      return [x * radiusScale, y * radiusScale, z + 0.04 * radius * sampleNoiseAt([x, y, seed], 0.033)];
     },
     [150, profile.length - 1],
   );

@@ -1,7 +1,7 @@
 import { createPaint } from '../../scene/materials';
 import { createGroup } from '../../scene/nodes';
 import { createLathe } from '../../scene/primitives';
-import type { Color, GroupNode, Point3 } from '../../scene/types';
+import type { Color, GroupNode, MeshNode, Point3 } from '../../scene/types';
 import { type Blade, createBlade } from '../flowers/blade';
 import { getSprinklePositions, scatterPieces } from './scattering';
 
@@ -21,8 +21,12 @@ const BASIL_LEAF: Blade = {
   roughness: 0.32,
 };
 
-/** Sliced spring onion or chilli. */
-export function createSlicedRings(colors: Color[], count: number, radius: number, center: Point3): GroupNode {
+/** Sliced spring onion or chilli, sprinkled over a level disc about center. */
+export function createSlicedRings(
+  colors: Color[],
+  center: Point3,
+  { count, radius }: { count: number; radius: number },
+): GroupNode {
   const rings = colors.map((color) =>
     createLathe(
       '2.3,-1.2 3.1,-1.2 3.1,1.2 2.3,1.2 2.3,-1.2',
@@ -34,8 +38,8 @@ export function createSlicedRings(colors: Color[], count: number, radius: number
 }
 
 /** Lies along +Y from the origin. */
-export function createBasilLeaf(): GroupNode {
-  return createGroup([createBlade(BASIL_LEAF)]);
+export function createBasilLeaf(): MeshNode {
+  return createBlade(BASIL_LEAF);
 }
 
 /** A blanched head, 10 cm long, that lies along +Y from the origin. */
@@ -68,11 +72,11 @@ export function createPakChoi(): GroupNode {
     roughness: 0.2,
   };
   return createGroup(
-    [-13, 14, 0].map((turn, index) =>
+    [-13, 14, 0].map((angle, index) =>
       createGroup([createBlade(stalk), { ...createBlade(leaf, index), position: [0, 0.042, 0.003] }], {
-        position: [0, 0, turn ? 0.004 : 0.009],
-        rotation: [0, -turn * 1.4, turn],
-        scale: turn ? 1 : 0.94,
+        position: [0, 0, angle ? 0.004 : 0.009],
+        rotation: [0, -angle * 1.4, angle],
+        scale: angle ? 1 : 0.94,
       }),
     ),
   );

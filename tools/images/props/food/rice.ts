@@ -20,8 +20,8 @@ export function createRiceMound(radii: Point3, grainCount: number): GroupNode {
   const positions = mapRange(grainCount, (index, fraction): Point3 => {
     const z = 1 - 1.5 * fraction;
     const [x, y] = getPolarPoint(Math.sqrt(1 - z ** 2), index * GOLDEN_ANGLE);
-    const swell = random(0.98, 1.04) + 0.12 * Math.max(0, z * sampleNoiseAt([x, y, z], 0.35));
-    return [x * radii[0] * swell, y * radii[1] * swell, z * radii[2] * swell];
+    const radiusScale = random(0.98, 1.04) + 0.12 * Math.max(0, z * sampleNoiseAt([x, y, z], 0.35));
+    return [x * radii[0] * radiusScale, y * radii[1] * radiusScale, z * radii[2] * radiusScale];
   });
   const grain = createSphere(0.0017, RICE, { scale: [2.2, 1, 0.9] });
   return createGroup([
@@ -31,13 +31,13 @@ export function createRiceMound(radii: Point3, grainCount: number): GroupNode {
 }
 
 function createSalmonSlice(): MeshNode {
-  const squareOff = (value: number): number => Math.sign(value) * Math.abs(value) ** 0.4;
+  const flattenCurve = (value: number): number => Math.sign(value) * Math.abs(value) ** 0.4;
   const geometry = createSurfaceGeometry(
     (u, v) => {
       const along = Math.sin((v - 0.5) * Math.PI);
       const taper = Math.max(0, 1 - along ** 6) ** 0.4;
       const y = 0.0155 * taper * Math.cos(u * 2 * Math.PI);
-      const z = 0.003 * taper * squareOff(Math.sin((u % 1) * 2 * Math.PI));
+      const z = 0.003 * taper * flattenCurve(Math.sin((u % 1) * 2 * Math.PI));
       return [along * 0.036 + 0.25 * y, y, z + 0.0245 - 0.015 * Math.abs(along) ** 2.6 - 22 * y ** 2];
     },
     [48, 160],

@@ -4,7 +4,7 @@ import { createGroup } from '../../scene/nodes';
 import { getPolarPoint, GOLDEN_ANGLE } from '../../scene/points';
 import type { GroupNode, Point3, SceneNode } from '../../scene/types';
 
-/** Places one of pieces at each position, with a random turn, tilt and size. */
+/** Places one of pieces at each position, with a random rotation, tilt and scale. */
 export function scatterPieces(pieces: SceneNode[], positions: Point3[], maxTilt: number, seed = 1): GroupNode {
   const random = createRandom(seed);
   return createGroup(
@@ -45,8 +45,8 @@ export function createHeap(pieces: SceneNode[], options: HeapOptions): GroupNode
   const positions: Point3[] = [];
 
   function getRestingPosition(): Point3 {
-    const [distance, angle] = [heapRadius * Math.sqrt(random()), random(0, 2 * Math.PI)];
-    const [x, y] = [distance * Math.cos(angle), distance * Math.sin(angle)];
+    const distance = heapRadius * Math.sqrt(random());
+    const [x, y] = getPolarPoint(distance, random(0, 360));
     const contactHeights = positions.map((other) => {
       const squaredRise = (2 * pieceRadius) ** 2 - (x - other[0]) ** 2 - (y - other[1]) ** 2;
       return squaredRise > 0 ? other[2] + Math.sqrt(squaredRise) : 0;
@@ -57,7 +57,8 @@ export function createHeap(pieces: SceneNode[], options: HeapOptions): GroupNode
   // The distance term makes the heap conical.
   const getCost = ([x, y, z]: Point3): number => z + 0.4 * Math.hypot(x, y);
   while (positions.length < count) {
-    positions.push(Array.from({ length: 600 }, getRestingPosition).sort((a, b) => getCost(a) - getCost(b))[0]);
+    const candidates = mapRange(600, getRestingPosition);
+    positions.push(candidates.reduce((best, candidate) => (getCost(candidate) < getCost(best) ? candidate : best)));
   }
   return scatterPieces(pieces, positions, maxTilt, seed);
 }
