@@ -45,6 +45,6 @@ export function createRoomWithWindow(wallColor: Color, [x, z]: Point2, [width, h
   return createGroup([
     createRoom(wallColor, undefined, [opening]),
     placeNode(frame, [x, 0, z]),
-    placeNode(createTree(['#8fb548', '#dce67a'], { seed: 5, leafCount: 60 }), [x + 0.9, 4, -1.2]),
+    placeNode(createTree(['#8fb548', '#dce67a'], { seed: 5, leafCount: 16 }), [x + 0.9, 4, -1.2]),
   ]);
 }

@@ -1,17 +1,16 @@
 import { createGroup } from '../scene/nodes';
 import { createLathe, createTube } from '../scene/primitives';
-import type { Color, GroupNode, Material } from '../scene/types';
+import type { Color, GroupNode, Material, MeshNode } from '../scene/types';
 import { createLiquidSurface, createRefractingLiquid } from './liquids';
 import { createVessel } from './vessels';
 
-/** A teacup with an opaque drink. */
-export function createFilledTeacup(material: Material, drinkColor: Color = '#b9741a'): GroupNode {
-  return createGroup([createVessel('teacup', material), createLiquidSurface(0.0372, 0.039, drinkColor)]);
+/** Clear tea, through which the cup shows. color tints the middle, and fades where the tea is shallow. */
+export function createTea(radius: number, height: number, color: Color = '#f0bc6c'): MeshNode {
+  return createRefractingLiquid(radius, height, color, '#fae2a4');
 }
 
-/** A teacup whose glaze shows through the tea. */
-export function createCupOfClearTea(material: Material): GroupNode {
-  return createGroup([createVessel('teacup', material), createRefractingLiquid(0.0372, 0.039, '#f0bc6c', '#fae2a4')]);
+export function createFilledTeacup(material: Material, teaColor?: Color): GroupNode {
+  return createGroup([createVessel('teacup', material), createTea(0.0372, 0.039, teaColor)]);
 }
 
 /** The handle points towards +X. */

@@ -74,10 +74,17 @@ export function createLatheGeometry(profile: readonly Point2[], segmentCount = 6
   );
 }
 
+function getTubeSpanCount(pointCount: number, radiusCount: number): number {
+  return Math.max((pointCount - 1) * (pointCount > 24 ? 2 : 8), radiusCount - 1);
+}
+
 /** Sweeps a circle along a smooth curve through points and caps both ends. radii are spread evenly along it. */
-export function createTubeGeometry(points: readonly Point3[], radii: readonly number[]): BufferGeometry {
+export function createTubeGeometry(
+  points: readonly Point3[],
+  radii: readonly number[],
+  [sideCount, spanCount]: Point2 = [12, getTubeSpanCount(points.length, radii.length)],
+): BufferGeometry {
   const curve = new CatmullRomCurve3(points.map(createVector));
-  const spanCount = Math.max((points.length - 1) * (points.length > 24 ? 2 : 8), radii.length - 1);
   const { normals, binormals } = curve.computeFrenetFrames(spanCount);
   return createSurfaceGeometry(
     (u, v) => {
@@ -90,6 +97,6 @@ export function createTubeGeometry(points: readonly Point3[], radii: readonly nu
         .addScaledVector(binormals[index], radius * Math.sin(u * 2 * Math.PI))
         .toArray();
     },
-    [12, spanCount + 2],
+    [sideCount, spanCount + 2],
   );
 }

@@ -1,4 +1,5 @@
 import { mapRange } from '../mapRange';
+import type { Random } from '../random';
 import type { Point2, Point3 } from './types';
 
 /** Successive multiples of this angle spread points evenly around a centre. */
@@ -51,4 +52,10 @@ export function getGridPoints([columnCount, rowCount]: Point2, [columnSpacing, r
 /** Returns the point whose index is nearest to fraction, which runs from 0 at the first point to 1 at the last. */
 export function getPointAtFraction(points: readonly Point2[], fraction: number): Point2 {
   return points[Math.round(fraction * (points.length - 1))];
+}
+
+/** Returns a unit vector, uniformly distributed over the sphere. */
+export function getRandomDirection(random: Random): Point3 {
+  const z = random(-1, 1);
+  return [...getPolarPoint(Math.sqrt(1 - z * z), random(0, 360)), z];
 }

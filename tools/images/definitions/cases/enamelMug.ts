@@ -1,6 +1,6 @@
 import { CatmullRomCurve3, MathUtils } from 'three';
 
-import { createLiquidSurface } from '../../props/liquids';
+import { createShallowLiquid } from '../../props/liquids';
 import { mixColors } from '../../scene/colors';
 import { createLatheGeometry, createSurfaceGeometry, paintGeometry, smoothProfile } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
@@ -11,7 +11,7 @@ import { getPolarPoint, parsePoints2 } from '../../scene/points';
 import { createSphere, createTube } from '../../scene/primitives';
 import { createVector } from '../../scene/transforms';
 import type { Color, GroupNode, Material, Point2, Scene } from '../../scene/types';
-import { createPaintedBackdrop } from '../../stillLife/backdrops';
+import { createBoardedBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -78,7 +78,7 @@ function createEnamelMug(color: Color, rimColor: Color): GroupNode {
 function createMugScene(): Scene {
   const chippedMug = createGroup([
     rotateNode(createEnamelMug('#f1ead8', '#17337d'), -14),
-    createLiquidSurface(0.0427, 0.066, '#8a4d1e'),
+    createShallowLiquid(0.0427, 0.066, '#2e1506', '#63320e'),
     createChip(-112, 0.1215, [0.006, 0.005]),
     createChip(-58, 0.1235, [0.004, 0.002]),
     createChip(-118, 0.051, [0.007, 0.005]),
@@ -86,7 +86,7 @@ function createMugScene(): Scene {
   ]);
   return createStillLifeScene(
     [
-      createPaintedBackdrop('#527a78', OAK, 0.21),
+      createBoardedBackdrop('#6f918c', OAK, 0.21),
       placeNode(
         createGroup([createEnamelMug('#e5ad35', '#1c3a2e')], { position: [0, 0, 0.0822], rotation: [0, 180, 0] }),
         [0.04, 0.135, 0],
@@ -94,7 +94,14 @@ function createMugScene(): Scene {
       ),
       placeNode(chippedMug, [-0.016, 0, 0]),
     ],
-    { target: [0.004, 0.03, 0.052], frameSize: 0.22, elevation: 25, exposure: 0.2 },
+    {
+      target: [0.004, 0.03, 0.052],
+      frameSize: 0.22,
+      elevation: 25,
+      light: 'sun',
+      lightDirection: [-1, -0.42, 0.6],
+      skyStrength: 0.48,
+    },
   );
 }
 

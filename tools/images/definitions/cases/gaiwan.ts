@@ -1,7 +1,5 @@
-import { createLiquidSurface } from '../../props/liquids';
-import { createFilledTeacup } from '../../props/teaware';
-import { WALNUT } from '../../scene/materialPresets';
-import { createGlaze, createPaint } from '../../scene/materials';
+import { createFilledTeacup, createTea } from '../../props/teaware';
+import { createFabric, createGlaze, createPaint } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { parsePoints2 } from '../../scene/points';
 import { createHoop, createLathe } from '../../scene/primitives';
@@ -30,7 +28,7 @@ function createGaiwan(): GroupNode {
       PORCELAIN,
     ),
     ...createCobaltLines('50.1,66.1 18,10.4 30.8,20.5'),
-    createLiquidSurface(0.0412, 0.0555, '#a8600f'),
+    createTea(0.0412, 0.0555, '#fad088'),
   ];
   const lid = [
     createLathe('0,14 20,11 34,4 40,0 42,0.6 40,2.4 33,9 21,15 11,17 9.5,19 12,26 11,26.6 8,20 0,19', PORCELAIN),
@@ -44,10 +42,23 @@ function createGaiwan(): GroupNode {
 }
 
 function createGaiwanScene(): Scene {
-  const cup = createFilledTeacup(PORCELAIN, '#b06d14');
+  const cup = createFilledTeacup(PORCELAIN);
   return createStillLifeScene(
-    [createPlasterBackdrop('#8fa896', WALNUT, 0.125), createGaiwan(), placeNode(cup, [0.036, -0.09, 0], 0, 0.54)],
-    { target: [-0.001, -0.01, 0.035], frameSize: 0.205, elevation: 27, lightDirection: [-1, -0.5, 0.7] },
+    [
+      createPlasterBackdrop('#a4b4a2', createFabric('#b3a184', 0.11), 0.125),
+      createGaiwan(),
+      placeNode(cup, [0.036, -0.09, 0], 0, 0.54),
+    ],
+    {
+      target: [-0.001, -0.01, 0.035],
+      frameSize: 0.205,
+      elevation: 27,
+      light: 'window',
+      lightDirection: [-1, -0.95, 0.62],
+      skyStrength: 0.44,
+      exposure: -0.1,
+      sampleCount: 4,
+    },
   );
 }
 

@@ -2,7 +2,7 @@ import { CatmullRomCurve3 } from 'three';
 
 import { mapRange } from '../../mapRange';
 import { createFilledTeacup } from '../../props/teaware';
-import { OAK } from '../../scene/materialPresets';
+import { LIMESTONE } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createStone } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode, repeatRadially, rotateNode } from '../../scene/nodes';
 import { parsePoints2 } from '../../scene/points';
@@ -65,12 +65,19 @@ function createKettleScene(): Scene {
   );
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#d3a450', OAK, 0.24),
+      createPlasterBackdrop('#d3ae6c', LIMESTONE, 0.24),
       ...trivet,
       placeNode(createIronKettle(), [0, 0, 0.01], 20),
-      placeNode(createFilledTeacup(createGlaze('#b3cbb8'), '#a89a35'), [-0.082, -0.14, 0], 0, 0.75),
+      placeNode(createFilledTeacup(createGlaze('#c9d8c8'), '#f0dc8c'), [-0.082, -0.14, 0], 0, 0.75),
     ],
-    { target: [-0.014, -0.04, 0.112], frameSize: 0.35, elevation: 18, exposure: 0.2 },
+    {
+      target: [-0.014, -0.04, 0.112],
+      frameSize: 0.35,
+      elevation: 18,
+      light: 'sun',
+      lightDirection: [-1, -0.6, 0.65],
+      skyStrength: 0.44,
+    },
   );
 }
 

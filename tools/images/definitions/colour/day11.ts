@@ -38,7 +38,7 @@ function createArmchairRoomScene(): Scene {
 }
 
 function createRedBoatScene(): Scene {
-  const tree = createTree(['#3f6b35', '#86a548'], { leafCount: 170, leafLength: 0.12 });
+  const tree = createTree(['#3f6b35', '#86a548'], { leafCount: 40, leafLength: 0.09 });
   const treePositions: Point3[] = [
     [-6.5, 6, -2],
     [-2, 8.6, -2],

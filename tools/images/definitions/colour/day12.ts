@@ -13,7 +13,7 @@ import { createPointLight, createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
 import { createRods } from '../../scene/primitives';
-import type { Scene, SceneNode, Sky } from '../../scene/types';
+import type { Color, Scene, SceneNode, Sky } from '../../scene/types';
 import { createPaintedBackdrop } from '../../stillLife/backdrops';
 
 function createWhiteJug(light: SceneNode, sky: Sky): Scene {
@@ -29,6 +29,11 @@ function createWhiteJug(light: SceneNode, sky: Sky): Scene {
     sky,
     camera: createFramedCamera({ target: [0.01, 0, 0.095], frameSize: 0.44, elevation: 14 }),
   };
+}
+
+function createLamplitJug(bulbColor: Color, ambientColor: Color): Scene {
+  const lamp = createPointLight({ position: [0.3, -0.2, 0.36], strength: 0.3, color: bulbColor, radius: 0.05 });
+  return createWhiteJug(lamp, { color: ambientColor, strength: 0.08 });
 }
 
 function createLanternWall(): Scene {
@@ -84,12 +89,8 @@ export default [
       strength: 0.42,
     }),
   ),
-  defineScene('colour_12_lamp', () =>
-    createWhiteJug(createPointLight({ position: [0.3, -0.2, 0.36], strength: 0.3, color: '#ffbb70', radius: 0.05 }), {
-      color: '#ffc890',
-      strength: 0.08,
-    }),
-  ),
+  defineScene('colour_12_lamp', () => createLamplitJug('#ffbb70', '#ffc890')),
+  defineScene('colour_12_cool_lamp', () => createLamplitJug('#aaccff', '#b8d4ff')),
   definePlate('colour_12_plate_neutral', createCubePlate(0)),
   definePlate('colour_12_plate_tinted', createCubePlate(1)),
   defineScene('colour_12_lantern', createLanternWall),

@@ -1,55 +1,84 @@
+import { MathUtils } from 'three';
+
 import { mapRange } from '../../mapRange';
 import { createChopsticks, createSpoon } from '../../props/cutlery';
+import { type Blade, createBlade, createWhorl } from '../../props/flowers/blade';
 import { createLemon, createPersimmon } from '../../props/fruit';
-import { createLeaf } from '../../props/leaves';
-import { createTabletop } from '../../props/surfaces';
+import { createTabletop, createTiling } from '../../props/surfaces';
 import { createFilledTeacup } from '../../props/teaware';
 import { createDrapedCloth } from '../../props/textiles';
 import { createJug, createVessel } from '../../props/vessels';
 import type { Framing } from '../../scene/cameras';
+import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
+import { createSurfaceGeometry, interpolateValues } from '../../scene/geometry';
 import { ASH, OAK } from '../../scene/materialPresets';
 import {
   createFabric,
-  createFoliage,
   createGlaze,
   createMatte,
   createMetal,
   createStoneware,
+  createWood,
 } from '../../scene/materials';
-import { createGroup, placeNode, repeatRadially } from '../../scene/nodes';
+import { createGroup, createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { getPolarPoint, parsePoints3 } from '../../scene/points';
-import { createSphere, createTube } from '../../scene/primitives';
-import type { GroupNode, Point3, Scene } from '../../scene/types';
-import { createTiledBackdrop } from '../../stillLife/backdrops';
+import { getPolarPoint, parsePoints2, parsePoints3 } from '../../scene/points';
+import { TILES } from '../../scene/tiles';
+import type { GroupNode, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
-function createOsmanthusFlower(): GroupNode {
-  const petal = createSphere(0.0022, createMatte('#ffd75e'), {
-    position: [0.0024, 0, 0.001],
-    scale: [1.15, 0.8, 0.35],
-  });
-  return repeatRadially(petal, 4);
-}
+const OSMANTHUS_PETAL: Blade = {
+  length: 0.0052,
+  width: 0.0036,
+  widestFraction: 0.62,
+  tipSharpness: 0.45,
+  angles: [60, 78, 84],
+  cupAngle: 45,
+  colors: ['#e89a24', '#ffd860', '#ffe68c'],
+};
 
+/** The corners of the crack in the plate, as "x,y" in millimetres from its centre. */
+const CRACK = parsePoints2(
+  '-102.5,-37 -88,-39 -76,-36 -61,-41 -49,-39 -39,-47 -37,-58 -29,-66 -27,-79 -19,-91 -15,-108',
+  'mm',
+);
+
+/** The gold seam is a low ribbon of uneven width along CRACK. */
 function createMendedPlate(): GroupNode {
-  const gold = { ...createMetal('#c8962e', 0.45), metallic: 0.5 };
-  const seamPoints = mapRange(40, (_, fraction): Point3 => {
-    const radius = 0.109 - 0.046 * Math.sin(Math.PI * fraction) * (1 + 0.2 * sampleNoise(fraction * 11));
-    // Approximates the upper surface of the plate's profile.
-    const height = 0.007 + 0.019 * (radius / 0.109) ** 3.9;
-    return [...getPolarPoint(radius, 200 + 62 * fraction + 4 * sampleNoise(fraction * 14, 3.3)), height];
-  });
+  const gold = {
+    ...createMetal('#d2a038', 0.42),
+    metallic: 0.7,
+    secondColor: '#a87820',
+    pattern: { tile: TILES.stone, size: 0.03, bumpDepth: 0.0002 },
+  };
+  const seam = createSurfaceGeometry(
+    (u, v) => {
+      const halfWidth = 0.001 * (1 + 0.9 * sampleNoise(v * 9) + 0.4 * sampleNoise(v * 47));
+      const offset = getPolarPoint(halfWidth * (2 * u - 1), 90 - 70 * MathUtils.smoothstep(v, 0.35, 0.55));
+      const [x, y] = offset.map(
+        (length, axis) =>
+          length +
+          interpolateValues(
+            CRACK.map((corner) => corner[axis]),
+            v,
+          ),
+      );
+      // Approximates the upper surface of the plate's profile.
+      const plateHeight = 0.0072 + 0.019 * (Math.hypot(x, y) / 0.109) ** 3.5;
+      return [x, y, plateHeight + 0.0004 * Math.sin(Math.PI * u)];
+    },
+    [8, 200],
+  );
   return createGroup([
-    createVessel('plate', createStoneware('#e6ddcb')),
-    createTube(seamPoints, [0.0011, 0.0006, 0.0012, 0.0007, 0.001], gold, { visibility: 'no_shadow' }),
+    createVessel('plate', createStoneware('#e6e0d2')),
+    createMesh(seam, gold, { visibility: 'no_shadow', smoothAngle: 180 }),
   ]);
 }
 
 function createTeaTable(framing: Framing): Scene {
   const persimmon = createPersimmon();
-  const flower = createOsmanthusFlower();
+  const flower = createWhorl(OSMANTHUS_PETAL, 4);
   const nodes = [
     createTabletop(createMatte('#2c4468')),
     createDrapedCloth([0.8, 0.9], createFabric('#344c70', 0.17), { wrinkleHeight: 0.003, position: [0, 0, -0.001] }),
@@ -58,7 +87,7 @@ function createTeaTable(framing: Framing): Scene {
         placeNode(createMendedPlate(), [-0.035, -0.015, 0], 0, 1.12),
         placeNode(persimmon, [-0.062, 0.022, 0.008], 20),
         placeNode(persimmon, [0.007, -0.03, 0.008], 58, 0.94),
-        placeNode(createFilledTeacup(createGlaze('#a9c7b4'), '#b06e16'), [0.105, 0.155, 0]),
+        placeNode(createFilledTeacup(createGlaze('#d9e4d6'), '#f6c878'), [0.105, 0.155, 0]),
         ...parsePoints3('96,160,39 112,146,39 116,166,39 30,178,0', 'mm').map((position, index) =>
           placeNode(flower, position, index * 25, 1.25),
         ),
@@ -67,33 +96,57 @@ function createTeaTable(framing: Framing): Scene {
       { position: [0, 0, 0.003] },
     ),
   ];
-  return createStillLifeScene(nodes, { ...framing, light: 'sun', lightDirection: [-1, 0.6, 0.85] });
+  return createStillLifeScene(nodes, { ...framing, light: 'sun', lightDirection: [-1, 0.6, 0.85], sampleCount: 5 });
+}
+
+const LEMON_LEAF: Blade = {
+  length: 0.078,
+  width: 0.034,
+  widestFraction: 0.45,
+  tipSharpness: 1,
+  angles: [78, 92, 96, 80],
+  cupAngle: 20,
+  colors: ['#3f6428', '#2c4e22'],
+  veinColor: '#9cb45c',
+  roughness: 0.35,
+};
+
+/** Handmade tiles, whose glaze is uneven and differs from one to the next. */
+function createSplashback(): GroupNode {
+  const glazes = ['#f1efe6', '#e9eae0', '#eeeadd', '#e4e7de'].map((color) => ({
+    ...createGlaze(color, darkenColor(color, 0.02)),
+    pattern: { tile: TILES.clouds, size: 0.5, bumpDepth: 0.003 },
+  }));
+  const tiling = createTiling(glazes, [0.1, 0.1], [13, 7], { gap: 0.0022, groutColor: '#cfc8b8' });
+  return createGroup([tiling], { position: [0.02, 0.2, 0.35], rotation: [90, 0, 0] });
 }
 
 function createKitchenCounter(): Scene {
   const lemon = createLemon();
+  const clothLayer = createDrapedCloth([0.22, 0.19], createFabric('#b4664c', 0.13), {
+    wrinkleHeight: 0.011,
+    thickness: 0.0012,
+  });
+  const glaze = { ...createGlaze('#2c5088', '#1c3462'), pattern: { tile: TILES.wood, size: 0.3, bumpDepth: 0.00003 } };
   const nodes = [
-    createTiledBackdrop('#dfe6dc', OAK),
-    createDrapedCloth([0.24, 0.24], createFabric('#c4765a'), {
-      position: [0.08, -0.1, 0],
-      rotation: [0, 0, 24],
-      wrinkleHeight: 0.009,
-    }),
-    placeNode(createJug(createGlaze('#2f5590')), [-0.065, 0.07, 0]),
+    createSplashback(),
+    createTabletop(createWood('#d2ae80', 0.5), [3, 1.6]),
+    ...mapRange(2, (index) => placeNode(clothLayer, [0.085, -0.095, index * 0.002], 20 + index * 4)),
+    placeNode(createJug(glaze), [-0.065, 0.07, 0]),
     createGroup([createSpoon('carved', ASH)], { position: [-0.05, 0.07, 0.16], rotation: [90, 9, 0], scale: 1.3 }),
-    placeNode(lemon, [0.05, -0.06, 0.003], 25),
-    placeNode(lemon, [0.115, -0.125, 0.003], -40, 0.94),
-    createGroup([createLeaf(0.07, 0.03, createFoliage('#4f7d3a'))], {
-      position: [-0.04, -0.16, 0.002],
-      rotation: [12, 0, 75],
-    }),
+    placeNode(lemon, [0.05, -0.06, 0.005], 25),
+    placeNode(lemon, [0.115, -0.125, 0.005], -40, 0.94),
+    placeNode(createBlade(LEMON_LEAF), [-0.045, -0.165, 0.002], 62),
   ];
   return createStillLifeScene(nodes, {
     target: [0.01, 0, 0.11],
     frameSize: 0.52,
     elevation: 20,
     light: 'window',
-    skyStrength: 0.48,
+    lightDirection: [-1, -0.78, 0.5],
+    skyStrength: 0.46,
+    exposure: 0.08,
+    sampleCount: 6,
   });
 }
 

@@ -2,12 +2,13 @@ import { mapRange } from '../../mapRange';
 import { createHandrail, createStaircase } from '../../props/architecture';
 import { createPear } from '../../props/fruit';
 import { createTabletop, createWall } from '../../props/surfaces';
+import { createDrapedCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
 import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky, createIndoorSky, createWindowLight } from '../../scene/lightRigs';
-import { createSun } from '../../scene/lights';
+import { createAreaLight, createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import type { Material, Scene } from '../../scene/types';
@@ -30,31 +31,33 @@ function createCourtyard(jarMaterial?: Material): Scene {
 
 function createPearRows(): Scene {
   const random = createRandom(3);
-  const pear = createPear('#b9bd4a', '#9c9a34');
-  const pears = mapRange(12, (index) =>
-    placeNode(
-      pear,
-      [((index % 3) - 1) * 0.125, (Math.floor(index / 3) - 1.5) * 0.16, 0],
-      random(0, 360),
-      random(0.94, 1.06),
-    ),
-  );
+  const pear = createPear('#aab250', '#929238');
+  const pears = mapRange(12, (index) => {
+    const girth = random(0.94, 1.08);
+    return createGroup([pear], {
+      position: [((index % 3) - 1) * 0.125, (Math.floor(index / 3) - 1.5) * 0.17, 0.001],
+      rotation: [random(2, 10), 0, random(0, 360)],
+      scale: [girth, girth, random(0.92, 1.06)],
+    });
+  });
   return {
     nodes: [
-      createTabletop(createFabric('#7d8f98', 0.25), [2, 2]),
+      createDrapedCloth([1, 1.4], createFabric('#8c9ca6', 0.22), { wrinkleHeight: 0.006 }),
       ...pears,
+      createAreaLight({ position: [0.9, 0.1, 0.8], target: [0, 0, 0], size: 1, strength: 0.5, color: '#e4eeff' }),
       createWindowLight({
         direction: [-1, -0.7, 1.3],
-        target: [0.128, 0.08, 0.045],
+        target: [0.128, 0.085, 0.045],
         size: [0.135, 0.2],
         distance: 1.1,
         paneCounts: [1, 1],
-        strength: 2.3,
+        strength: 1.9,
         color: '#ffe9c4',
       }),
     ],
-    sky: createIndoorSky(0.46),
-    camera: createFramedCamera({ target: [0, -0.01, 0.04], frameSize: 0.6, elevation: 44 }),
+    sky: createIndoorSky(0.36, [1, -0.3, 0.4]),
+    camera: createFramedCamera({ target: [0, -0.01, 0.04], frameSize: 0.62, elevation: 44 }),
+    sampleCount: 8,
   };
 }
 

@@ -12,37 +12,60 @@ import { createSun } from '../../scene/lights';
 import {
   createFabric,
   createGlaze,
+  createMatte,
   createPaint,
   createPlaster,
   createStone,
-  createStoneware,
   createWood,
 } from '../../scene/materials';
 import { createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
 import { getPolarPoint, parsePoints2 } from '../../scene/points';
-import type { Scene } from '../../scene/types';
+import { sampleTileNoise } from '../../scene/tiles';
+import type { Point2, Scene, TileSample } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 const FURROW_SPACING = 0.085;
+/** The grain of the sand hides compression. */
+const SAND_IMAGE_OPTIONS = { quality: 55 };
+const RING_CENTER: Point2 = [0.14, 0.14];
+const OUTER_RING_RADIUS = 6.5 * FURROW_SPACING;
+
+function sampleGrit(u: number, v: number): TileSample {
+  const grain = sampleTileNoise(u, v, 170);
+  return [MathUtils.smoothstep(sampleTileNoise(u + v, v - u, 130), 0.45, 1), grain];
+}
+
+/** Straight furrows, and rings around the stones. The straight ridges taper into the outermost ring's furrow. */
+function getSandHeight(x: number, y: number): number {
+  const wobble = 0.007 * sampleNoise(x * 3, y * 5) + 0.002 * sampleNoise(x * 22, y * 22);
+  const distance = Math.hypot(x - RING_CENTER[0], y - RING_CENTER[1]) + wobble;
+  const getRidgeHeight = (offset: number): number => 0.017 * Math.cos((Math.PI * offset) / FURROW_SPACING) ** 2;
+  const taper = MathUtils.smoothstep(distance, OUTER_RING_RADIUS, OUTER_RING_RADIUS + 0.04);
+  const height = distance < OUTER_RING_RADIUS ? getRidgeHeight(distance) : taper * getRidgeHeight(y + wobble);
+  return height * (1 + 0.2 * sampleNoise(x * 7, y * 12)) + 0.0013 * sampleNoise(x * 90, y * 90);
+}
 
 function createRakedSand(sunElevation: number): Scene {
   const sand = createSurfaceGeometry(
     (u, v) => {
-      const [x, y] = [(u - 0.5) * 2.4, (v - 0.5) * 3];
-      const distance = Math.hypot(x - 0.14, y - 0.14);
-      const phase = (distance < 6.5 * FURROW_SPACING ? distance : y) + 0.006 * sampleNoise(x * 5, y * 5);
-      return [x, y, 0.008 * Math.cos((2 * Math.PI * phase) / FURROW_SPACING)];
+      const [x, y] = [(u - 0.5) * 1.9, (v - 0.48) * 2.5];
+      return [x, y, getSandHeight(x, y)];
     },
-    [260, 330],
+    [420, 560],
   );
+  const grit = {
+    ...createMatte('#e9dfca'),
+    secondColor: '#a3957c',
+    pattern: { tile: sampleGrit, size: 0.7, bumpDepth: 0.0012 },
+  };
   const [groundDistance, height] = getPolarPoint(1, sunElevation);
   return {
     nodes: [
-      createMesh(sand, { ...createStoneware('#e6dac2', '#a89878'), specular: 0 }, { smoothAngle: 180 }),
-      placeNode(createBoulder([0.19, 0.15, 0.13], '#918d84', 2), [0.12, 0.17, 0.02], 20),
-      placeNode(createBoulder([0.08, 0.07, 0.05], '#8a857a', 5), [0.3, -0.01, 0.01]),
+      createMesh(sand, grit, { smoothAngle: 180 }),
+      placeNode(createBoulder([0.19, 0.15, 0.13], '#a09b90', 2), [0.11, 0.18, 0.03], 20),
+      placeNode(createBoulder([0.08, 0.07, 0.05], '#a39d90', 5), [0.27, -0.05, 0.015]),
       // The strength keeps level sand equally bright at every elevation.
       createSun({
         direction: [-0.6 * groundDistance, 0.8 * groundDistance, height],
@@ -85,7 +108,7 @@ function createThreeSurfaces(): Scene {
     }),
     placeNode(createVessel('bowl', createGlaze('#1f4c5c')), [0.035, 0.085, 0.004]),
     placeNode(createOrange(), [-0.065, -0.03, 0.004]),
-    placeNode({ ...createBoulder([0.042, 0.033, 0.024], '#8f8c85', 3), smoothAngle: 180 }, [0.04, -0.09, 0.022], 30),
+    placeNode(createBoulder([0.042, 0.033, 0.024], '#a09c94', 3), [0.04, -0.09, 0.022], 30),
   ];
   return createStillLifeScene(nodes, {
     target: [0, 0.005, 0.03],
@@ -98,9 +121,9 @@ function createThreeSurfaces(): Scene {
 }
 
 export default [
-  defineScene('general_05_low_sun', () => createRakedSand(19)),
-  defineScene('general_05_middle_sun', () => createRakedSand(38)),
-  defineScene('general_05_high_sun', () => createRakedSand(68)),
+  defineScene('general_05_low_sun', () => createRakedSand(19), SAND_IMAGE_OPTIONS),
+  defineScene('general_05_middle_sun', () => createRakedSand(38), SAND_IMAGE_OPTIONS),
+  defineScene('general_05_high_sun', () => createRakedSand(68), SAND_IMAGE_OPTIONS),
   defineScene('general_05_smooth', () => createJarScene(false)),
   defineScene('general_05_carved', () => createJarScene(true)),
   defineScene('general_05_surfaces', createThreeSurfaces),

@@ -8,7 +8,7 @@ import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
-import { createMatte, createPaint, createPlaster } from '../../scene/materials';
+import { createMatte, createPaint, createPlaster, createStone } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { createArchOutline } from '../../scene/outlines';
 import { parsePoints2 } from '../../scene/points';
@@ -24,7 +24,7 @@ import type { Point2, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
 function createStoneBridgeScene(): Scene {
-  const stone = createPlaster('#b5a88e', 0.01);
+  const stone = createStone('#b5a88e', 3);
   const deck = mapRange(41, (_, fraction): Point2 => {
     const x = 7 - 14 * fraction;
     return [x, 0.7 + 2.15 * Math.exp(-((x / 3.6) ** 2))];

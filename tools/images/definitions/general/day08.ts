@@ -19,7 +19,7 @@ function createLowKeyJugScene(): Scene {
       placeNode(createVessel('bottle', createGlaze('#16261a')), [0.085, 0.1, 0], 0, 1.1),
       placeNode(createJug(createStoneware('#e9dfc8')), [-0.04, 0.02, 0], 10),
       placeNode(createLemon(), [-0.075, -0.11, 0], 20),
-      placeNode(createApple('#6e1418', '#8c2a1c'), [0.075, -0.09, 0]),
+      placeNode(createApple('#6e1418', '#a8602c'), [0.075, -0.09, 0]),
       createWindowLight({
         direction: [-1, -0.22, 0.55],
         target: [0, -0.02, 0.1],

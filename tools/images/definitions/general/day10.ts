@@ -1,18 +1,20 @@
 import type { ImageDefinition, ImageSize } from '../../imageDefinition';
+import { mapRange } from '../../mapRange';
 import { createPear } from '../../props/fruit';
-import { createCelestialDisc } from '../../props/landscape';
+import { createCelestialDisc, createRidge } from '../../props/landscape';
 import { createFramedPrint } from '../../props/pictureFrames';
 import { createWall } from '../../props/surfaces';
-import { createTree } from '../../props/trees';
+import { createLeafCluster, createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
+import { createRandom } from '../../random';
 import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createSurfaceGeometry } from '../../scene/geometry';
-import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { OAK } from '../../scene/materialPresets';
 import { createMatte, createMetal, createPlaster, createStoneware } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
+import { sampleNoise } from '../../scene/noise';
 import { createCylinder, createLathe, createRods, createTube } from '../../scene/primitives';
 import type { Color, GroupNode, MeshNode, Point2, Point3, Scene, SceneNode } from '../../scene/types';
 import { createShelfBackdrop } from '../../stillLife/backdrops';
@@ -85,21 +87,45 @@ function arrangeOrnaments(jarX: number, printX: number, candleXs: number[]): Sce
   ];
 }
 
+function getHillHeight(x: number, y: number): number {
+  return -0.022 * (x + 2.2) ** 2 - 0.02 * y ** 2 + 0.12 * sampleNoise(x * 0.6, y * 0.6);
+}
+
+function createGrassyHill(): GroupNode {
+  const random = createRandom(2);
+  const ground = createSurfaceGeometry((u, v) => {
+    const [x, y] = [(u - 0.5) * 12, v * 12 - 9];
+    return [x, y, getHillHeight(x, y)];
+  });
+  const tuft = createLeafCluster(0.2, ['#3a4628', '#8c8450'], { leafCount: 160, leafLength: 0.09, widthRatio: 0.1 });
+  const tufts = mapRange(2600, () => {
+    const [x, y] = [random(-4.8, 4.8), random(-8, 1.5)];
+    // The negative scale turns hanging leaves into upright blades.
+    return placeNode(tuft, [x, y, getHillHeight(x, y) - 0.2], random(0, 360), [1, 1, -random(1.1, 1.6)]);
+  });
+  return createGroup([createMesh(ground, createMatte('#3a4028')), ...tufts]);
+}
+
 function createTreeAndMoon(): Scene {
-  const hill = createSurfaceGeometry((u, v) => [
-    (u - 0.5) * 24,
-    (v - 0.5) * 24,
-    -0.012 * ((u - 0.42) * 24) ** 2 - 0.02 * ((v - 0.5) * 24) ** 2,
-  ]);
   return {
     nodes: [
-      createMesh(hill, createPlaster('#8a8a4c', 0.03)),
-      placeNode(createTree(['#2f4a2c', '#66803a'], { leafCount: 170 }), [-1.5, 0, -0.05]),
-      createCelestialDisc([5.4, 20, 11.6], 0.62, '#fff3d6'),
-      createSun({ direction: [-1, -0.7, 0.3], strength: 1.2, color: '#ffc890', angularSize: 10 }),
+      createGrassyHill(),
+      placeNode(
+        createTree(['#2a3f2a', '#66763a'], { seed: 3, leafCount: 44, leafLength: 0.055 }),
+        [-1.4, 0, -0.05],
+        0,
+        0.95,
+      ),
+      placeNode(createRidge([520, 46], '#b99aa4', '#dcb2a4', 3), [90, 600, -24]),
+      placeNode(createRidge([260, 24], '#8c7c92', '#bf9ea2', 6), [50, 300, -22]),
+      placeNode(createRidge([150, 13], '#5f5c72', '#8f7f90', 2), [24, 150, -18]),
+      createCelestialDisc([5.4, 20, 11.6], 0.55, '#fff3d6'),
+      createSun({ direction: [-1, -0.5, 0.2], strength: 1, color: '#ffc890', angularSize: 14 }),
     ],
-    sky: { ...createClearSky(0.45), backdrop: ['#eab9a0', '#1f4a8c'] },
+    sky: { color: '#c4c4ec', horizonColor: '#f0d0c4', strength: 0.7, backdrop: ['#eebfa4', '#2a4a86'] },
+    haze: { color: '#b99aa4', halfDistance: 420 },
     camera: createFrontalCamera([-1.6, 8.4], 0.6),
+    sampleCount: 8,
   };
 }
 

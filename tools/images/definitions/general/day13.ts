@@ -18,7 +18,7 @@ import { createMatte, createPlaster, createStone } from '../../scene/materials';
 import { placeNode, rotateNode } from '../../scene/nodes';
 import { createArchOutline } from '../../scene/outlines';
 import { getPolarPoint, parsePoints3 } from '../../scene/points';
-import { createBox, createExtrusion, createPlane } from '../../scene/primitives';
+import { createBox, createExtrusion, createPlane, createSphere } from '../../scene/primitives';
 import type { Camera, Point2, Point3, Scene } from '../../scene/types';
 
 /** The opening is a regular polygon, which reads as a circle when sideCount is high. */
@@ -39,12 +39,19 @@ function createGardenGate(sideCount: number, radius: number): Scene {
       }),
       placeNode(createTiledCoping(8), [0, 0.15, 3.05]),
       createWall(createPlaster('#f1ead8', 0), 5.5, [14, 3.6]),
-      placeNode(createTree(['#c9381c', '#f08a2c'], { seed: 2, leafLength: 0.11 }), [0.55, 3.4, 0], 0, 0.62),
+      placeNode(
+        createTree(['#c9381c', '#f08a2c'], { seed: 2, leafCount: 14, leafLength: 0.07 }),
+        [0.4, 3.4, 0],
+        0,
+        0.6,
+      ),
+      createSphere(1, createStone('#6c7a3c', 0.7), { position: [0, 3.1, 0], scale: [1.5, 1, 0.12] }),
       placeNode(createBoulder([0.36, 0.3, 0.6], '#8a8c88', 2), [-0.6, 2.8, 0.25]),
       createSun({ direction: [-1, -0.22, 0.9], strength: 2.1 }),
     ],
     sky: { ...createClearSky(0.85), backdrop: ['#dfe9ea', '#9cc0dc'] },
     camera: createFrontalCamera([-0.65, 3.75]),
+    sampleCount: 6,
   };
 }
 

@@ -19,6 +19,7 @@ import type { Color, Point3, Scene, SceneNode, Sky } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
 
 const LAMP_POSITION: Point3 = [0.58, 0.12, 0.52];
+const LOW_SUN_HEIGHT = 0.16;
 
 function createReadingCorner(light: SceneNode, sky: Sky, lampEmission = 0): Scene {
   const lamp = createGroup([
@@ -67,11 +68,12 @@ function createFoggyPavilion(fogColor: Color): Scene {
       createStillWater('#d5dedb', 0.003),
       placeNode(createPavilion(), [1.6, 0, 0]),
       placeNode(createBoulder([3.6, 2.6, 0.4], '#5a625c', 2), [0.4, 0.6, 0]),
-      placeNode(createTree(['#5a6650', '#7c8662'], { leafCount: 14 }), [-2.2, 0.5, 0], 0, 1.2),
+      placeNode(createTree(['#5a6650', '#7c8662'], { leafCount: 2 }), [-2.2, 0.5, 0], 0, 1.2),
     ],
     sky: { color: fogColor, strength: 1 },
     haze: { color: fogColor, halfDistance: 85 },
     camera: createFrontalCamera([-6.6, 9], 1.6),
+    sampleCount: 8,
   };
 }
 
@@ -83,7 +85,12 @@ export default [
       strength: 0.62,
     }),
   ),
-  defineScene('general_18_sunset', () => createSunlitCorner(0.16, '#ffb45e', { color: '#f0d8c8', strength: 0.48 })),
+  defineScene('general_18_winter', () =>
+    createSunlitCorner(LOW_SUN_HEIGHT, '#aec8e6', { color: '#bfe0ff', strength: 0.68 }),
+  ),
+  defineScene('general_18_sunset', () =>
+    createSunlitCorner(LOW_SUN_HEIGHT, '#ffb45e', { color: '#f0d8c8', strength: 0.68 }),
+  ),
   defineScene('general_18_night', createNightCorner),
   defineScene('general_18_pavilion', () => createFoggyPavilion('#ccd6d6')),
   defineScene('general_18_golden_pavilion', () => createFoggyPavilion('#f7cf9f')),

@@ -90,7 +90,7 @@ function createBalconyScene(): Scene {
     repeatNode(createRods('0.84,0,0 0.84,0,1', 0.007, iron), 26, [-0.11, 0, 0]),
     createRods('-2,0,1 0.9,0,1; -2,0,0.08 0.9,0,0.08', 0.016, iron),
     ...parsePoints2('1.2,5 3.8,6.5 2.6,9', 'm').map(([x, y]) =>
-      placeNode(createTree(['#6f9a3c', '#c5d468'], { seed: y, leafCount: 170 }), [x, y, -4.2 + y * 0.1], 0, 1.2),
+      placeNode(createTree(['#6f9a3c', '#c5d468'], { seed: y }), [x, y, -4.2 + y * 0.1], 0, 1.2),
     ),
     createPlane([60, 30], createMatte('#6f8f45'), { position: [0, 10, -4] }),
     placeNode(createSpindleChair(createPaint('#e0a636')), [0.42, -1.02, 0], -70),

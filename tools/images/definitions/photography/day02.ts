@@ -22,7 +22,12 @@ function createTreeShadowScene(): Scene {
   const nodes = [
     createStreet('#e9b49a'),
     placeNode(createSpindleChair(createPaint('#1f4f66')), [0.55, -0.4, 0], -18),
-    placeNode(createTree(['#3f6a2c', '#8aa63e'], { seed: 5, leafCount: 34, leafLength: 0.11 }), [-3.3, -2.3, 0], 40),
+    placeNode(
+      createTree(['#3f6a2c', '#8aa63e'], { seed: 5, leafCount: 5, leafLength: 0.1 }),
+      [-3.3, -2.3, 0],
+      40,
+      [0.75, 0.75, 1.3],
+    ),
   ];
   return createSunnyScene(nodes, { position: [0, -6.5, 1.2], target: [0, 0, 1.25], focalLength: 72 }, [-1, -0.95, 0.4]);
 }

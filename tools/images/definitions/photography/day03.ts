@@ -32,7 +32,7 @@ function createLoneTreeScene(): Scene {
     ...mapRange(1500, () =>
       placeNode(rapeseed, [random(-9, 9), random(-15, 4), 0.08], random(0, 360), [1, 1, random(0.4, 0.7)]),
     ),
-    placeNode(createTree(['#35592a', '#8aa03a'], { seed: 3, leafCount: 200, leafLength: 0.11 }), [3.2, 0, -0.03]),
+    placeNode(createTree(['#35592a', '#8aa03a'], { seed: 3, leafCount: 40, leafLength: 0.085 }), [3.2, 0, -0.03]),
     placeNode(
       createPaintedSky(['#f6ead2', '#a5cbe4', '#4f8fd0'], { cloudColor: '#fffaf0', extent: 0.55, seed: 6 }),
       [0, 0, -300],

@@ -21,14 +21,14 @@ import { createHeapedBowl } from './tableProps';
 
 function createDoorwayScene(): Scene {
   const doorway = parsePoints2('-6,0 -0.62,0 -0.62,2.2 0.62,2.2 0.62,0 6,0 6,5 -6,5', 'm');
-  const blossom = createTree(['#fff4f0', '#f6bcc6'], { seed: 7, leafCount: 36, leafLength: 0.1 });
+  const blossom = createTree(['#fffaf4', '#fad4d8'], { seed: 7, leafCount: 4, leafLength: 0.08 });
   const nodes = [
     createExtrusion(doorway, 0.25, createPlaster('#efe6d6', 0.0012)),
     createBox([1.4, 0.02, 2.4], createMatte('#14171a'), { position: [0, 0.3, 0] }),
     createBox([1.7, 0.1, 0.16], createWood('#6a4a30'), { position: [0, 0, 2.19] }),
     createPaving('#c9c0b0', [8, 8]),
-    placeNode(createVessel('storageJar', createGlaze('#2f5f7a')), [0, -0.75, 0]),
-    placeNode(blossom, [0, -0.75, 0.42], 20, [0.27, 0.27, 0.34]),
+    placeNode(createVessel('storageJar', createGlaze('#2f5f7a')), [-0.1, -0.75, 0]),
+    placeNode(blossom, [-0.1, -0.75, 0.36], 20, [0.245, 0.245, 0.36]),
   ];
   return createSunnyScene(nodes, { position: [0, -6, 1.1], target: [0, 0, 1.15], focalLength: 72 }, [-1, -0.5, 0.8]);
 }

@@ -28,7 +28,7 @@ function createPuddleScene(): Scene {
       random(0, 360),
     ),
   );
-  const tree = createTree(['#e08a1c', '#f2c53d'], { leafCount: 60, leafLength: 0.2 });
+  const tree = createTree(['#e08a1c', '#f2c53d'], { leafCount: 16, leafLength: 0.14 });
   const nodes = [
     createWater('#2b3436', 0.002),
     placeNode(createPaperBoat('#faf6ec'), [0, 0, -0.002], 16),

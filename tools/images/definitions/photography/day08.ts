@@ -88,7 +88,7 @@ function createPavilionScene(): Scene {
       createCelestialDisc([330, 2600, 330], 62, '#ffe6b0'),
       createBoulder([7.5, 4, 0.7], '#4a4038'),
       placeNode(createPavilion(), [1.2, 0, 0.45]),
-      placeNode(createTree(['#2c3020', '#3a3a22'], { seed: 5, leafCount: 50, leafLength: 0.12 }), [-3.7, 0, 0.3]),
+      placeNode(createTree(['#2c3020', '#3a3a22'], { seed: 5, leafCount: 14, leafLength: 0.08 }), [-3.7, 0, 0.3]),
     ],
     sky: { color: '#a08cb0', strength: 0.16 },
     camera: { position: [0, -38, 1.4], target: [0, 0, 2.4], focalLength: 60 },

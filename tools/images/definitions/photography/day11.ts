@@ -30,12 +30,7 @@ function createMoonGateScene(): Scene {
     }),
     placeNode(createTiledCoping(8), [0, 0.15, 2.9]),
     createWall(whitewash, 6.5, [14, 3.6]),
-    placeNode(
-      createTree(['#c8321c', '#f08a2a'], { seed: 7, leafCount: 90, leafLength: 0.1 }),
-      [0.45, 4.2, 0],
-      60,
-      0.62,
-    ),
+    placeNode(createTree(['#d9587c', '#f8bcc8'], { seed: 7, leafCount: 12 }), [0.45, 4.2, 0], 60, 0.62),
     placeNode(createBoulder([0.36, 0.3, 0.62], '#8a8c8c', 2), [-0.6, 3.8, 0.25]),
     placeNode(createBoulder([1.5, 0.9, 0.12], '#66783a', 3), [0.1, 4.1, 0]),
     placeNode(createBamboo(6, 2), [-1.5, -1.6, 0]),

@@ -5,14 +5,14 @@ import { createApple } from '../../props/fruit';
 import { createPaving } from '../../props/surfaces';
 import { createDrapedCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
+import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
-import { createIndoorSky } from '../../scene/lightRigs';
-import { createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { createArchOutline } from '../../scene/outlines';
 import { createBox } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
+import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createSunnyScene } from './outdoorScenes';
 import { createStreet } from './settings';
 
@@ -38,22 +38,27 @@ function createArcadeScene(): Scene {
 }
 
 function createAppleScene(saturation: number): Scene {
-  const greenApple = createApple('#5f9430', '#6f9c34');
-  const redApple = createApple('#ee3c28', '#e8502c');
-  const apples = mapRange(12, (index) =>
-    createGroup([index === 7 ? redApple : greenApple], {
-      position: [((index % 3) - 1) * 0.092, (Math.floor(index / 3) - 1.5) * 0.096, 0.002],
-      rotation: [0, 0, index * 83],
-    }),
-  );
+  const random = createRandom(4);
+  const greenApples = mapRange(4, (index) => createApple('#66862a', '#94a03c', index + 1));
+  const redApple = createApple('#dc3c2c', '#dc8c44');
+  const apples = mapRange(12, (index) => {
+    const [x, y] = [((index % 3) - 1) * 0.094, (Math.floor(index / 3) - 1.5) * 0.098];
+    // Each apple tilts about its centre.
+    return createGroup([placeNode(index === 7 ? redApple : greenApples[index % 4], [0, 0, -0.035])], {
+      position: [x + random(-0.004, 0.004), y + random(-0.004, 0.004), 0.037],
+      rotation: [random(6, 26), 0, random(0, 360)],
+      scale: random(0.93, 1.06),
+    });
+  });
+  const cloth = createDrapedCloth([0.7, 0.8], createFabric('#ece6d8', 0.2), { wrinkleHeight: 0.007 });
+  const framing = { target: [0.004, 0, 0.03], frameSize: 0.47, elevation: 68 } as const;
   return {
-    nodes: [
-      createDrapedCloth([1, 1], createFabric('#e9e2d2', 0.25), { wrinkleHeight: 0.003 }),
-      ...apples,
-      createSun({ direction: [-1, 0.3, 0.7], strength: 1.6, angularSize: 4 }),
-    ],
-    sky: createIndoorSky(0.42),
-    camera: { position: [0, -0.5, 1.1], target: [0.008, 0, 0.03], focalLength: 90 },
+    ...createStillLifeScene([cloth, ...apples], {
+      ...framing,
+      lightDirection: [-1, 0.15, 0.8],
+      exposure: 0.25,
+      sampleCount: 4,
+    }),
     saturation,
   };
 }

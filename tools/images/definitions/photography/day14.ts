@@ -58,7 +58,7 @@ function createCourtyard(isFinished: boolean): GroupNode {
     createPaving('#aeaca4', [9, 9], 0.45),
     createWall(createPlaster('#b9503a', 0.0012), 1.7, [14, 2.5]),
     placeNode(createTiledCoping(9), [0, 1.75, 2.5]),
-    placeNode(createTree(['#e9a31c', '#f8d848'], { seed: 3, leafCount: 80 }), [1.05, 0.8, 0], 30, 0.92),
+    placeNode(createTree(['#e9a31c', '#f8d848'], { seed: 3, leafCount: 24 }), [1.05, 0.8, 0], 30, [0.86, 0.86, 1.02]),
     ...mapRange(320, () =>
       placeNode(leaf, [random(-1.4, 2.4) + random(-1, 1), random(-2.2, 1.6), 0.003], random(0, 360)),
     ),
@@ -103,7 +103,7 @@ export default [
   ),
   defineScene('photography_14_ending', createEveningScene),
   defineScene('photography_14_canopy', () => ({
-    ...createAfternoonScene({ position: [0.3, -0.9, 1], target: [1, 0.6, 3.4], focalLength: 40 }),
+    ...createAfternoonScene({ position: [-0.9, -2.4, 0.8], target: [0.35, 0.8, 3.35], focalLength: 52 }),
     exposure: 0.6,
   })),
   defineIllustration('photography_14_wide_first', () => drawAlbumPage(['wide', 'medium', 'detail', 'ending'])),

@@ -8,8 +8,9 @@ import { createBlueberry } from '../../props/food/smallFruit';
 import { createPear } from '../../props/fruit';
 import { createShallowLiquid } from '../../props/liquids';
 import { createVessel } from '../../props/vessels';
+import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
-import { OAK, WALNUT } from '../../scene/materialPresets';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { getPolarPoint, parsePoints3 } from '../../scene/points';
@@ -17,7 +18,7 @@ import { createLathe } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
-import { createTableScene, PORCELAIN, STONEWARE } from './tableScene';
+import { CHOPSTICKS, createTableScene, PORCELAIN, STONEWARE } from './tableScene';
 
 const PANCAKE_POSITIONS = {
   flat: '0,56,6 -56,0,8 56,0,8 0,-54,11',
@@ -58,18 +59,34 @@ function createPancakeScene(positionText: string): Scene {
 }
 
 function createPorkScene(): Scene {
+  const random = createRandom(2);
   const pakChoi = createPakChoi();
+  // Each head points inwards, so that its leaves lie under the pork.
+  const greens = mapRange(13, (index) => {
+    const angle = (index * 360) / 13;
+    return createGroup([pakChoi], {
+      position: [...getPolarPoint(random(0.098, 0.105), angle), 0.006],
+      rotation: [0, 0, angle + 90 + random(-14, 2)],
+      scale: [0.74, random(0.6, 0.68), 0.7],
+    });
+  });
   return createTableScene(
-    WALNUT,
+    createFabric('#b4ab98'),
     [
-      createVessel('flatPlate', PORCELAIN),
-      createShallowLiquid(0.06, 0.0075, '#2e1204', '#7c4210'),
-      ...mapRange(8, (index) =>
-        placeNode(pakChoi, [...getPolarPoint(0.088, index * 45), 0.008], index * 45 + 28, 0.85),
-      ),
-      placeNode(createPorkHeap(12, 0.04), [0, 0, 0.007]),
+      createVessel('flatPlate', STONEWARE),
+      createShallowLiquid(0.074, 0.0075, '#2e1204', '#6c3410'),
+      ...greens,
+      placeNode(createPorkHeap(14, 0.048, { maxTilt: 20 }), [0, 0, 0.012]),
+      placeNode(CHOPSTICKS, [0.01, -0.165, 0], 96),
     ],
-    { frameSize: 0.27, elevation: 42, lightDirection: [-1, -0.1, 0.85] },
+    {
+      frameSize: 0.325,
+      target: [0, -0.015, 0.02],
+      elevation: 40,
+      lightDirection: [-1, 0.25, 0.85],
+      exposure: 0.15,
+      sampleCount: 6,
+    },
   );
 }
 

@@ -8,7 +8,7 @@ import { createBasilLeaf } from '../../props/food/garnishes';
 import { createHeap } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createRectangularDish, createStripedNapkin } from '../../props/tableware';
-import { createCupOfClearTea } from '../../props/teaware';
+import { createFilledTeacup } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createPaint, createWood } from '../../scene/materials';
@@ -92,7 +92,7 @@ function createBoardScene(): Scene {
       placeNode(createStripedNapkin([0.3, 0.42], '#e9e0cc', '#3c5680'), [0, 0.02, 0], -10),
       placeNode(board, [-0.04, -0.005, 0.006], 8),
       placeNode(berryBowl, [0.092, 0.085, 0.003], 0, 1.1),
-      placeNode(createCupOfClearTea(CELADON), [0.105, -0.075, 0.003]),
+      placeNode(createFilledTeacup(CELADON), [0.105, -0.075, 0.003]),
     ],
     { frameSize: 0.43, elevation: 58 },
   );

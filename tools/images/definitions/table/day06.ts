@@ -5,7 +5,7 @@ import { createFriedEgg } from '../../props/food/eggs';
 import { createSlicedRings, SPRING_ONION_COLORS } from '../../props/food/garnishes';
 import { createOrange } from '../../props/fruit';
 import { createTabletop } from '../../props/surfaces';
-import { createCupOfClearTea, createTeapot } from '../../props/teaware';
+import { createFilledTeacup, createTeapot } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
 import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
@@ -58,7 +58,7 @@ function createSupperScene(): Scene {
       createTabletop(OAK, [3, 2.4]),
       createNoodleBowl(STONEWARE),
       placeNode(CHOPSTICKS, [0.01, -0.135, 0], 92),
-      placeNode(createCupOfClearTea(CELADON), [0.115, 0.13, 0]),
+      placeNode(createFilledTeacup(CELADON), [0.115, 0.13, 0]),
       placeNode(createTeapot(CELADON), [-0.06, 0.23, 0], 160),
       createSpotLight({
         position: [-0.16, -0.06, 0.7],

@@ -15,7 +15,7 @@ import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createShallowLiquid } from '../../props/liquids';
 import { createRectangularDish, createStripedNapkin } from '../../props/tableware';
-import { createCupOfClearTea, createMug } from '../../props/teaware';
+import { createFilledTeacup, createMug } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { WALNUT } from '../../scene/materialPresets';
@@ -29,7 +29,7 @@ import { CELADON, CHOPSTICKS, createTableScene, INDIGO_GLAZE, PORCELAIN, STONEWA
 function createSharedMealScene(): Scene {
   const placeSetting = createGroup([
     placeNode(createRiceBowl(INDIGO_GLAZE), [0.085, -0.258, 0]),
-    placeNode(createCupOfClearTea(CELADON), [-0.035, -0.262, 0], 0, 0.85),
+    placeNode(createFilledTeacup(CELADON), [-0.035, -0.262, 0], 0, 0.85),
     placeNode(CHOPSTICKS, [0.19, -0.24, 0], 0, 0.92),
   ]);
   return createTableScene(

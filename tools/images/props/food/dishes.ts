@@ -86,12 +86,12 @@ export function createDumplingPinwheel(): GroupNode {
 
 /** A heap that rests on z = 0. */
 export function createPorkHeap(count: number, heapRadius: number, { maxTilt = 16, seed = 1 } = {}): GroupNode {
-  const pork = createBraisedPork();
+  const [pork, ...plainPieces] = mapRange(4, createBraisedPork);
   const garnishedPork = createGroup([
     pork,
-    createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0.016], { count: 2, radius: 0.009 }),
+    placeNode(createSlicedRings(SPRING_ONION_COLORS, [0, 0, 0], { count: 4, radius: 0.016 }), [0, 0, 0.0155], 0, 0.62),
   ]);
-  return createHeap([pork, garnishedPork], {
+  return createHeap([...plainPieces, garnishedPork], {
     count,
     pieceRadius: 0.0158,
     heapRadius,
