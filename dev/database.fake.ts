@@ -10,6 +10,10 @@ export function createFaultyDatabase(openConnection: () => Promise<SqlConnection
     const connection = await openConnection();
     return {
       ...connection,
+      async getRows(sql, parameters) {
+        if (faults.has('databaseRead')) throw new Error('disk I/O error');
+        return connection.getRows(sql, parameters);
+      },
       async runStatement(sql, parameters) {
         if (faults.has('databaseWrite')) throw new Error('disk I/O error');
         await connection.runStatement(sql, parameters);

@@ -1,6 +1,7 @@
 /** The failure modes of the fakes, with their labels in the dev menu. */
 export const FAULT_LABELS = {
   databaseOpen: 'Database fails to open',
+  databaseRead: 'Database reads fail',
   databaseWrite: 'Database writes fail',
   fileWrite: 'File writes fail',
   lowStorage: 'Storage is reported as low',

@@ -3,7 +3,7 @@ export type ColorScheme = 'light' | 'dark';
 /** Colours that do not depend on the colour scheme, such as those drawn over images. */
 export const fixedColors = {
   stampBackground: '#F5EDDC',
-  stampEdge: 'rgba(96, 72, 24, 0.16)',
+  stampEdge: 'rgba(96, 72, 24, 0.28)',
   badgeBackground: '#FFFFFF',
   badgeText: '#000000',
   handle: '#FFFFFF',

@@ -1,54 +1,15 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { type UseQueryResult } from '@tanstack/react-query';
 
-import { countStoredRows, estimateBackupSize, isBackupReminderDue } from '@/lib/backup/backupStatus';
+import { countStoredRows, estimateBackupSize, hasStoredData, isBackupReminderDue } from '@/lib/backup/backupStatus';
 import { createBackup, type CreatedBackup } from '@/lib/backup/createBackup';
 import type { BackupCounts } from '@/lib/backup/manifest';
 import { restoreBackup } from '@/lib/backup/restoreBackup';
 import { verifyBackup, type VerifiedBackup } from '@/lib/backup/verifyBackup';
-import type { TaskControl } from '@/services/archiver';
 import type { PickedDocument } from '@/services/documentPicker';
 import { useServices } from '@/services/ServicesContext';
 
 import { useScreenQuery } from './useScreenQuery';
-
-export interface Task<Input, Result> {
-  isRunning: boolean;
-  percent: number;
-  result: Result | undefined;
-  error: Error | null;
-  startTask(input: Input, options?: { onSuccess(result: Result): void }): void;
-  cancelTask(): void;
-  /** Clears `result` and `error`. */
-  resetTask(): void;
-}
-
-/** A mutation with progress that can be cancelled, and that is cancelled on unmount. */
-function useTask<Input, Result>(runTask: (input: Input, control: TaskControl) => Promise<Result>): Task<Input, Result> {
-  const [percent, setPercent] = useState(0);
-  const abortController = useRef<AbortController | null>(null);
-  const { mutate, reset, data, error, isPending } = useMutation({
-    meta: { hasInlineError: true },
-    mutationFn(input: Input) {
-      abortController.current = new AbortController();
-      setPercent(0);
-      return runTask(input, {
-        signal: abortController.current.signal,
-        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
-      });
-    },
-  });
-  useEffect(() => () => abortController.current?.abort(), []);
-  return {
-    isRunning: isPending,
-    percent,
-    result: data,
-    error,
-    startTask: mutate,
-    cancelTask: () => abortController.current?.abort(),
-    resetTask: reset,
-  };
-}
+import { useTask, type Task } from './useTask';
 
 export function useCreateBackup(): Task<void, CreatedBackup> {
   const services = useServices();
@@ -68,6 +29,12 @@ export function useRestoreBackup(): Task<VerifiedBackup, void> {
 export function useStoredRowCounts(): UseQueryResult<BackupCounts> {
   const { database } = useServices();
   return useScreenQuery(['storedRowCounts'], () => countStoredRows(database));
+}
+
+/** True until the database is known to be empty. */
+export function useHasStoredData(): boolean {
+  const { database } = useServices();
+  return useScreenQuery(['hasStoredData'], () => hasStoredData(database)).data ?? true;
 }
 
 export function useEstimatedBackupSize(): UseQueryResult<number> {

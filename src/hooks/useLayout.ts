@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/design/tokens';
@@ -25,6 +25,14 @@ interface Layout {
 }
 
 const TARGET_COLUMN_WIDTH = 250;
+/** The shorter side, in points, from which both platforms treat a device as a tablet. */
+const MIN_TABLET_SIDE = 600;
+
+/** Unlike Layout.isTablet, it does not change with the window's size. */
+export function isTabletDevice(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIDE;
+}
 
 export function useLayout(): Layout {
   const windowSize = useWindowDimensions();

@@ -22,7 +22,7 @@ describe('acceptance 11: a backup restores on a new install', () => {
     newInstall = createNodeEnvironment();
     newInstall.documentPicker.queueDocument(archiveBytes, '我的 备份');
     await relaunchApp(newInstall, '/journal');
-    for (const name of ['Settings', 'Restore from backup', 'Replace']) await pressButton(name);
+    for (const name of ['Settings', 'Restore from backup', 'Restore']) await pressButton(name);
     await screen.findByText('Your backup is restored.');
   });
 

@@ -5,7 +5,7 @@ import { listDrafts } from '@/lib/journal/draftRepository';
 
 import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
 import { performAccessibilityAction } from '../utils/accessibilityActions';
-import { pressButton, pressControl, renderApp } from '../utils/renderApp';
+import { pressButton, pressControl, renderApp, typeText } from '../utils/renderApp';
 
 async function openViewfinder(...faults) {
   const environment = await renderApp('/camera');
@@ -38,6 +38,16 @@ describe('Retake', () => {
   test('deletes the photo', async () => {
     expect(await fileStore.listFiles('media')).toEqual([]);
   });
+});
+
+test('Retake asks before it discards a note typed in the editor', async () => {
+  await openViewfinder();
+  await pressButton('Take photo');
+  await pressButton('Save to journal');
+  await typeText('Note', 'Half a thought');
+  await pressButton('Close');
+  await pressButton('Retake');
+  expect(screen.getByRole('heading', { name: 'Discard this stamp?' })).toBeOnTheScreen();
 });
 
 test('a screen reader can zoom the photo inside the frame', async () => {

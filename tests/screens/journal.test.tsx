@@ -16,6 +16,24 @@ test('a pick that Android interrupted is offered as a draft', async () => {
   expect(screen.getByText('1 unfinished stamp')).toBeOnTheScreen();
 });
 
+test('an earlier search does not hide a stamp just saved from the camera', async () => {
+  await seedEntry(environment, { note: 'A bowl' });
+  await renderApp('/journal', environment);
+  await typeText('Search notes and tags', 'bowl');
+  await pressControl('tab', 'Camera');
+  for (const name of ['Import', 'Save to journal', 'Save']) await pressButton(name);
+  expect(screen.getByRole('button', { name: 'Stamp · Today' })).toBeOnTheScreen();
+});
+
+test('an entry that fails to load offers Back', async () => {
+  await seedEntry(environment, { note: 'A bowl' });
+  await renderApp('/journal', environment);
+  environment.faults.add('databaseRead');
+  await pressButton(/^A bowl/);
+  expect(screen.getByRole('heading', { name: 'This didn’t open' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});
+
 describe('a draft', () => {
   beforeEach(async () => {
     await seedDraft(environment);

@@ -51,6 +51,13 @@ test('a backup reports a file that was already missing', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^1 image file was already missing/);
 });
 
+test('cancelling a backup leaves no sheet open', async () => {
+  environment.faults.add('backupSlow');
+  await pressButton(/^Backup now/);
+  await pressButton('Cancel');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});
+
 test('a backup from a newer app version is reported', async () => {
   environment.documentPicker.queueDocument(
     zipSync({ 'manifest.json': strToU8('{"format":"linger-backup","schemaVersion":99}') }),

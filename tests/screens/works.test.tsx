@@ -29,6 +29,12 @@ test('a work is made from the exercise of day 3', async () => {
   expect(screen.getByRole('heading', { name: 'Version 1' })).toBeOnTheScreen();
 });
 
+test('the editor repeats the exercise that the work answers', async () => {
+  await openWork(1);
+  const { exercise } = environment.services.catalogue.findLesson(LESSON_ID);
+  expect(screen.getByRole('heading', { name: exercise.title.en })).toBeOnTheScreen();
+});
+
 test('cancelling the warning before the 51st version changes nothing', async () => {
   await openWork(50);
   const expectedVersions = await listWorkVersions(environment.services.database, LESSON_ID);
@@ -70,6 +76,17 @@ describe('the editor of a work with two versions', () => {
     await pressButton('Export');
     await pressButton('Save a version and export it');
     expect(screen.getByRole('heading', { name: 'Export version 3' })).toBeOnTheScreen();
+  });
+
+  test('refuses to export with a title that is too long', async () => {
+    await typeText('Title', 'a'.repeat(61));
+    await pressButton('Export');
+    expect(screen.getByText('Shorten the title to 60 characters first.')).toBeOnTheScreen();
+  });
+
+  test('offers the other sources when the journal has no photo', async () => {
+    for (const name of ['Add photos', 'From your journal', 'Choose from elsewhere']) await pressButton(name);
+    expect(screen.getByRole('button', { name: 'Photo library' })).toBeOnTheScreen();
   });
 
   test('offers Share when the photo library is denied', async () => {

@@ -26,7 +26,7 @@ export default function CreditsScreen(): ReactNode {
         </Section>
         <Section title={t('settings.photographs')}>
           {photographIds.map((imageId) => (
-            <View key={imageId} style={{ flexDirection: 'row', alignItems: 'center', gap: spacing.gutter }}>
+            <View key={imageId} style={{ flexDirection: 'row', gap: spacing.gutter, paddingVertical: spacing.xs }}>
               <ContentThumbnail imageId={imageId} />
               <Text variant="caption" color="text" style={{ flex: 1 }}>
                 {catalogue.getImage(imageId).credit}

@@ -1,34 +1,47 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
+import { EFFECTS, type Effect } from '@/lib/journal/effects';
 import { STAMP_ASPECT_RATIOS, type StampFormat } from '@/lib/journal/stampFormat';
 import { fitStampWidth } from '@/lib/media/stampGeometry';
+import type { StoredPhoto } from '@/lib/media/storedPhoto';
 
+import { EffectSwitcher } from '../journal/EffectSwitcher';
 import { FormatSelector } from '../journal/FormatSelector';
+import { ChipSelector } from '../ui/ChipSelector';
 import { Text } from '../ui/Text';
 
 interface CameraLayoutProps extends PropsWithChildren {
   format: StampFormat;
   hint?: string;
-  effectSwitcher: ReactNode;
+  effect: Effect;
+  /** The photo that the effect thumbnails show. */
+  photo?: StoredPhoto;
+  onChangeEffect(effect: Effect): void;
   onChangeFormat(format: StampFormat): void;
   renderStamp(width: number): ReactNode;
 }
 
 export const ACTION_ROW_HEIGHT = 76;
+/** In a shorter window, chips replace the effect thumbnails to leave room for the stamp. */
+const MIN_HEIGHT_FOR_THUMBNAILS = 600;
 
 /** The viewfinder and the review share it, so that the stamp stays in position at capture. `children` are the actions. */
 export function CameraLayout({
   format,
   hint,
-  effectSwitcher,
+  effect,
+  photo,
+  onChangeEffect,
   onChangeFormat,
   renderStamp,
   children,
 }: CameraLayoutProps): ReactNode {
+  const { t } = useTranslation();
   const { isWide, textWidth, height } = useLayout();
   const [stageSize, setStageSize] = useState<Size | null>(null);
   const stampWidth = fitStampWidth(STAMP_ASPECT_RATIOS[format], stageSize ?? { width: textWidth, height });
@@ -48,7 +61,15 @@ export function CameraLayout({
         <Text variant="caption" align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
           {hint ?? '\u00A0'}
         </Text>
-        {effectSwitcher}
+        {height >= MIN_HEIGHT_FOR_THUMBNAILS ? (
+          <EffectSwitcher photo={photo} effect={effect} onChange={onChangeEffect} />
+        ) : (
+          <ChipSelector
+            options={EFFECTS.map((value) => ({ value, label: t(`camera.${value}`) }))}
+            value={effect}
+            onChange={onChangeEffect}
+          />
+        )}
         <View style={styles.actions}>{children}</View>
       </View>
     </View>

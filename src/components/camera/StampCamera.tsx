@@ -73,7 +73,7 @@ export function StampCamera({ origin, sourceCase }: { origin: CameraOrigin; sour
           {!error && isTab && !draft && <DraftBanner drafts={earlierDrafts} />}
         </View>
         {draft ? (
-          <StampReview draft={draft} onSave={() => openEditor(draft.id)} />
+          <StampReview draft={draft} onOpenEditor={() => openEditor(draft.id)} />
         ) : (
           <CameraAccessGate isImporting={isPending} onImport={importPhoto}>
             {(onUnavailable) => (

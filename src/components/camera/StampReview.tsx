@@ -1,59 +1,62 @@
-import { useEffect, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
-import { durations, spacing } from '@/design/tokens';
 import { useDiscardDraft, useUpdateDraft } from '@/hooks/useJournalDrafts';
 import type { JournalDraft } from '@/lib/journal/journalEntry';
 import { getCenteredFraming } from '@/lib/journal/stampFormat';
 
+import { DiscardDraftSheet } from '../journal/DiscardDraftSheet';
 import { DraftStamp } from '../journal/DraftStamp';
-import { EffectSwitcher } from '../journal/EffectSwitcher';
 import { Button } from '../ui/Button';
 import { CameraLayout } from './CameraLayout';
+import { LiftAnimation } from './LiftAnimation';
 
-const LIFT = { scale: 0.05, rotationDegrees: -2.5, offsetY: -spacing.gutter };
-
-/** The stamp just taken. It lifts out of the frame, then settles to be reframed. */
-export function StampReview({ draft, onSave }: { draft: JournalDraft; onSave(): void }): ReactNode {
+/** The stamp just taken, which can still be reframed and given another effect. */
+export function StampReview({ draft, onOpenEditor }: { draft: JournalDraft; onOpenEditor(): void }): ReactNode {
   const { t } = useTranslation();
   const { mutate: updateDraft } = useUpdateDraft(draft.id);
   const { mutate: discardDraft, isPending: isDiscarding } = useDiscardDraft();
-  const liftProgress = useSharedValue(0);
-  useEffect(() => {
-    liftProgress.set(
-      withSequence(
-        withTiming(1, { duration: durations.transition, easing: Easing.out(Easing.cubic) }),
-        withTiming(0, { duration: 2 * durations.transition, easing: Easing.inOut(Easing.cubic) }),
-      ),
-    );
-  }, [liftProgress]);
-  const liftStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: LIFT.offsetY * liftProgress.get() },
-      { rotate: `${LIFT.rotationDegrees * liftProgress.get()}deg` },
-      { scale: 1 + LIFT.scale * liftProgress.get() },
-    ],
-  }));
+  const [wasEditorOpened, setWasEditorOpened] = useState(false);
+  const [isConfirmingRetake, setIsConfirmingRetake] = useState(false);
+
+  function openEditor(): void {
+    setWasEditorOpened(true);
+    onOpenEditor();
+  }
+
+  /** Asks first if the draft may hold text from the editor. */
+  function requestRetake(): void {
+    if (wasEditorOpened) setIsConfirmingRetake(true);
+    else discardDraft(draft);
+  }
 
   return (
-    <CameraLayout
-      format={draft.format}
-      hint={t('camera.framingHint')}
-      effectSwitcher={
-        <EffectSwitcher photo={draft.original} effect={draft.effect} onChange={(effect) => updateDraft({ effect })} />
-      }
-      onChangeFormat={(format) => updateDraft(getCenteredFraming(draft.original, format))}
-      renderStamp={(width) => (
-        <Animated.View style={liftStyle}>
-          <DraftStamp key={draft.format} draft={draft} width={width} onChangeCrop={(crop) => updateDraft({ crop })} />
-        </Animated.View>
+    <>
+      <CameraLayout
+        format={draft.format}
+        hint={t('camera.framingHint')}
+        effect={draft.effect}
+        photo={draft.original}
+        onChangeEffect={(effect) => updateDraft({ effect })}
+        onChangeFormat={(format) => updateDraft(getCenteredFraming(draft.original, format))}
+        renderStamp={(width) => (
+          <LiftAnimation>
+            <DraftStamp key={draft.format} draft={draft} width={width} onChangeCrop={(crop) => updateDraft({ crop })} />
+          </LiftAnimation>
+        )}
+      >
+        <Button variant="tonal" label={t('camera.retake')} onPress={requestRetake} style={styles.retake} />
+        <Button label={t('camera.saveToJournal')} disabled={isDiscarding} onPress={openEditor} style={styles.save} />
+      </CameraLayout>
+      {isConfirmingRetake && (
+        <DiscardDraftSheet
+          isNewEntry
+          onConfirm={() => discardDraft(draft)}
+          onClose={() => setIsConfirmingRetake(false)}
+        />
       )}
-    >
-      <Button variant="tonal" label={t('camera.retake')} onPress={() => discardDraft(draft)} style={styles.retake} />
-      <Button label={t('camera.saveToJournal')} disabled={isDiscarding} onPress={onSave} style={styles.save} />
-    </CameraLayout>
+    </>
   );
 }
 

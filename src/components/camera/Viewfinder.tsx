@@ -8,7 +8,6 @@ import { STAMP_ASPECT_RATIOS, type StampFormat } from '@/lib/journal/stampFormat
 import type { CameraPreviewHandle, CameraPreviewProps } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
 
-import { EffectSwitcher } from '../journal/EffectSwitcher';
 import { IconButton } from '../ui/IconButton';
 import { Stamp } from '../ui/Stamp';
 import { CameraLayout } from './CameraLayout';
@@ -68,7 +67,8 @@ export function Viewfinder({
     <CameraLayout
       format={format}
       hint={LIVE_OVERLAYS[effect] ? undefined : t('camera.effectAfterCapture')}
-      effectSwitcher={<EffectSwitcher effect={effect} onChange={(value) => onChangeSettings({ effect: value })} />}
+      effect={effect}
+      onChangeEffect={(value) => onChangeSettings({ effect: value })}
       onChangeFormat={(value) => onChangeSettings({ format: value })}
       renderStamp={(width) => (
         <Stamp width={width} aspectRatio={STAMP_ASPECT_RATIOS[format]}>

@@ -2,7 +2,8 @@ import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
+
+import { clampNumber } from '@/lib/clampNumber';
 
 const MAX_ZOOM = 6;
 const ZOOM_STEP = 1.25;
@@ -18,7 +19,7 @@ export function ZoomControl({
   const { t } = useTranslation();
 
   function scaleZoom(scale: number): void {
-    onChange((currentZoom) => clamp(currentZoom * scale, 1, MAX_ZOOM));
+    onChange((currentZoom) => clampNumber(currentZoom * scale, 1, MAX_ZOOM));
   }
 
   const pinch = Gesture.Pinch()

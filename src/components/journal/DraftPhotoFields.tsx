@@ -14,7 +14,8 @@ import { EffectSwitcher } from './EffectSwitcher';
 import { FavouriteToggle } from './FavouriteToggle';
 import { FramingSheet } from './FramingSheet';
 
-const STAMP_HEIGHT_FRACTION = 0.27;
+/** The share of the window's height that the stamp may take, above the fields and beside them. */
+const STAMP_HEIGHT_FRACTIONS = { column: 0.27, mainPane: 0.68 };
 
 /** The editor's stamp, with its framing, favourite and effect controls. */
 export function DraftPhotoFields({
@@ -25,14 +26,14 @@ export function DraftPhotoFields({
   onChange(changes: DraftChanges): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { textWidth, height } = useLayout();
+  const { textWidth, height, isWide, mainPaneSize } = useLayout();
   const [isReframing, setIsReframing] = useState(false);
   const stampWidth = fitStampWidth(STAMP_ASPECT_RATIOS[draft.format], {
-    width: textWidth - 2 * (sizes.touchTarget + spacing.md),
-    height: height * STAMP_HEIGHT_FRACTION,
+    width: (isWide ? mainPaneSize.width : textWidth) - 2 * (sizes.touchTarget + spacing.md),
+    height: height * STAMP_HEIGHT_FRACTIONS[isWide ? 'mainPane' : 'column'],
   });
   return (
-    <>
+    <View style={styles.container}>
       <View style={styles.row}>
         <IconButton variant="round" icon="crop" label={t('journal.reframe')} onPress={() => setIsReframing(true)} />
         <DraftStamp key={draft.format} draft={draft} width={stampWidth} />
@@ -44,11 +45,12 @@ export function DraftPhotoFields({
       </View>
       <EffectSwitcher photo={draft.original} effect={draft.effect} onChange={(effect) => onChange({ effect })} />
       {isReframing && <FramingSheet draft={draft} onChange={onChange} onClose={() => setIsReframing(false)} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', gap: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { EFFECT_SAMPLES } from './effectSamples';
 
-interface EffectSwitcherProps {
+export interface EffectSwitcherProps {
   effect: Effect;
   /** The photo that the thumbnails show. Without it they show a sample. */
   photo?: StoredPhoto;

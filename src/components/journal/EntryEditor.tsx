@@ -7,19 +7,21 @@ import { playHaptic } from '@/hooks/haptics';
 import { goBack } from '@/hooks/navigation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useDiscardDraft, useDraftEditor, useSaveDraft } from '@/hooks/useJournalDrafts';
+import { isTabletDevice, useLayout } from '@/hooks/useLayout';
 import { isDraftWithinLimits, MAX_NOTE_LENGTH, type JournalDraft } from '@/lib/journal/journalEntry';
 import { showToast } from '@/lib/state/toastStore';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Footer } from '../ui/Footer';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 import { Screen } from '../ui/Screen';
 import { ModalHeader } from '../ui/ScreenHeader';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
+import { SplitLayout } from '../ui/SplitLayout';
 import { TextField } from '../ui/TextField';
+import { DiscardDraftSheet } from './DiscardDraftSheet';
 import { DraftPhotoFields } from './DraftPhotoFields';
 import { TagField } from './TagField';
 
@@ -33,6 +35,7 @@ interface EntryEditorProps {
 export function EntryEditor({ initialDraft, isNewEntry, onSaved }: EntryEditorProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const { isWide } = useLayout();
   const editor = useDraftEditor(initialDraft);
   const saving = useSaveDraft();
   const { mutate: discardDraft } = useDiscardDraft();
@@ -50,50 +53,50 @@ export function EntryEditor({ initialDraft, isNewEntry, onSaved }: EntryEditorPr
     });
   }
 
+  const photoFields = <DraftPhotoFields draft={draft} onChange={updateValue} />;
   return (
-    <Screen topInset="modal">
+    <Screen topInset={isTabletDevice() ? 'safeArea' : 'modal'}>
       <ModalHeader title={t(isNewEntry ? 'journal.newStamp' : 'journal.editStamp')} />
-      <ScrollContent>
-        <DraftPhotoFields draft={draft} onChange={updateValue} />
-        <Section title={t('journal.note')}>
-          <TextField
-            multiline
-            label={t('journal.note')}
-            placeholder={t('journal.notePlaceholder')}
-            defaultValue={draft.note}
-            lengthLimit={MAX_NOTE_LENGTH}
-            readOnly={saving.isPending}
-            onChangeText={(note) => updateValue({ note })}
-          />
-        </Section>
-        <TagField state={draft} onChange={updateValue} />
-      </ScrollContent>
-      <Footer>
-        <SaveErrorBanner autosave={editor} />
-        {saving.error && !editor.error && <Banner isError message={getErrorMessage(saving.error)} />}
-        <View style={styles.actions}>
-          <Button
-            variant="tonal"
-            label={t('journal.discard')}
-            disabled={saving.isPending}
-            onPress={() => setIsConfirmingDiscard(true)}
-          />
-          <Button
-            label={t('journal.save')}
-            disabled={!isDraftWithinLimits(draft)}
-            isLoading={saving.isPending}
-            onPress={saveEntry}
-            style={styles.save}
-          />
-        </View>
-      </Footer>
+      <SplitLayout mainPane={photoFields}>
+        <ScrollContent>
+          {!isWide && photoFields}
+          <Section title={t('journal.note')}>
+            <TextField
+              multiline
+              label={t('journal.note')}
+              placeholder={t('journal.notePlaceholder')}
+              defaultValue={draft.note}
+              lengthLimit={MAX_NOTE_LENGTH}
+              readOnly={saving.isPending}
+              onChangeText={(note) => updateValue({ note })}
+            />
+          </Section>
+          <TagField state={draft} onChange={updateValue} />
+        </ScrollContent>
+        <Footer>
+          <SaveErrorBanner autosave={editor} />
+          {saving.error && !editor.error && <Banner isError message={getErrorMessage(saving.error)} />}
+          <View style={styles.actions}>
+            <Button
+              variant="tonal"
+              label={t('journal.discard')}
+              disabled={saving.isPending}
+              onPress={() => setIsConfirmingDiscard(true)}
+              style={styles.discard}
+            />
+            <Button
+              label={t('journal.save')}
+              disabled={!isDraftWithinLimits(draft)}
+              isLoading={saving.isPending}
+              onPress={saveEntry}
+              style={styles.save}
+            />
+          </View>
+        </Footer>
+      </SplitLayout>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          isDestructive
-          title={t(isNewEntry ? 'journal.discardStampTitle' : 'journal.discardChangesTitle')}
-          message={t(isNewEntry ? 'journal.discardStampMessage' : 'journal.discardChangesMessage')}
-          confirmLabel={t(isNewEntry ? 'journal.discardStamp' : 'journal.discardChanges')}
-          cancelLabel={t('journal.keepEditing')}
+        <DiscardDraftSheet
+          isNewEntry={isNewEntry}
           onConfirm={() => discardDraft(draft, { onSuccess: goBack })}
           onClose={() => setIsConfirmingDiscard(false)}
         />
@@ -102,4 +105,8 @@ export function EntryEditor({ initialDraft, isNewEntry, onSaved }: EntryEditorPr
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: spacing.sm }, save: { flex: 1 } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 6 },
+});

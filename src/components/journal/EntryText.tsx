@@ -17,13 +17,13 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 /** A saved entry's date, note, tags and the link to its case. */
-export function EntryText({ entry, width }: { entry: JournalEntry; width: number }): ReactNode {
+export function EntryText({ entry }: { entry: JournalEntry }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();
   const sourceCase = entry.sourceCaseId === null ? null : catalogue.findCase(entry.sourceCaseId);
   return (
-    <View style={{ width, gap: spacing.sm }}>
+    <View style={{ gap: spacing.sm }}>
       <Text role="heading" variant="overline">
         {joinDetails(
           formatLocalDate(entry.localDate, language, 'full'),

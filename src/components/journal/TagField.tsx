@@ -58,7 +58,7 @@ export function TagField({
       )}
       <TextField
         key={fieldKey}
-        variant="option"
+        variant="bodySmall"
         label={t('journal.addTags')}
         placeholder={t('journal.tagsPlaceholder')}
         defaultValue={state.tagInput}

@@ -1,18 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { spacing } from '@/design/tokens';
 import { requestStamp } from '@/lib/state/stampRequest';
 import { showErrorToast } from '@/lib/state/toastStore';
 import { useServices } from '@/services/ServicesContext';
 
+import { ActionList, type ListAction } from '../ui/ActionList';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import type { PhotoSelectionProps } from './PhotoChooser';
 import { JournalPhotoChooser, LessonPhotoChooser } from './StoredPhotoChoosers';
 
@@ -47,59 +43,46 @@ export function ImageSourcePicker(props: PhotoSelectionProps): ReactNode {
     await camera.openSettings();
   }
 
+  const sourceActions: ListAction[] = [
+    {
+      title: t('media.stampCamera'),
+      description: t('media.stampCameraDescription'),
+      icon: 'aperture',
+      onPress: openStampCamera,
+    },
+    { title: t('media.takePhoto'), icon: 'camera', onPress: () => takePhoto().catch(showErrorToast) },
+    { title: t('media.fromLibrary'), icon: 'image', onPress: () => pickFromLibrary().catch(showErrorToast) },
+    { title: t('media.fromJournal'), icon: 'bookmark', onPress: () => setStep('journal') },
+    { title: t('media.fromLessons'), icon: 'book-open', onPress: () => setStep('lessons') },
+  ];
+
   switch (step) {
     case 'journal':
-      return <JournalPhotoChooser {...props} />;
+      return <JournalPhotoChooser {...props} onChangeSource={() => setStep('sources')} />;
     case 'lessons':
-      return <LessonPhotoChooser {...props} />;
+      return <LessonPhotoChooser {...props} onChangeSource={() => setStep('sources')} />;
     case 'cameraDenied':
       return (
-        <Sheet title={t('media.cameraDeniedTitle')} onClose={onClose}>
-          <Text variant="bodySmall" color="textSecondary">
-            {t('media.cameraDeniedMessage')}
-          </Text>
-          <View style={{ gap: spacing.sm }}>
-            <Button label={t('media.openSettings')} onPress={() => openSettings().catch(showErrorToast)} />
-            <Button
-              variant="tonal"
-              label={t('media.fromLibrary')}
-              onPress={() => pickFromLibrary().catch(showErrorToast)}
-            />
-          </View>
-        </Sheet>
+        <Sheet
+          title={t('media.cameraDeniedTitle')}
+          message={t('media.cameraDeniedMessage')}
+          buttons={
+            <>
+              <Button label={t('media.openSettings')} onPress={() => openSettings().catch(showErrorToast)} />
+              <Button
+                variant="tonal"
+                label={t('media.fromLibrary')}
+                onPress={() => pickFromLibrary().catch(showErrorToast)}
+              />
+            </>
+          }
+          onClose={onClose}
+        />
       );
     case 'sources':
       return (
         <Sheet title={t('media.addPhotos')} onClose={onClose}>
-          <View>
-            <ListRow
-              title={t('media.stampCamera')}
-              description={t('media.stampCameraDescription')}
-              leading={<Icon name="aperture" />}
-              onPress={openStampCamera}
-            />
-            <ListRow
-              title={t('media.takePhoto')}
-              leading={<Icon name="camera" />}
-              onPress={() => takePhoto().catch(showErrorToast)}
-            />
-            <ListRow
-              title={t('media.fromLibrary')}
-              leading={<Icon name="image" />}
-              onPress={() => pickFromLibrary().catch(showErrorToast)}
-            />
-            <ListRow
-              title={t('media.fromJournal')}
-              leading={<Icon name="bookmark" />}
-              onPress={() => setStep('journal')}
-            />
-            <ListRow
-              title={t('media.fromLessons')}
-              leading={<Icon name="book-open" />}
-              hasDivider={false}
-              onPress={() => setStep('lessons')}
-            />
-          </View>
+          <ActionList actions={sourceActions} />
         </Sheet>
       );
   }

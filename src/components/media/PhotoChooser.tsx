@@ -1,25 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { roundCorners, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
-import { useTheme } from '@/hooks/useTheme';
 import type { ImageSource, StoredPhoto } from '@/lib/media/storedPhoto';
 
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
-import { ImageBadge } from '../ui/ImageBadge';
 import { MessageView } from '../ui/MessageView';
 import { Overlay } from '../ui/Overlay';
-import { QueryView } from '../ui/QueryView';
+import { QueryView, type QueryState } from '../ui/QueryView';
 import { Reveal } from '../ui/Reveal';
 import { Screen } from '../ui/Screen';
 import { ModalHeader } from '../ui/ScreenHeader';
 import { ScrollContent } from '../ui/ScrollContent';
-import { Touchable } from '../ui/Touchable';
-import { StoredImage } from './StoredImage';
+import { SelectablePhoto } from './SelectablePhoto';
 
 export interface PhotoSelectionProps {
   maxCount: number;
@@ -29,6 +26,11 @@ export interface PhotoSelectionProps {
   onClose(): void;
 }
 
+export interface StoredPhotoSelectionProps extends PhotoSelectionProps {
+  /** Offered when there is no photo to choose. */
+  onChangeSource(): void;
+}
+
 interface PhotoOption {
   id: string;
   label: string;
@@ -36,10 +38,10 @@ interface PhotoOption {
   journalEntryId: string | null;
 }
 
-interface PhotoChooserProps extends PhotoSelectionProps {
+interface PhotoChooserProps extends StoredPhotoSelectionProps {
   title: string;
   emptyMessage: string;
-  query: { data: PhotoOption[] | undefined; error: Error | null; refetch(): unknown };
+  query: QueryState<PhotoOption[]>;
   onEndReached?(): void;
 }
 
@@ -51,10 +53,10 @@ export function PhotoChooser({
   maxCount,
   onPick,
   onClose,
+  onChangeSource,
   onEndReached,
 }: PhotoChooserProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { columnCount } = useLayout();
   const [selection, setSelection] = useState<PhotoOption[]>([]);
 
@@ -67,21 +69,15 @@ export function PhotoChooser({
     const selectionIndex = selection.findIndex(({ id }) => id === option.id);
     const isSelected = selectionIndex >= 0;
     return (
-      <Touchable
-        role="checkbox"
+      <SelectablePhoto
         label={option.label}
-        aria-checked={isSelected}
+        photo={option.photo}
+        selectionNumber={isSelected ? selectionIndex + 1 : null}
         disabled={!isSelected && selection.length >= maxCount}
         onPress={() =>
           setSelection(isSelected ? selection.filter(({ id }) => id !== option.id) : [...selection, option])
         }
-        style={[styles.option, { borderColor: isSelected ? colors.text : colors.background }]}
-      >
-        <View style={styles.picture}>
-          <StoredImage path={option.photo.thumbnailPath} />
-          {isSelected && <ImageBadge text={String(selectionIndex + 1)} />}
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -94,7 +90,9 @@ export function PhotoChooser({
             {(options) =>
               options.length === 0 ? (
                 <ScrollContent hasBottomInset>
-                  <MessageView icon="image" title={t('media.noPhotosTitle')} message={emptyMessage} />
+                  <MessageView icon="image" title={t('media.noPhotosTitle')} message={emptyMessage}>
+                    <Button variant="tonal" label={t('media.changeSource')} onPress={onChangeSource} />
+                  </MessageView>
                 </ScrollContent>
               ) : (
                 <>
@@ -127,8 +125,4 @@ export function PhotoChooser({
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: spacing.lg - spacing.xs },
-  option: { ...roundCorners('lg'), borderWidth: 2, padding: 2 },
-  picture: { ...roundCorners('md'), aspectRatio: 1, overflow: 'hidden' },
-});
+const styles = StyleSheet.create({ grid: { paddingHorizontal: spacing.lg - spacing.xs, paddingBottom: spacing.md } });

@@ -8,9 +8,9 @@ import { formatLocalDate } from '@/lib/journal/localDate';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 
-import { PhotoChooser, type PhotoSelectionProps } from './PhotoChooser';
+import { PhotoChooser, type StoredPhotoSelectionProps } from './PhotoChooser';
 
-export function JournalPhotoChooser(props: PhotoSelectionProps): ReactNode {
+export function JournalPhotoChooser(props: StoredPhotoSelectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { data: entries, error, refetch, loadNextPage } = useJournalEntries({});
@@ -31,7 +31,7 @@ export function JournalPhotoChooser(props: PhotoSelectionProps): ReactNode {
   );
 }
 
-export function LessonPhotoChooser(props: PhotoSelectionProps): ReactNode {
+export function LessonPhotoChooser(props: StoredPhotoSelectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();

@@ -1,20 +1,15 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Dimensions } from 'react-native';
 
+import { textStylesByLanguage } from '@/design/typography';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useLanguage } from '@/hooks/useLanguage';
+import { isTabletDevice } from '@/hooks/useLayout';
 import { useMediaRecovery } from '@/hooks/useMediaRecovery';
 import { useTheme } from '@/hooks/useTheme';
 
-/** The shorter side, in points, from which both platforms treat a device as a tablet. */
-const MIN_TABLET_SIDE = 600;
-
-/** app.json locks Android to portrait at launch. This lets a tablet rotate. */
-function getOrientation(): 'default' | 'portrait_up' {
-  const { width, height } = Dimensions.get('screen');
-  return Math.min(width, height) >= MIN_TABLET_SIDE ? 'default' : 'portrait_up';
-}
+const FULL_SCREEN_EDITOR_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 
 export function RootStack(): ReactNode {
   useEntitlementSync();
@@ -22,6 +17,7 @@ export function RootStack(): ReactNode {
   const { colorScheme, colors } = useTheme();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const { background, text, border } = colors;
+  const { fontFamily, fontSize, fontWeight = '400' } = textStylesByLanguage[useLanguage()].heading;
   return (
     <ThemeProvider
       value={{
@@ -32,17 +28,22 @@ export function RootStack(): ReactNode {
       <StatusBar style="auto" />
       <Stack
         screenOptions={{
-          orientation: getOrientation(),
+          // app.json locks Android to portrait at launch. This lets a tablet rotate.
+          orientation: isTabletDevice() ? 'default' : 'portrait_up',
           headerShown: false,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
+          headerTitleStyle: { fontFamily, fontSize, fontWeight },
         }}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="lesson/[lessonId]/index" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="lesson/[lessonId]/complete" options={{ animation: 'fade' }} />
-        <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="entry/[entryId]/edit" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="capture" options={FULL_SCREEN_EDITOR_OPTIONS} />
+        <Stack.Screen
+          name="entry/[entryId]/edit"
+          options={isTabletDevice() ? FULL_SCREEN_EDITOR_OPTIONS : { presentation: 'modal' }}
+        />
         <Stack.Screen name="entry/[entryId]/share" options={{ presentation: 'modal' }} />
         <Stack.Screen name="settings/index" options={{ headerShown: true }} />
         <Stack.Screen name="settings/credits" options={{ headerShown: true }} />

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4500;
 
-/** Shows the current toast at the top of the window, where neither the keyboard nor a pinned action covers it. */
+/** Shows the current toast just below the header, clear of its buttons, the pinned actions and the keyboard. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const getErrorMessage = useErrorMessage();
@@ -30,12 +30,12 @@ export function ToastHost(): ReactNode {
 
   if (message === null) return null;
   const content = (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + sizes.headerHeight + spacing.sm }]}>
       <Reveal
         offsetY={-spacing.md}
         style={[styles.toast, { backgroundColor: colors.text, borderColor: colors.textSecondary }]}
       >
-        <Text role="alert" variant="bodySmall" color="background" align="center">
+        <Text role="alert" variant="bodySmall" color="background" align="center" maxFontSizeMultiplier={1.5}>
           {message}
         </Text>
       </Reveal>
@@ -47,9 +47,10 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center', pointerEvents: 'none' },
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    ...roundCorners('lg'),
+    ...roundCorners('md'),
+    width: '100%',
     maxWidth: sizes.maxActionWidth,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.gutter,

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { spacing } from '@/design/tokens';
 import { useSaveSetting } from '@/hooks/useSettings';
 import type { CreatedBackup } from '@/lib/backup/createBackup';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 interface BackupSavedSheetProps {
   backup: CreatedBackup;
@@ -33,15 +30,19 @@ export function BackupSavedSheet({
   }
 
   return (
-    <Sheet title={t('backup.confirmSavedTitle')} closesOnScrimPress={false} onClose={onClose}>
-      <Text variant="bodySmall" color="textSecondary">
-        {t('backup.confirmSavedMessage')}
-      </Text>
+    <Sheet
+      title={t('backup.confirmSavedTitle')}
+      message={t('backup.confirmSavedMessage')}
+      buttons={
+        <>
+          <Button label={t('backup.saved')} onPress={confirmSaved} />
+          <Button variant="tonal" label={t('backup.shareAgain')} onPress={() => onShare(archivePath)} />
+        </>
+      }
+      closesOnScrimPress={false}
+      onClose={onClose}
+    >
       {missingFileCount > 0 && <Banner message={t('backup.missingFiles', { count: missingFileCount })} />}
-      <View style={{ gap: spacing.sm }}>
-        <Button label={t('backup.saved')} onPress={confirmSaved} />
-        <Button variant="tonal" label={t('backup.shareAgain')} onPress={() => onShare(archivePath)} />
-      </View>
     </Sheet>
   );
 }

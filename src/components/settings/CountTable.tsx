@@ -22,10 +22,10 @@ export function CountTable({
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        <Text variant="caption" style={styles.count}>
+        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.count}>
           {t('backup.currentColumn')}
         </Text>
-        <Text variant="caption" style={styles.count}>
+        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.count}>
           {t('backup.backupColumn')}
         </Text>
       </View>

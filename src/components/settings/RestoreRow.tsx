@@ -3,7 +3,7 @@ import { CommonActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRestoreBackup, useVerifyBackup } from '@/hooks/useBackup';
+import { useHasStoredData, useRestoreBackup, useVerifyBackup } from '@/hooks/useBackup';
 import type { VerifiedBackup } from '@/lib/backup/verifyBackup';
 import { showErrorToast, showToast } from '@/lib/state/toastStore';
 import { useServices } from '@/services/ServicesContext';
@@ -23,6 +23,7 @@ export function RestoreRow({ isBackingUp, onBackUp }: RestoreRowProps): ReactNod
   const { t } = useTranslation();
   const { documentPicker, fileStore } = useServices();
   const navigation = useNavigation();
+  const hasStoredData = useHasStoredData();
   const verification = useVerifyBackup();
   const restoration = useRestoreBackup();
 
@@ -61,8 +62,9 @@ export function RestoreRow({ isBackingUp, onBackUp }: RestoreRowProps): ReactNod
       {verification.result && !isBackingUp && (
         <RestoreConfirmationSheet
           backup={verification.result}
+          hasStoredData={hasStoredData}
           onBackUp={onBackUp}
-          onReplace={replaceData}
+          onRestore={replaceData}
           onDiscard={discardBackup}
         />
       )}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Task } from '@/hooks/useBackup';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { Task } from '@/hooks/useTask';
 
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -21,22 +21,27 @@ export function TaskSheet({ task, title, errorTitle }: TaskSheetProps): ReactNod
   const getErrorMessage = useErrorMessage();
   if (task.error) {
     return (
-      <Sheet title={errorTitle} onClose={task.resetTask}>
+      <Sheet
+        title={errorTitle}
+        buttons={<Button variant="tonal" label={t('common.done')} onPress={task.resetTask} />}
+        onClose={task.resetTask}
+      >
         <Text role="alert" variant="bodySmall" color="textSecondary">
           {getErrorMessage(task.error)}
         </Text>
-        <Button variant="tonal" label={t('common.done')} onPress={task.resetTask} />
       </Sheet>
     );
   }
   if (!task.isRunning) return null;
   return (
-    <Sheet title={title} closesOnScrimPress={false} onClose={task.cancelTask}>
+    <Sheet
+      title={title}
+      message={t('backup.keepOpen')}
+      buttons={<Button variant="tonal" label={t('common.cancel')} onPress={task.cancelTask} />}
+      closesOnScrimPress={false}
+      onClose={task.cancelTask}
+    >
       <ProgressBar label={title} value={task.percent} max={100} />
-      <Text variant="bodySmall" color="textSecondary">
-        {t('backup.keepOpen')}
-      </Text>
-      <Button variant="tonal" label={t('common.cancel')} onPress={task.cancelTask} />
     </Sheet>
   );
 }

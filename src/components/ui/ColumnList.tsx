@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
 
+import { useTopEdgeFade } from './useTopEdgeFade';
+
 interface ColumnListProps<Item> {
   items: readonly Item[];
   itemGap?: number;
@@ -16,6 +18,7 @@ interface ColumnListProps<Item> {
 }
 
 const COLUMN_GAP = spacing.md;
+const EMPTY_STATE_HEIGHT_FRACTION = 0.62;
 
 export function useListColumns(): { columnCount: number; columnWidth: number } {
   const { gridWidth, isTablet } = useLayout();
@@ -32,27 +35,34 @@ export function ColumnList<Item>({
   getKey,
   renderItem,
 }: ColumnListProps<Item>): ReactNode {
-  const { width, gridWidth } = useLayout();
+  const { width, height, gridWidth } = useLayout();
   const { columnCount } = useListColumns();
   const insets = useSafeAreaInsets();
+  const { topEdgeFade, onScroll } = useTopEdgeFade();
   return (
-    <FlashList
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={getKey}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { flexGrow: 1, paddingBottom: itemGap }]}>{renderItem(item)}</View>
-      )}
-      ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
-      ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: (width - gridWidth - COLUMN_GAP) / 2,
-        paddingBottom: insets.bottom + spacing.md,
-      }}
-    />
+    <>
+      {topEdgeFade}
+      <FlashList
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={getKey}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { flexGrow: 1, paddingBottom: itemGap }]}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
+        ListEmptyComponent={
+          <View style={[styles.cell, { minHeight: height * EMPTY_STATE_HEIGHT_FRACTION }]}>{emptyState}</View>
+        }
+        onScroll={onScroll}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: (width - gridWidth - COLUMN_GAP) / 2,
+          paddingBottom: insets.bottom + spacing.md,
+        }}
+      />
+    </>
   );
 }
 

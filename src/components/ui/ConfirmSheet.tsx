@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { spacing } from '@/design/tokens';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 interface ConfirmSheetProps {
   title: string;
@@ -36,14 +32,16 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Text variant="bodySmall" color="textSecondary">
-        {message}
-      </Text>
-      <View style={{ gap: spacing.sm }}>
-        <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={handleConfirm} />
-        <Button variant="tonal" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-      </View>
-    </Sheet>
+    <Sheet
+      title={title}
+      message={message}
+      buttons={
+        <>
+          <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={handleConfirm} />
+          <Button variant="tonal" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        </>
+      }
+      onClose={onClose}
+    />
   );
 }

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -8,8 +8,14 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ErrorView } from './ErrorView';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: QueryState<Data>;
   children(data: Data): ReactNode;
 }
 
@@ -24,12 +30,16 @@ export function LoadingView(): ReactNode {
   );
 }
 
-/** Renders `children` with the query's data, or its loading or error state. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+/** The error or loading state of a query that has no data. */
+export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation();
-  if (query.data !== undefined) return children(query.data);
   if (query.error) return <ErrorView title={t('common.loadFailedTitle')} error={query.error} onRetry={query.refetch} />;
   return <LoadingView />;
+}
+
+/** Renders `children` with the query's data, or its loading or error state. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data);
 }
 
 const styles = StyleSheet.create({

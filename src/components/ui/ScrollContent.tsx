@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/design/tokens';
 
 import { ScrollIntoViewContext } from './ScrollTarget';
+import { useTopEdgeFade } from './useTopEdgeFade';
 
-interface ScrollContentProps extends ComponentProps<typeof KeyboardAwareScrollView> {
+interface ScrollContentProps extends Omit<ComponentProps<typeof KeyboardAwareScrollView>, 'onScroll'> {
   maxWidth?: number;
   /** Set this if neither a Footer nor the tab bar lies below. */
   hasBottomInset?: boolean;
@@ -31,6 +32,7 @@ export function ScrollContent({
   const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollRef = ref ?? ownScrollRef;
   const columnRef = useRef<View>(null);
+  const { topEdgeFade, onScroll } = useTopEdgeFade();
 
   /** Scrolls down until the bottom of `target` is visible, but not past its top. */
   function scrollIntoView(target: View): void {
@@ -44,18 +46,22 @@ export function ScrollContent({
   }
 
   return (
-    <KeyboardAwareScrollView
-      ref={scrollRef}
-      bottomOffset={KEYBOARD_OFFSET}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: spacing.md + (hasBottomInset ? insets.bottom : 0) }]}
-      {...props}
-    >
-      <View ref={columnRef} style={[styles.column, { maxWidth }, columnStyle]}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-      </View>
-    </KeyboardAwareScrollView>
+    <>
+      {topEdgeFade}
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        onScroll={onScroll}
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: spacing.md + (hasBottomInset ? insets.bottom : 0) }]}
+        {...props}
+      >
+        <View ref={columnRef} style={[styles.column, { maxWidth }, columnStyle]}>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        </View>
+      </KeyboardAwareScrollView>
+    </>
   );
 }
 

@@ -47,6 +47,7 @@ export function SearchField({ label, onChangeQuery }: SearchFieldProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         onChangeText={changeQuery}
         style={[styles.input, { color: colors.text }]}
       />

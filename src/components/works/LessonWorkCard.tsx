@@ -19,8 +19,9 @@ export function LessonWorkCard({ work }: { work: Work }): ReactNode {
   if (!lesson) return null;
   return (
     <WorkCard
-      overline={joinDetails(catalogue.getCourseOfLesson(lesson).title[language], formatWorkStatus(work, t))}
+      overline={joinDetails(catalogue.getCourseOfLesson(lesson).title[language], t('courses.day', { day: lesson.day }))}
       title={getWorkTitle(work.title, lesson, language)}
+      status={formatWorkStatus(work, t)}
       content={work.draft}
       onPress={() => router.navigate(`/work/${lesson.id}`)}
     />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Work } from '@/lib/works/work';
 
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
 
 interface SaveBeforeExportSheetProps {
   work: Work;
@@ -19,8 +20,23 @@ export function SaveBeforeExportSheet({
   onClose,
 }: SaveBeforeExportSheetProps): ReactNode {
   const { t } = useTranslation();
-  const actions: SheetAction[] = [{ title: t('works.saveAndExport'), icon: 'check', onPress: onSave }];
-  if (currentVersion)
-    actions.push({ title: t('works.exportSaved', { number: currentVersion.number }), icon: 'clock', onPress: onSkip });
-  return <ActionSheet title={t('works.saveFirstTitle')} actions={actions} onClose={onClose} />;
+  return (
+    <Sheet
+      title={t('works.saveFirstTitle')}
+      message={t('works.saveFirstMessage')}
+      buttons={
+        <>
+          <Button label={t('works.saveAndExport')} onPress={onSave} />
+          {currentVersion && (
+            <Button
+              variant="tonal"
+              label={t('works.exportSaved', { number: currentVersion.number })}
+              onPress={onSkip}
+            />
+          )}
+        </>
+      }
+      onClose={onClose}
+    />
+  );
 }

@@ -13,7 +13,6 @@ import { THUMBNAIL_STYLE } from '../ui/ContentThumbnail';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 /** Replaces saving when the photo library is denied. The system share sheet takes one file at a time. */
 export function ShareImagesSheet({ images, onClose }: { images: readonly StoredPhoto[]; onClose(): void }): ReactNode {
@@ -22,10 +21,18 @@ export function ShareImagesSheet({ images, onClose }: { images: readonly StoredP
   const shareImage = useShareFile('image/jpeg');
   if (shareImage.isPending) return null;
   return (
-    <Sheet title={t('works.deniedTitle')} onClose={onClose}>
-      <Text variant="bodySmall" color="textSecondary">
-        {t('works.deniedMessage')}
-      </Text>
+    <Sheet
+      title={t('works.deniedTitle')}
+      message={t('works.deniedMessage')}
+      buttons={
+        <Button
+          variant="tonal"
+          label={t('media.openSettings')}
+          onPress={() => camera.openSettings().then(onClose, showErrorToast)}
+        />
+      }
+      onClose={onClose}
+    >
       <View>
         {images.map(({ path, thumbnailPath }, index) => (
           <ListRow
@@ -38,11 +45,6 @@ export function ShareImagesSheet({ images, onClose }: { images: readonly StoredP
           />
         ))}
       </View>
-      <Button
-        variant="tonal"
-        label={t('media.openSettings')}
-        onPress={() => camera.openSettings().then(onClose, showErrorToast)}
-      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { roundCorners, spacing } from '@/design/tokens';
+import { joinDetails } from '@/lib/text/joinDetails';
 import type { WorkContent } from '@/lib/works/work';
 
 import { StoredImage } from '../media/StoredImage';
@@ -12,29 +13,29 @@ import { Text } from '../ui/Text';
 interface WorkCardProps {
   overline: string;
   title: string;
+  status?: string;
   content: WorkContent;
   onPress(): void;
 }
 
 /** A work or one of its versions, with its thumbnails in one row. */
-export function WorkCard({ overline, title, content: { images, caption }, onPress }: WorkCardProps): ReactNode {
+export function WorkCard({ overline, title, status, content: { images, caption }, onPress }: WorkCardProps): ReactNode {
   return (
-    <TouchableCard label={`${title}, ${overline}`} onPress={onPress} style={styles.card}>
+    <TouchableCard label={`${title}, ${joinDetails(overline, status)}`} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.heading}>
           <Text variant="overline">{overline}</Text>
           <Text variant="heading" numberOfLines={2}>
             {title}
           </Text>
+          {status !== undefined && <Text variant="caption">{status}</Text>}
         </View>
         <Icon name="chevron-right" color="textSecondary" />
       </View>
       {images.length > 0 && (
         <View style={styles.images}>
           {images.map(({ thumbnailPath }) => (
-            <View key={thumbnailPath} style={styles.cell}>
-              <StoredImage path={thumbnailPath} style={styles.image} />
-            </View>
+            <StoredImage key={thumbnailPath} path={thumbnailPath} style={styles.image} />
           ))}
         </View>
       )}
@@ -48,10 +49,10 @@ export function WorkCard({ overline, title, content: { images, caption }, onPres
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.gutter },
+  card: { flexGrow: 1, padding: spacing.md, gap: spacing.gutter },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   heading: { flex: 1, gap: spacing.xs },
-  images: { flexDirection: 'row', gap: spacing.xs },
-  cell: { flex: 1, maxWidth: '33%' },
-  image: { ...roundCorners('sm'), aspectRatio: 4 / 5 },
+  // The row's height fits four portrait images. More images are cropped narrower, so that all cards match.
+  images: { aspectRatio: 10 / 3, flexDirection: 'row', gap: spacing.xs },
+  image: { ...roundCorners('sm'), flex: 1, maxWidth: '24%' },
 });

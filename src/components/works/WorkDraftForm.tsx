@@ -8,6 +8,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useWorkText } from '@/hooks/useWorks';
 import { WORK_LIMITS, type Work } from '@/lib/works/work';
 
+import { PageBody } from '../lesson/PageBody';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
@@ -89,6 +90,11 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
               onChangeText={(caption) => text.updateValue({ caption })}
             />
           </Section>
+          {lesson.exercise.kind === 'work' && (
+            <Section title={lesson.exercise.title[language]}>
+              <PageBody variant="note" body={lesson.exercise.instructions} terms={lesson.terms} />
+            </Section>
+          )}
         </ScrollContent>
         <Footer>
           <SaveErrorBanner autosave={text} />

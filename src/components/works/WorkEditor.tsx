@@ -3,7 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCreateVersion } from '@/hooks/useWorks';
 import { showErrorToast } from '@/lib/state/toastStore';
-import { findVersionError, getWorkTitle, hasUnsavedChanges, willPruneOldestVersion, type Work } from '@/lib/works/work';
+import {
+  findTitleError,
+  findVersionError,
+  getWorkTitle,
+  hasUnsavedChanges,
+  willPruneOldestVersion,
+  type Work,
+} from '@/lib/works/work';
 
 import { PruneSheet } from './PruneSheet';
 import { SaveBeforeExportSheet } from './SaveBeforeExportSheet';
@@ -35,6 +42,17 @@ export function WorkEditor({ lesson, work }: WorkScreenProps): ReactNode {
     else saveVersion();
   }
 
+  function requestExport(editedWork: Work): void {
+    const error = findTitleError(editedWork);
+    if (error) showErrorToast(error);
+    else setSheet({ name: hasUnsavedChanges(editedWork) ? 'saveBeforeExport' : 'export' });
+  }
+
+  function saveAndExport(): void {
+    closeSheet();
+    requestSave(work, openExportSheet);
+  }
+
   return (
     <>
       {/* Restoring a version replaces the caption, so each version remounts the uncontrolled fields. */}
@@ -44,16 +62,11 @@ export function WorkEditor({ lesson, work }: WorkScreenProps): ReactNode {
         work={work}
         isSaving={createVersion.isPending}
         onSave={requestSave}
-        onExport={(editedWork) => setSheet({ name: hasUnsavedChanges(editedWork) ? 'saveBeforeExport' : 'export' })}
+        onExport={requestExport}
       />
       {sheet?.name === 'prune' && <PruneSheet onConfirm={sheet.onConfirm} onClose={closeSheet} />}
       {sheet?.name === 'saveBeforeExport' && (
-        <SaveBeforeExportSheet
-          work={work}
-          onSave={() => requestSave(work, openExportSheet)}
-          onSkip={openExportSheet}
-          onClose={closeSheet}
-        />
+        <SaveBeforeExportSheet work={work} onSave={saveAndExport} onSkip={openExportSheet} onClose={closeSheet} />
       )}
       {sheet?.name === 'export' && work.currentVersion && (
         <WorkExportSheet

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useWork } from '@/hooks/useWorks';
 import { hasUnsavedChanges } from '@/lib/works/work';
@@ -16,7 +17,9 @@ export function WorkExercise({ lessonId }: { lessonId: string }): ReactNode {
     <QueryView query={workQuery}>
       {(work) =>
         work.currentVersion || hasUnsavedChanges(work) ? (
-          <LessonWorkCard work={work} />
+          <View>
+            <LessonWorkCard work={work} />
+          </View>
         ) : (
           <Button
             variant="tonal"

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useShareFile } from '@/hooks/useShareFile';
 import { useWorkExport } from '@/hooks/useWorkExport';
 import type { WorkVersion } from '@/lib/works/work';
 
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { ActionList } from '../ui/ActionList';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -25,6 +23,17 @@ export function WorkExportSheet({ title, version, onClose }: WorkExportSheetProp
   const sharePdf = useShareFile('application/pdf');
   const total = version.images.length;
 
+  function exportPdf(): void {
+    createPdf.mutate(undefined, {
+      onSuccess: (path) => sharePdf.mutate(path, { onSettled: onClose }),
+      onError: onClose,
+    });
+  }
+
+  function exportImageSet(): void {
+    saveImages.mutate(undefined, { onSettled: (result) => result?.status !== 'denied' && onClose() });
+  }
+
   if (sharePdf.isPending) return null;
   if (saveImages.data?.status === 'denied') return <ShareImagesSheet images={version.images} onClose={onClose} />;
   return (
@@ -35,28 +44,17 @@ export function WorkExportSheet({ title, version, onClose }: WorkExportSheetProp
           <Text variant="caption">{t('works.imageCount', { number: processedImageCount, total })}</Text>
         </>
       ) : (
-        <View>
-          <ListRow
-            title={t('works.pdf')}
-            description={t('works.pdfDescription')}
-            leading={<Icon name="file-text" />}
-            onPress={() =>
-              createPdf.mutate(undefined, {
-                onSuccess: (path) => sharePdf.mutate(path, { onSettled: onClose }),
-                onError: onClose,
-              })
-            }
-          />
-          <ListRow
-            title={t('works.imageSet')}
-            description={t('works.imageSetDescription')}
-            leading={<Icon name="image" />}
-            hasDivider={false}
-            onPress={() =>
-              saveImages.mutate(undefined, { onSettled: (result) => result?.status !== 'denied' && onClose() })
-            }
-          />
-        </View>
+        <ActionList
+          actions={[
+            { title: t('works.pdf'), description: t('works.pdfDescription'), icon: 'file-text', onPress: exportPdf },
+            {
+              title: t('works.imageSet'),
+              description: t('works.imageSetDescription'),
+              icon: 'image',
+              onPress: exportImageSet,
+            },
+          ]}
+        />
       )}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import type { Lesson } from '@/lib/catalogue/schemas/lesson';
 import type { Work } from '@/lib/works/work';
 
 import { LessonAccessGate } from '../lesson/LessonAccessGate';
-import { QueryView } from '../ui/QueryView';
+import { ScreenLoader } from '../ui/ScreenLoader';
 
 export interface WorkScreenProps {
   lesson: Lesson;
@@ -20,7 +20,9 @@ export function WorkLoader({ component: Component }: { component: ComponentType<
   return (
     <LessonAccessGate lessonId={lessonId}>
       {({ lesson }) => (
-        <QueryView query={workQuery}>{(work) => <Component key={lessonId} lesson={lesson} work={work} />}</QueryView>
+        <ScreenLoader query={workQuery}>
+          {(work) => <Component key={lessonId} lesson={lesson} work={work} />}
+        </ScreenLoader>
       )}
     </LessonAccessGate>
   );

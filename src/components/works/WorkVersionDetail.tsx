@@ -17,9 +17,9 @@ import { PhotoViewer } from '../media/PhotoViewer';
 import { StoredImage } from '../media/StoredImage';
 import { Footer } from '../ui/Footer';
 import { NotFoundView } from '../ui/NotFoundView';
-import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScreenLoader } from '../ui/ScreenLoader';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SplitLayout } from '../ui/SplitLayout';
 import { Text } from '../ui/Text';
@@ -49,7 +49,7 @@ export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode 
   const number = Number(useLocalSearchParams<{ number: string }>().number);
   const versionsQuery = useWorkVersions(lesson.id);
   const version = versionsQuery.data?.find((candidate) => candidate.number === number);
-  if (!version) return <QueryView query={versionsQuery}>{() => <NotFoundView />}</QueryView>;
+  if (!version) return <ScreenLoader query={versionsQuery}>{() => <NotFoundView />}</ScreenLoader>;
   const images = version.images.map((image, index) => (
     <VersionImage
       key={image.path}
@@ -68,7 +68,11 @@ export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode 
         <ScrollContent>
           <View style={{ gap: spacing.xs }}>
             <Text variant="overline">
-              {joinDetails(t('works.version', { number }), formatDate(version.createdAt, language, 'full'))}
+              {joinDetails(
+                t('works.version', { number }),
+                formatDate(version.createdAt, language, 'full'),
+                version.id === work.currentVersion?.id && t('works.current'),
+              )}
             </Text>
             <Text role="heading" variant="title">
               {getWorkTitle(work.title, lesson, language)}

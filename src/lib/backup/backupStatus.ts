@@ -3,6 +3,7 @@ import type { SqlExecutor } from '@/services/sqlConnection';
 
 import { getSettings } from '../settings/settings';
 import type { BackupCounts } from './manifest';
+import { BACKUP_TABLES } from './tables';
 
 const REMINDER_ENTRY_COUNT = 20;
 const SIZE_SAMPLE_COUNT = 200;
@@ -14,6 +15,13 @@ export async function countStoredRows(executor: SqlExecutor): Promise<BackupCoun
             (SELECT count(*) FROM works) AS works`,
   );
   return counts;
+}
+
+/** True if a restore would replace any row, including the drafts and progress that BackupCounts omits. */
+export async function hasStoredData(executor: SqlExecutor): Promise<boolean> {
+  const selections = BACKUP_TABLES.map(({ name }) => `SELECT 1 FROM ${name}`);
+  const rows = await executor.getRows(`${selections.join(' UNION ALL ')} LIMIT 1`);
+  return rows.length > 0;
 }
 
 /** Extrapolates the media size in bytes from a sample. Names are random UUIDs, so the first in order are unbiased. */

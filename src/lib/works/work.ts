@@ -52,12 +52,17 @@ export function willPruneOldestVersion(work: Work): boolean {
   return work.versionCount >= WORK_LIMITS.versionCount;
 }
 
+/** Returns the reason why the title prevents a save or an export, or null if it does not. */
+export function findTitleError({ title }: Work): AppError | null {
+  if (countCodePoints(title) <= WORK_LIMITS.titleLength) return null;
+  return new AppError('works.titleTooLong', `title exceeds ${WORK_LIMITS.titleLength} code points`);
+}
+
 /** Returns the reason why `content` cannot become the next version of `work`, or null if it can. */
 export function findVersionError(work: Work, content: WorkContent): AppError | null {
   if (content.images.length === 0) return new AppError('works.noImages', 'A version needs at least 1 image');
-  if (countCodePoints(work.title) > WORK_LIMITS.titleLength) {
-    return new AppError('works.titleTooLong', `title exceeds ${WORK_LIMITS.titleLength} code points`);
-  }
+  const titleError = findTitleError(work);
+  if (titleError) return titleError;
   if (countCodePoints(content.caption) > WORK_LIMITS.captionLength) {
     return new AppError('works.captionTooLong', `caption exceeds ${WORK_LIMITS.captionLength} code points`);
   }

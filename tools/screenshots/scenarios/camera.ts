@@ -62,6 +62,28 @@ export default [
     },
   },
   {
+    name: 'camera-from-picker',
+    path: '/work/general-v1-day-3',
+    async run(app, captureScreen) {
+      const { t } = app;
+      await app.pressButton(t('media.addPhotos'));
+      await app.pressButton(new RegExp(`^${t('media.stampCamera')}`));
+      await app.setFault('unreadableImage', true);
+      await app.pressButton(t('camera.import'));
+      await app.page.getByText(t('media.unreadableImage')).waitFor();
+      await captureScreen('unreadable-import');
+      await app.setFault('unreadableImage', false);
+      await app.pressButton(t('camera.allowCamera'));
+      await captureScreen('live');
+      await takePhoto(app);
+      await captureScreen('review');
+      await app.pressButton(t('camera.saveToJournal'));
+      await app.pressButton(t('journal.save'));
+      await app.page.getByRole('button', { name: t('works.image', { number: 1, total: 1 }) }).waitFor();
+      await captureScreen('added');
+    },
+  },
+  {
     name: 'camera-draft',
     path: '/camera',
     actions: ['leaveJournalDraft'],
@@ -70,6 +92,12 @@ export default [
       await captureScreen('camera');
       await app.pressControl('tab', app.t('common.journalTab'));
       await captureScreen('journal');
+      await app.pressControl('tab', app.t('common.cameraTab'));
+      await takePhoto(app);
+      await app.pressButton(app.t('camera.saveToJournal'));
+      await app.pressButton(app.t('common.close'));
+      await app.pressButton(app.t('camera.retake'));
+      await captureScreen('confirm-retake');
     },
   },
 ] satisfies Scenario[];

@@ -54,6 +54,29 @@ export default [
     },
   },
   {
+    name: 'journal-failures',
+    path: '/journal',
+    actions: ['leaveJournalDraft'],
+    async run(app, captureScreen) {
+      const { page, t } = app;
+      await app.pressButton(new RegExp(t('journal.continueDraft')));
+      await app.setFault('databaseWrite', true);
+      await page.getByRole('textbox', { name: t('journal.note') }).fill('The shadow is longer than the branch.');
+      await captureScreen('autosave');
+      await app.pressButton(t('common.close'));
+      await captureScreen('leave-unsaved');
+      await app.pressButton(t('common.cancel'));
+      await app.setFault('databaseWrite', false);
+      await app.pressButton(t('journal.save'));
+      await app.pressControl('radio', t('journal.favourites'));
+      await captureScreen('no-favourites');
+      await app.pressControl('radio', t('common.all'));
+      await app.setFault('databaseRead', true);
+      await app.pressButton(/^The shadow/);
+      await captureScreen('load');
+    },
+  },
+  {
     name: 'journal-lesson-photos',
     path: '/lesson/general-v1-day-1/record',
     actions: ['completeTwoDays', 'fillJournal'],

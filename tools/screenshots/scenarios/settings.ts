@@ -9,7 +9,7 @@ async function pickBackupFile(app: AppPage, filePath: string): Promise<void> {
   await fileChooser.setFiles(filePath);
   await app.page
     .getByRole('button', { name: app.t('common.done') })
-    .or(app.page.getByText(app.t('backup.replaceTitle')))
+    .or(app.page.getByText(app.t('backup.backupColumn'), { exact: true }))
     .waitFor();
 }
 
@@ -25,6 +25,7 @@ export default [
         app.page.waitForEvent('download'),
         app.pressButton(new RegExp(app.t('backup.backUpNow'))),
       ]);
+      await app.page.getByText(app.t('backup.confirmSavedTitle')).waitFor();
       await captureScreen('confirm-saved');
       await app.pressButton(app.t('backup.saved'));
       await pickBackupFile(app, __filename);
@@ -37,6 +38,19 @@ export default [
       await captureScreen('restored');
       await app.pressButton(app.t('settings.credits'));
       await captureScreen('credits');
+    },
+  },
+  {
+    name: 'settings-new-device',
+    path: '/settings',
+    actions: ['becomeMember'],
+    async run(app, captureScreen) {
+      await captureScreen('member');
+      await pickBackupFile(app, require.resolve('../../../tests/release/fixtures/backup-v1.zip'));
+      await captureScreen('confirm-restore');
+      await app.pressButton(app.t('common.close'));
+      await app.pressButton(app.t('settings.privacy'));
+      await captureScreen('privacy');
     },
   },
   {

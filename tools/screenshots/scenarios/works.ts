@@ -34,6 +34,16 @@ export default [
       await captureScreen('no-images');
       await app.pressButton(app.t('works.history'));
       await captureScreen('no-history');
+      await app.pressButton(app.t('common.back'));
+      for (const total of [3, 6, 9]) {
+        await app.pressButton(app.t('media.addPhotos'));
+        await app.pressButton(app.t('media.fromLibrary'));
+        await app.page.getByRole('button', { name: app.t('works.image', { number: total, total }) }).waitFor();
+        await app.pressButton(app.t('works.saveVersion'));
+      }
+      await captureScreen('nine-images');
+      await app.pressButton(app.t('works.history'));
+      await captureScreen('history');
     },
   },
   {

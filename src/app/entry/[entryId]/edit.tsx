@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { CameraOrigin } from '@/components/camera/StampCamera';
 import { EntryEditor } from '@/components/journal/EntryEditor';
-import { NotFoundView } from '@/components/ui/NotFoundView';
-import { QueryView } from '@/components/ui/QueryView';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { goBack } from '@/hooks/navigation';
 import { useInitialDraft } from '@/hooks/useJournalDrafts';
 import { deliverStamp } from '@/lib/state/stampRequest';
@@ -19,24 +18,15 @@ export default function EditEntryScreen(): ReactNode {
 
   function handleSaved(): void {
     if (origin === 'picker') deliverStamp(database, entryId).catch(showErrorToast);
-    if (origin === 'tab') router.dismissTo('/journal');
+    if (origin === 'tab') router.dismissTo({ pathname: '/journal', params: { savedEntryId: entryId } });
     else goBack();
   }
 
   return (
-    <QueryView query={draftQuery}>
-      {(editable) =>
-        editable ? (
-          <EntryEditor
-            key={entryId}
-            initialDraft={editable.draft}
-            isNewEntry={editable.isNewEntry}
-            onSaved={handleSaved}
-          />
-        ) : (
-          <NotFoundView />
-        )
-      }
-    </QueryView>
+    <ScreenLoader query={draftQuery}>
+      {({ draft, isNewEntry }) => (
+        <EntryEditor key={entryId} initialDraft={draft} isNewEntry={isNewEntry} onSaved={handleSaved} />
+      )}
+    </ScreenLoader>
   );
 }

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EntryDetail } from '@/components/journal/EntryDetail';
-import { NotFoundView } from '@/components/ui/NotFoundView';
-import { LoadingView, QueryView } from '@/components/ui/QueryView';
+import { LoadingView } from '@/components/ui/QueryView';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { goBack } from '@/hooks/navigation';
 import { useDeleteEntry, useJournalEntry } from '@/hooks/useJournal';
 
@@ -13,14 +13,8 @@ export default function EntryScreen(): ReactNode {
   const deletion = useDeleteEntry();
   if (deletion.isPending || deletion.isSuccess) return <LoadingView />;
   return (
-    <QueryView query={entryQuery}>
-      {(entry) =>
-        entry ? (
-          <EntryDetail entry={entry} onDelete={() => deletion.mutate(entryId, { onSuccess: goBack })} />
-        ) : (
-          <NotFoundView />
-        )
-      }
-    </QueryView>
+    <ScreenLoader query={entryQuery}>
+      {(entry) => <EntryDetail entry={entry} onDelete={() => deletion.mutate(entryId, { onSuccess: goBack })} />}
+    </ScreenLoader>
   );
 }

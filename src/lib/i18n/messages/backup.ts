@@ -24,15 +24,21 @@ export const backup = {
     zh: '存到安全的地方才算备份完成，最好是在这台设备之外。',
   },
   missingFiles_one: {
-    en: '{{count}} image file was already missing from this device. Everything else is included.',
-    zh: '有 {{count}} 个图片文件在这台设备上已经丢失，其余内容都已包含。',
+    en: '{{count}} image file was already missing when the backup was made. Everything else is included.',
+    zh: '有 {{count}} 个图片文件在备份时已经丢失，其余内容都已包含。',
   },
   missingFiles_other: {
-    en: '{{count}} image files were already missing from this device. Everything else is included.',
-    zh: '有 {{count}} 个图片文件在这台设备上已经丢失，其余内容都已包含。',
+    en: '{{count}} image files were already missing when the backup was made. Everything else is included.',
+    zh: '有 {{count}} 个图片文件在备份时已经丢失，其余内容都已包含。',
   },
   saved: { en: 'Yes, I saved it', zh: '存好了' },
   shareAgain: { en: 'Share it again', zh: '再分享一次' },
+  restoreTitle: { en: 'Restore this backup?', zh: '恢复这份备份？' },
+  restoreMessage: {
+    en: 'The backup of {{date}} is intact. Purchases are not in it: use Restore purchases for those.',
+    zh: '{{date}} 的备份完好。备份里不含已购项目，请另外点“恢复购买”。',
+  },
+  confirmRestore: { en: 'Restore', zh: '恢复' },
   replaceTitle: { en: 'Replace with this backup?', zh: '用这份备份替换？' },
   replaceMessage: {
     en: 'The backup of {{date}} is intact. Restoring it replaces everything you have here, drafts too. Your purchases stay as they are.',

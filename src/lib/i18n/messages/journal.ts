@@ -1,5 +1,4 @@
 export const journal = {
-  settings: { en: 'Settings', zh: '设置' },
   search: { en: 'Search notes and tags', zh: '搜索笔记和标签' },
   favourites: { en: 'Favourites', zh: '收藏' },
   favourite: { en: 'Favourite', zh: '收藏这枚邮票' },

@@ -45,6 +45,7 @@ export const media = {
   noPhotosTitle: { en: 'Nothing here yet', zh: '这里还是空的' },
   noJournalPhotos: { en: 'Stamps that you save to your journal will appear here.', zh: '存进手账的邮票会出现在这里。' },
   noLessonPhotos: { en: 'Photos that you keep in lessons will appear here.', zh: '在课程里留下的照片会出现在这里。' },
+  changeSource: { en: 'Choose from elsewhere', zh: '从别处选' },
   photoNumber: { en: 'Photo {{number}}', zh: '第 {{number}} 张照片' },
   cameraDeniedTitle: { en: 'The camera is switched off', zh: '相机权限没有打开' },
   cameraDeniedMessage: {

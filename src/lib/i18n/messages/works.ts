@@ -47,6 +47,7 @@ export const works = {
   export: { en: 'Export', zh: '导出' },
   exportTitle: { en: 'Export version {{number}}', zh: '导出第 {{number}} 版' },
   saveFirstTitle: { en: 'Save your changes first?', zh: '先保存修改？' },
+  saveFirstMessage: { en: 'An export is made from a saved version.', zh: '导出的是已保存的版本。' },
   saveAndExport: { en: 'Save a version and export it', zh: '保存为新版本并导出' },
   exportSaved: { en: 'Export version {{number}} without them', zh: '不含修改，导出第 {{number}} 版' },
   pdf: { en: 'PDF', zh: 'PDF' },
