@@ -29,6 +29,7 @@ def add_pattern(tree: NodeTree, pattern: dict) -> tuple:
     """Return the pattern's colour mix factor and its bump normal, which is None without a bumpDepth."""
     is_box = pattern.get("projection", "box") == "box"
     coordinates = add_node(tree, "TexCoord").outputs["Object" if is_box else "UV"]
+    # Each instance shows another part of the tile. Blender derives Random from the object name, here its index.
     offset = None if pattern.get("projection") == "uv" else add_node(tree, "ObjectInfo").outputs["Random"]
     vector = add_output(tree, "VectorMath", coordinates, [1 / pattern["size"]] * 3, offset, operation="MULTIPLY_ADD")
     image = bpy.data.images.load(pattern["path"], check_existing=True)

@@ -11,14 +11,13 @@ import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
-import { createGroup, createMesh, placeInstances, placeNode } from '../../scene/nodes';
+import { createGroup, createMesh, placeNode, repeatNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { getGridPoints } from '../../scene/points';
 import { createCylinder, createHoop } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 
 function createParasolRowsScene(): Scene {
-  const parasol = createParasol('#d9512e');
+  const parasolRow = repeatNode(createParasol('#d9512e'), 4, [3.2, 0, 0]);
   const shore = createSurfaceGeometry((u, v) => [(u - 0.5) * 20, (v - 0.5) * 25, 0], [260, 520]);
   const getSeaColor = createGradient('#a9d6c4', '#4fb0b0', '#26869f', '#1c6488');
   const geometry = paintGeometry(shore, ([x, y]) => {
@@ -31,7 +30,7 @@ function createParasolRowsScene(): Scene {
   return {
     nodes: [
       createMesh(geometry, { ...createMatte('#ffffff'), hasVertexColors: true }),
-      placeNode(placeInstances(parasol, getGridPoints([4, 2], [3.2, 3.7])), [-2.6, -6.45, 0]),
+      placeNode(repeatNode(parasolRow, 2, [0, -3.7, 0]), [-7.4, -4.6, 0]),
       placeNode(createRowingBoat('#f4efe4'), [5.6, 7.6, 0.15], 35, 0.8),
       createSun({ direction: [-0.5, 0.3, 1], strength: 1.05 }),
     ],

@@ -11,7 +11,7 @@ import { createVessel } from '../../props/vessels';
 import { createLevelCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createPaint } from '../../scene/materials';
-import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
+import { createGroup, placeNode } from '../../scene/nodes';
 import type { Scene } from '../../scene/types';
 import { createBedroom } from './furnishings';
 import { FURNITURE_OAK, OCHRE_WOOL, RUST_WOOL } from './materials';
@@ -43,10 +43,12 @@ function createBlanketScene(blanketWidth: number): Scene {
 
 function createGreenWallScene(): Scene {
   const bookColors = mapRange(9, (index) => ['#e6dcc6', '#c9a878', '#f0ebe0'][index % 3]);
+  const shelf = createWallShelf(1, FURNITURE_OAK);
   const shelves = [
-    repeatNode(placeNode(createWallShelf(1, FURNITURE_OAK), [0, 0, 1.2]), 2, [0, 0, 0.36]),
+    placeNode(shelf, [0, 0, 1.2]),
     placeNode(createBookRow(bookColors, 1), [0.16, -0.1, 1.2]),
     placeNode(createVessel('moonJar', createGlaze('#ece4d2')), [-0.25, -0.11, 1.2]),
+    placeNode(shelf, [0, 0, 1.56]),
     placeNode(createBookRow(bookColors, 2), [-0.44, -0.1, 1.56]),
     placeNode(createVessel('budVase', createGlaze('#e04a28')), [0.28, -0.11, 1.56]),
   ];

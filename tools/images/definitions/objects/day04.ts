@@ -3,7 +3,7 @@ import { createStool } from '../../props/stools';
 import { defineScene } from '../../scene/defineScene';
 import { createWood } from '../../scene/materials';
 import { createGroup, placeInstances, repeatRadially, rotateNode } from '../../scene/nodes';
-import { getGridPoints } from '../../scene/points';
+import { parsePoints3 } from '../../scene/points';
 import { createBox } from '../../scene/primitives';
 import type { GroupNode, Scene } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
@@ -21,6 +21,7 @@ function createStoolScene(): Scene {
 
 function createStepStoolScene(bevelRadius: number): Scene {
   const wood = createWood('#dba868', 0.4);
+  const legPositions = parsePoints3('-105,55,0 105,55,0 -105,-55,0 105,-55,0', 'mm');
   const stool = createGroup([
     // The scale triples the seat's corner radius in plan.
     createBox([0.12, 0.08, 0.056], createWood(wood.color, 0.16), {
@@ -28,7 +29,7 @@ function createStepStoolScene(bevelRadius: number): Scene {
       scale: [3, 3, 1],
       bevelRadius,
     }),
-    placeInstances(createBox([0.056, 0.056, 0.25], wood, { bevelRadius }), getGridPoints([2, 2], [0.21, 0.11])),
+    placeInstances(createBox([0.056, 0.056, 0.25], wood, { bevelRadius }), legPositions),
   ]);
   return createStillLifeScene([createFloorBackdrop('#35506e', '#d9cdb8', 0.28), rotateNode(stool, -30)], {
     target: [0, 0, 0.16],
