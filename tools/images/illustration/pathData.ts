@@ -1,4 +1,5 @@
-import { getAngle, getDistance, getPointAtAngle, type Point } from './points';
+import { getPointAtAngle, type Point } from './points';
+import { createBezierSegments } from './splines';
 
 export function formatPoint([x, y]: Point): string {
   return `${Number(x.toFixed(1))} ${Number(y.toFixed(1))}`;
@@ -33,19 +34,14 @@ export function createLeafPath(base: Point, { length, width, angle }: LeafShape)
   return `M${formatPoint(base)}Q${left} ${tip}Q${right} ${formatPoint(base)}Z`;
 }
 
-function createCurveSegments(points: readonly Point[]): string {
-  const tangents = points.map((point, index) => getAngle(points[index - 1] ?? point, points[index + 1] ?? point));
-  const segments = points.slice(1).map((end, index) => {
-    const start = points[index];
-    const handleLength = getDistance(start, end) / 3;
-    const startHandle = getPointAtAngle(start, handleLength, tangents[index]);
-    const endHandle = getPointAtAngle(end, -handleLength, tangents[index + 1]);
-    return `C${[startHandle, endHandle, end].map(formatPoint).join(' ')}`;
-  });
-  return formatPoint(points[0]) + segments.join('');
+function formatCurve(points: readonly Point[]): string {
+  const commands = createBezierSegments(points).map(
+    ([, ...controlPoints]) => `C${controlPoints.map(formatPoint).join(' ')}`,
+  );
+  return formatPoint(points[0]) + commands.join('');
 }
 
 /** An open path that passes smoothly through the points of each curve, with a corner between curves. */
 export function createCurvePath(...curves: (readonly Point[])[]): string {
-  return `M${curves.map(createCurveSegments).join('L')}`;
+  return `M${curves.map(formatCurve).join('L')}`;
 }

@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { getPolarPoint } from '../scene/points';
+import { getPolarPoint, parsePoints2 } from '../scene/points';
 
 export type Point = readonly [x: number, y: number];
 
@@ -20,4 +20,14 @@ export function getDistance(start: Point, end: Point): number {
 
 export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
   return [MathUtils.lerp(start[0], end[0], fraction), MathUtils.lerp(start[1], end[1], fraction)];
+}
+
+/** Parses "x,y x,y …" and leaves the values unscaled. */
+export function parsePoints(pointList: string): Point[] {
+  return parsePoints2(pointList, 'm');
+}
+
+/** Rotates [x, y] clockwise by `angle` degrees and then translates it by `origin`. */
+export function placePoint([x, y]: Point, origin: Point, angle: number): Point {
+  return getPointAtAngle(getPointAtAngle(origin, x, angle), y, angle + 90);
 }

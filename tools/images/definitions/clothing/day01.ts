@@ -1,21 +1,25 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
-import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { createKnit, createTwill } from '../../illustration/fashion/fabric';
-import { defineFashionPlate, getFigurePlacement } from '../../illustration/fashion/fashionPlate';
-import { drawFigure, type Figure } from '../../illustration/fashion/figure';
+import { defineFashionPlate, drawFigureRow } from '../../illustration/fashion/fashionPlate';
+import type { Figure } from '../../illustration/fashion/figure';
 import { createKnotButtonJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { mirrorPose } from '../../illustration/fashion/pose';
+import { POSES } from '../../illustration/fashion/poses';
 import { createBoots, createLoafers, createTrainers } from '../../illustration/fashion/shoes';
+import { createSkirt } from '../../illustration/fashion/skirts';
 import { createJumper, createTShirt } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { drawFilledShapes } from '../../illustration/filledShape';
 import { fillPlate } from '../../illustration/plates/definePlate';
 import { drawSvg } from '../../illustration/svg';
-import { LESSON_IMAGE_SIZE } from '../../imageDefinition';
 import { CLOTH, WALLS } from './palette';
 
 const THREE_OUTLINES: Figure[] = [
   {
-    body: { ...PEOPLE.tallMan, pose: 'standing' },
+    person: PEOPLE.tallMan,
+    pose: { ...POSES.turned, leftArm: ARM_POSES.hanging },
     outfit: [
       createLoafers(CLOTH.brown),
       createTrousers(CLOTH.charcoal),
@@ -24,7 +28,8 @@ const THREE_OUTLINES: Figure[] = [
     ],
   },
   {
-    body: PEOPLE.slimWoman,
+    person: PEOPLE.slimWoman,
+    pose: POSES.contrapposto,
     outfit: [
       createBoots(CLOTH.brown),
       createTShirt(CLOTH.white, { hemY: 450, ease: 3, isTucked: true, sleeveLength: 0.75 }),
@@ -32,7 +37,8 @@ const THREE_OUTLINES: Figure[] = [
     ],
   },
   {
-    body: PEOPLE.olderWoman,
+    person: PEOPLE.olderWoman,
+    pose: mirrorPose(POSES.relaxed),
     outfit: [
       createLoafers(CLOTH.charcoal),
       createTrousers(CLOTH.charcoal, { cut: 'tapered', length: 0.94 }),
@@ -42,16 +48,13 @@ const THREE_OUTLINES: Figure[] = [
 ];
 
 function drawSolidOutlines(): string {
-  const figures = THREE_OUTLINES.map((figure, index) => {
-    const { feet, scale } = getFigurePlacement(index, THREE_OUTLINES.length, LESSON_IMAGE_SIZE);
-    return drawFigure(figure, feet, scale);
-  });
-  return `${drawFilledShapes([fillPlate(WALLS.cream)])}<g style="filter: brightness(0) invert(0.16)">${figures.join('')}</g>`;
+  return `${drawFilledShapes([fillPlate(WALLS.cream)])}<g style="filter: brightness(0) invert(0.16)">${drawFigureRow(THREE_OUTLINES)}</g>`;
 }
 
 function createCamelCoatOutfit(isBelted: boolean): Figure {
   return {
-    body: { ...PEOPLE.curvyWoman, pose: 'handsOnHips' },
+    person: PEOPLE.curvyWoman,
+    pose: { ...POSES.contrapposto, leftArm: ARM_POSES.onHip },
     outfit: [
       createBoots(CLOTH.brown),
       createTrousers(CLOTH.charcoal, { cut: 'tapered', length: 0.95 }),
@@ -67,14 +70,31 @@ const TROUSER_PLATES = (['tapered', 'straight', 'wide'] as const).map((cut) => {
     createTrousers(CLOTH.forest, { cut, waistY: 460 }),
     createJumper(createKnit(CLOTH.cream), { hemY: 510, ease: 10 }),
   ];
-  return defineFashionPlate(`clothing_01_${cut}`, [{ body: PEOPLE.youngAdult, outfit }], {
-    color: WALLS.clay,
-    motif: 'sunPatch',
-  });
+  return defineFashionPlate(
+    `clothing_01_${cut}`,
+    [
+      {
+        person: PEOPLE.youngAdult,
+        pose: mirrorPose({ ...POSES.contrapposto, leftArm: ARM_POSES.inPocket, rightArm: ARM_POSES.inPocket }),
+        outfit,
+      },
+    ],
+    {
+      color: WALLS.clay,
+      motif: 'sunPatch',
+    },
+  );
 });
 
 const BOXY_OUTFIT: Figure = {
-  body: PEOPLE.broadMan,
+  person: PEOPLE.broadMan,
+  pose: {
+    ...POSES.approaching,
+    // The lesson describes the hem and the fastenings as level.
+    torso: { ...POSES.approaching.torso, shoulderSlope: -0.02, hipSlope: 0.015 },
+    leftArm: ARM_POSES.hanging,
+    rightArm: ARM_POSES.hangingBehind,
+  },
   outfit: [
     createLoafers(CLOTH.charcoal),
     createTrousers(CLOTH.sand, { cut: 'tapered', length: 0.97 }),

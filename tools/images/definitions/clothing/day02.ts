@@ -1,13 +1,18 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { LEVELS } from '../../illustration/fashion/body';
-import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
 import { createKnit } from '../../illustration/fashion/fabric';
 import { defineFashionPlate, drawFashionPlate, getFigurePlacement } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
+import { createPaperCup } from '../../illustration/fashion/heldItems';
 import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { mirrorPose } from '../../illustration/fashion/pose';
+import { POSES } from '../../illustration/fashion/poses';
 import { createBoots, createLoafers, createSocks } from '../../illustration/fashion/shoes';
+import { createSkirt } from '../../illustration/fashion/skirts';
 import { createJumper, createShirt, createTShirt } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { drawFilledShapes, fillPath } from '../../illustration/filledShape';
 import { createRectanglePath } from '../../illustration/pathData';
 import { drawSvg } from '../../illustration/svg';
@@ -18,7 +23,8 @@ const JUMPER_HEM_Y = 478;
 const SKIRT_HEM_Y = 1020;
 
 const THIRDS_OUTFIT: Figure = {
-  body: PEOPLE.olderWoman,
+  person: PEOPLE.olderWoman,
+  pose: { ...POSES.turned, leftArm: ARM_POSES.onHip, rightArm: ARM_POSES.behindBack },
   outfit: [
     createBoots(CLOTH.brown),
     createSkirt(CLOTH.forest, { hemY: SKIRT_HEM_Y, flare: 50, isPleated: true }),
@@ -29,7 +35,7 @@ const THIRDS_OUTFIT: Figure = {
 function drawMeasuredOutfit(): string {
   const { feet, scale } = getFigurePlacement(0, 1, LESSON_IMAGE_SIZE);
   const [top, middle, bottom] = [LEVELS.shoulder - 8, JUMPER_HEM_Y + 4, SKIRT_HEM_Y + 16].map(
-    (level) => feet[1] - (LEVELS.sole - level) * scale * THIRDS_OUTFIT.body.heightScale,
+    (level) => feet[1] - (LEVELS.sole - level) * scale * THIRDS_OUTFIT.person.heightScale,
   );
   const bars = [
     fillPath(createRectanglePath(930, top, 30, middle - top - 4), CLOTH.rust),
@@ -42,8 +48,14 @@ function createShirtOutfit(isTucked: boolean): Figure {
   const shirt = createShirt(CLOTH.white, { hemY: isTucked ? 455 : 635, isTucked, sleeveLength: 0.72 });
   const trousers = createTrousers(CLOTH.navy, { waistY: 445, hasTurnUps: true });
   return {
-    body: { ...PEOPLE.tallMan, pose: 'standing' },
-    outfit: [createLoafers(CLOTH.brown), ...(isTucked ? [shirt, trousers] : [trousers, shirt])],
+    person: PEOPLE.tallMan,
+    pose: {
+      ...POSES.turned,
+      head: { view: 'threeQuarter', direction: 1, tilt: 9, gaze: 'down' },
+      leftArm: ARM_POSES.hanging,
+      rightArm: ARM_POSES.holdingOut,
+    },
+    outfit: [createLoafers(CLOTH.brown), ...(isTucked ? [shirt, trousers] : [trousers, shirt]), createPaperCup()],
   };
 }
 
@@ -54,14 +66,15 @@ const JACKET_PLATES = Object.entries({ waist: 455, hip: 610, thigh: 750, calf: 9
     createTrousers(CLOTH.charcoal),
     createChoreJacket(CLOTH.mustard, { hemY, gap: 22, flare: (hemY - 455) * 0.06 }),
   ];
-  return defineFashionPlate(`clothing_02_${name}`, [{ body: PEOPLE.slimWoman, outfit }], {
+  return defineFashionPlate(`clothing_02_${name}`, [{ person: PEOPLE.slimWoman, pose: POSES.walking, outfit }], {
     color: WALLS.blue,
     motif: 'arch',
   });
 });
 
 const LONG_COAT_OUTFIT: Figure = {
-  body: PEOPLE.youngAdult,
+  person: PEOPLE.youngAdult,
+  pose: mirrorPose(POSES.crossedAnkles),
   outfit: [
     createSocks(CLOTH.mustard),
     createLoafers(CLOTH.brown),

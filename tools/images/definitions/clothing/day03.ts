@@ -1,4 +1,4 @@
-import { createTrousers } from '../../illustration/fashion/bottoms';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { createKnit, createTwill } from '../../illustration/fashion/fabric';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
@@ -6,20 +6,24 @@ import { defineFlatLay, type FlatLayItem } from '../../illustration/fashion/flat
 import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import { defineOutfitOverlay } from '../../illustration/fashion/outfitOverlay';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { mirrorPose } from '../../illustration/fashion/pose';
+import { POSES } from '../../illustration/fashion/poses';
 import { createLoafers, createTrainers } from '../../illustration/fashion/shoes';
 import { createJumper, createShirt, createTShirt } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { CLOTH, WALLS } from './palette';
 
 const FOUR_TOPS: FlatLayItem[] = [
-  [createShirt(CLOTH.white, { hemY: 580 }), 290, 360, -3],
-  [createJumper(createKnit(CLOTH.mustard), { hemY: 560 }), 790, 360, 3],
-  [createJumper(CLOTH.rust, { hemY: 560, hasRollNeck: true }), 290, 980, 2],
-  [createChoreJacket(createTwill('#1c263d'), { hemY: 580, gap: 0 }), 790, 985, -2],
+  { garment: createShirt(CLOTH.white, { hemY: 580 }), center: [290, 360], rotation: -3 },
+  { garment: createJumper(createKnit(CLOTH.mustard), { hemY: 560 }), center: [790, 360], rotation: 3 },
+  { garment: createJumper(CLOTH.rust, { hemY: 560, hasRollNeck: true }), center: [290, 980], rotation: 2 },
+  { garment: createChoreJacket(createTwill('#1c263d'), { hemY: 580, gap: 0 }), center: [790, 985], rotation: -2 },
 ];
 
 function createTwoToneOutfit(topColor: string, trouserColor: string): Figure {
   return {
-    body: PEOPLE.broadMan,
+    person: PEOPLE.broadMan,
+    pose: mirrorPose(POSES.walking),
     outfit: [
       createLoafers(CLOTH.brown),
       createTrousers(trouserColor),
@@ -30,7 +34,8 @@ function createTwoToneOutfit(topColor: string, trouserColor: string): Figure {
 
 function createSuitOutfit([jacketColor, topColor, trouserColor]: string[]): Figure {
   return {
-    body: PEOPLE.curvyWoman,
+    person: PEOPLE.curvyWoman,
+    pose: mirrorPose(POSES.contrapposto),
     outfit: [
       createLoafers(CLOTH.brown),
       createTShirt(topColor, { hemY: 450, isTucked: true }),
@@ -41,7 +46,8 @@ function createSuitOutfit([jacketColor, topColor, trouserColor]: string[]): Figu
 }
 
 const PALE_COLUMN_OUTFIT: Figure = {
-  body: PEOPLE.olderWoman,
+  person: PEOPLE.olderWoman,
+  pose: { ...POSES.approaching, leftArm: ARM_POSES.inPocket },
   outfit: [
     createTrainers(CLOTH.white),
     createTrousers(CLOTH.cream),

@@ -1,27 +1,36 @@
-import { createBeret, createHandbag, createScarf } from '../../illustration/fashion/accessories';
-import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
+import { createBeret, createScarf } from '../../illustration/fashion/accessories';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { createFloralPrint, createKnit, createStripes, createTwill } from '../../illustration/fashion/fabric';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
 import { defineFlatLay, type FlatLayItem } from '../../illustration/fashion/flatLay';
+import { createHandbag } from '../../illustration/fashion/heldItems';
 import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import { defineOutfitOverlay } from '../../illustration/fashion/outfitOverlay';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { POSES } from '../../illustration/fashion/poses';
 import { createLoafers, createSocks } from '../../illustration/fashion/shoes';
+import { createSkirt } from '../../illustration/fashion/skirts';
 import { createJumper, createTShirt } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { CLOTH, WALLS } from './palette';
 
 const RUST_ECHOES: FlatLayItem[] = [
-  [createTrousers(createTwill(CLOTH.navy), { hasTurnUps: true }), 790, 520, -3],
-  [createTShirt(createStripes(CLOTH.white, CLOTH.rust, 24), { hemY: 560, sleeveLength: 0.95 }), 310, 370, 3],
-  [createHandbag(CLOTH.rust), 290, 900, -6],
-  [createLoafers(CLOTH.rust), 720, 1140, 10],
-  [createBeret(CLOTH.navy), 410, 1190, 8],
+  { garment: createTrousers(createTwill(CLOTH.navy), { hasTurnUps: true }), center: [790, 520], rotation: -3 },
+  {
+    garment: createTShirt(createStripes(CLOTH.white, CLOTH.rust, 24), { hemY: 560, sleeveLength: 0.95 }),
+    center: [310, 370],
+    rotation: 3,
+  },
+  { garment: createHandbag(CLOTH.rust), center: [290, 900], rotation: -6 },
+  { garment: createLoafers(CLOTH.rust), center: [720, 1140], rotation: 10 },
+  { garment: createBeret(CLOTH.navy), center: [410, 1190], rotation: 8 },
 ];
 
 function createBeretOutfit(beretColor: string, bagColor: string, sockColor: string): Figure {
   return {
-    body: PEOPLE.slimWoman,
+    person: PEOPLE.slimWoman,
+    pose: { ...POSES.walking, leftArm: ARM_POSES.carrying },
     outfit: [
       createSocks(sockColor),
       createLoafers(CLOTH.charcoal),
@@ -36,7 +45,8 @@ function createBeretOutfit(beretColor: string, bagColor: string, sockColor: stri
 
 function createScarfAndSocksOutfit(color: string): Figure {
   return {
-    body: PEOPLE.tallMan,
+    person: PEOPLE.tallMan,
+    pose: { ...POSES.crossedAnkles, leftArm: ARM_POSES.carrying, rightArm: ARM_POSES.onHip },
     outfit: [
       createSocks(color),
       createLoafers(CLOTH.brown),
@@ -50,7 +60,8 @@ function createScarfAndSocksOutfit(color: string): Figure {
 }
 
 const PRINT_OUTFIT: Figure = {
-  body: PEOPLE.curvyWoman,
+  person: PEOPLE.curvyWoman,
+  pose: { ...POSES.approaching, rightArm: ARM_POSES.onHip },
   outfit: [
     createLoafers(CLOTH.forest),
     createSkirt(createFloralPrint(CLOTH.forest, CLOTH.cream, CLOTH.mustard, 132), { hemY: 960, flare: 60 }),

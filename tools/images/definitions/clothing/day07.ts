@@ -1,5 +1,5 @@
 import { createScarf } from '../../illustration/fashion/accessories';
-import { createSkirt, createTrousers } from '../../illustration/fashion/bottoms';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { createKnit, createStripes, createTwill } from '../../illustration/fashion/fabric';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
@@ -7,8 +7,12 @@ import { defineFlatLay, defineGarmentCutout, type FlatLayItem } from '../../illu
 import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import type { Garment } from '../../illustration/fashion/panel';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { mirrorPose, type Pose } from '../../illustration/fashion/pose';
+import { POSES } from '../../illustration/fashion/poses';
 import { createBoots, createLoafers } from '../../illustration/fashion/shoes';
+import { createSkirt } from '../../illustration/fashion/skirts';
 import { createJumper, createShirt, createTShirt } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { CLOTH, WALLS } from './palette';
 
 const BRETON_STRIPES = createStripes(CLOTH.white, CLOTH.navy, 22);
@@ -24,31 +28,36 @@ const SKIRT = createSkirt(CLOTH.sand, { isPleated: true, flare: 56 });
 const LOAFERS = createLoafers(CLOTH.brown);
 
 const WARDROBE: FlatLayItem[] = [
-  [SHIRT, 195, 270, -2],
-  [STRIPED_TOP, 540, 255, 2],
-  [JUMPER, 880, 270, -2],
-  [TROUSERS, 180, 880, 1],
-  [JACKET, 530, 760, -2],
-  [SKIRT, 880, 880, 1],
-  [LOAFERS, 530, 1130, 6],
+  { garment: SHIRT, center: [195, 270], rotation: -2 },
+  { garment: STRIPED_TOP, center: [540, 255], rotation: 2 },
+  { garment: JUMPER, center: [880, 270], rotation: -2 },
+  { garment: TROUSERS, center: [180, 880], rotation: 1 },
+  { garment: JACKET, center: [530, 760], rotation: -2 },
+  { garment: SKIRT, center: [880, 880], rotation: 1 },
+  { garment: LOAFERS, center: [530, 1130], rotation: 6 },
 ];
 
-function dressSlimWoman(...garments: Garment[]): Figure {
-  return { body: PEOPLE.slimWoman, outfit: [LOAFERS, ...garments] };
+function dressSlimWoman(pose: Pose, ...garments: Garment[]): Figure {
+  return { person: PEOPLE.slimWoman, pose, outfit: [LOAFERS, ...garments] };
 }
 
 const THREE_OUTFITS = [
-  dressSlimWoman(createShirt(CLOTH.white, TUCKED), TROUSERS),
-  dressSlimWoman(SKIRT, JUMPER),
-  dressSlimWoman(TROUSERS, STRIPED_TOP, JACKET),
+  dressSlimWoman({ ...POSES.turned, head: POSES.walking.head }, createShirt(CLOTH.white, TUCKED), TROUSERS),
+  dressSlimWoman({ ...POSES.approaching, leftArm: ARM_POSES.hanging }, SKIRT, JUMPER),
+  dressSlimWoman(mirrorPose({ ...POSES.contrapposto, rightArm: ARM_POSES.inPocket }), TROUSERS, STRIPED_TOP, JACKET),
 ];
 
 function createOuterLayerOutfit(outerLayer: Garment): Figure {
-  return { body: PEOPLE.broadMan, outfit: [LOAFERS, createTrousers(CLOTH.navy), STRIPED_TOP, outerLayer] };
+  return {
+    person: PEOPLE.broadMan,
+    pose: { ...POSES.walking, head: POSES.approaching.head },
+    outfit: [LOAFERS, createTrousers(CLOTH.navy), STRIPED_TOP, outerLayer],
+  };
 }
 
 const REVIEW_OUTFIT: Figure = {
-  body: PEOPLE.curvyWoman,
+  person: PEOPLE.curvyWoman,
+  pose: mirrorPose({ ...POSES.walking, head: POSES.relaxed.head }),
   outfit: [
     createBoots(CLOTH.red),
     createTShirt(CLOTH.white, TUCKED),

@@ -1,13 +1,15 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { createScarf } from '../../illustration/fashion/accessories';
-import type { Body } from '../../illustration/fashion/body';
-import { createTrousers } from '../../illustration/fashion/bottoms';
+import type { Person } from '../../illustration/fashion/body';
 import { drawFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
 import { createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
+import type { Pose } from '../../illustration/fashion/pose';
+import { POSES } from '../../illustration/fashion/poses';
 import { createLoafers } from '../../illustration/fashion/shoes';
 import { createJumper } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { fillPath } from '../../illustration/filledShape';
 import { formatOklch } from '../../illustration/oklch';
 import { createRectanglePath } from '../../illustration/pathData';
@@ -56,9 +58,10 @@ function createTwoClothsScene(): Scene {
   };
 }
 
-function createScarfOutfit(body: Body, coatColor: string): Figure {
+function createScarfOutfit(person: Person, pose: Pose, coatColor: string): Figure {
   return {
-    body,
+    person,
+    pose,
     outfit: [
       createLoafers('#3a2c26'),
       createTrousers('#57534f'),
@@ -69,7 +72,10 @@ function createScarfOutfit(body: Body, coatColor: string): Figure {
   };
 }
 
-const SCARF_WEARERS = [createScarfOutfit(PEOPLE.olderWoman, '#c4562f'), createScarfOutfit(PEOPLE.tallMan, '#1f5058')];
+const SCARF_WEARERS = [
+  createScarfOutfit(PEOPLE.olderWoman, POSES.relaxed, '#c4562f'),
+  createScarfOutfit(PEOPLE.tallMan, POSES.crossedAnkles, '#1f5058'),
+];
 
 export default [
   definePlate('colour_06_squares', TWO_GROUNDS),

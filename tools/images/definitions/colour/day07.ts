@@ -1,12 +1,14 @@
-import { createHandbag } from '../../illustration/fashion/accessories';
-import { createTrousers } from '../../illustration/fashion/bottoms';
+import { ARM_POSES } from '../../illustration/fashion/armPoses';
 import { createKnit } from '../../illustration/fashion/fabric';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
+import { createHandbag } from '../../illustration/fashion/heldItems';
 import { createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { POSES } from '../../illustration/fashion/poses';
 import { createBoots } from '../../illustration/fashion/shoes';
 import { createJumper } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import type { FilledShape } from '../../illustration/filledShape';
 import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
@@ -57,7 +59,8 @@ function createYellowTramStreet(chroma: number): FilledShape[] {
 }
 
 const RAINCOAT_OUTFIT: Figure = {
-  body: PEOPLE.curvyWoman,
+  person: PEOPLE.curvyWoman,
+  pose: { ...POSES.walking, leftArm: ARM_POSES.carrying },
   outfit: [
     createBoots('#2c2a30'),
     createTrousers('#232c44'),

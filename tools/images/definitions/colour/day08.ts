@@ -1,11 +1,12 @@
-import { createTrousers } from '../../illustration/fashion/bottoms';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
 import { createTailoredCoat } from '../../illustration/fashion/jackets';
 import { defineOutfitOverlay } from '../../illustration/fashion/outfitOverlay';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { POSES } from '../../illustration/fashion/poses';
 import { createLoafers } from '../../illustration/fashion/shoes';
 import { createJumper } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import type { FilledShape } from '../../illustration/filledShape';
 import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
@@ -71,7 +72,8 @@ function createArchPlate(lightnessStep: number): FilledShape[] {
 
 function createTonalOutfit([jumperColor, trouserColor, coatColor]: string[]): Figure {
   return {
-    body: PEOPLE.slimWoman,
+    person: PEOPLE.slimWoman,
+    pose: POSES.contrapposto,
     outfit: [
       createLoafers('#33302e'),
       createTrousers(trouserColor, { cut: 'wide' }),

@@ -1,12 +1,13 @@
 import { createScarf } from '../../illustration/fashion/accessories';
-import { createTrousers } from '../../illustration/fashion/bottoms';
 import { createKnit } from '../../illustration/fashion/fabric';
 import { defineFashionPlate } from '../../illustration/fashion/fashionPlate';
 import type { Figure } from '../../illustration/fashion/figure';
 import { createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
+import { POSES } from '../../illustration/fashion/poses';
 import { createLoafers } from '../../illustration/fashion/shoes';
 import { createJumper } from '../../illustration/fashion/tops';
+import { createTrousers } from '../../illustration/fashion/trousers';
 import { type FilledShape, fillPath } from '../../illustration/filledShape';
 import { formatOklch, shiftLightness } from '../../illustration/oklch';
 import { createEllipsePath } from '../../illustration/pathData';
@@ -59,12 +60,13 @@ function createPalettePlate(accentHue: number): FilledShape[] {
 }
 
 const PALETTE_OUTFIT: Figure = {
-  body: PEOPLE.broadMan,
+  person: PEOPLE.broadMan,
+  pose: POSES.turned,
   outfit: [
     createLoafers('#4a3326'),
     createTrousers(OATMEAL, { waistY: 470, hasTurnUps: true }),
     createJumper(createKnit(OATMEAL), { hemY: 550 }),
-    createTailoredCoat(MOSS, { hemY: 840, gap: 30 }),
+    createTailoredCoat(MOSS, { hemY: 840, gap: 44 }),
     createScarf(PERSIMMON),
   ],
 };

@@ -1,8 +1,9 @@
 import { mapRange } from '../../mapRange';
-import { createArm, LEVELS } from './body';
-import { createWaistband } from './bottoms';
+import { parsePoints } from '../points';
+import { LEVELS } from './body';
 import type { Fabric } from './fabric';
-import { createStraightOutline, type Curve, type Garment, mirrorCurves, type Panel, transformPanel } from './panel';
+import { createStraightOutline, type Curve, type Garment, mirrorCurves, type Panel } from './panel';
+import { createWaistband } from './trims';
 
 export function createScarf(fabric: Fabric): Garment {
   return ({ neck }) => {
@@ -65,135 +66,23 @@ export function createScarf(fabric: Fabric): Garment {
       ],
       grainAngle: 20,
     };
-    return { overlay: [createTail(-58, 410), createTail(4, 480), loop] };
+    return { neckwear: [createTail(-58, 410), createTail(4, 480), loop] };
   };
 }
 
 export function createBeret(fabric: Fabric): Garment {
-  const outline: Curve[] = [
-    [
-      [-54, 58],
-      [-4, 38],
-      [50, 40],
-    ],
-    [
-      [50, 40],
-      [58, 14],
-      [22, -14],
-      [-36, -10],
-      [-74, 30],
-      [-54, 58],
-    ],
-  ];
-  return () => ({
-    overlay: [
-      {
-        fabric,
-        outline: createStraightOutline([
-          [-12, -12],
-          [-13, -27],
-          [-7, -28],
-          [-4, -12],
-        ]),
-      },
-      {
-        fabric,
-        outline,
-        folds: [
-          [
-            [-58, 44],
-            [-10, 26],
-            [46, 29],
-          ],
-        ],
-      },
-    ],
-  });
-}
-
-export function createBelt(fabric: string, y = LEVELS.waist): Garment {
-  return (body) => ({
-    front: [
-      createWaistband(body, fabric, y),
-      {
-        fabric: '#c9a65a',
-        outline: mirrorCurves([
-          [
-            [15, y - 3],
-            [15, y + 27],
-          ],
-        ]),
-      },
-      {
-        fabric,
-        outline: mirrorCurves([
-          [
-            [9, y + 3],
-            [9, y + 21],
-          ],
-        ]),
-      },
-    ],
-  });
-}
-
-/** A bag that hangs from the hand on the viewer's left. */
-export function createHandbag(fabric: Fabric): Garment {
-  const panels: Panel[] = [
-    {
-      fabric,
-      outline: [
-        [
-          [-36, 80],
-          [-24, 18],
-          [0, -4],
-          [24, 18],
-          [36, 80],
-        ],
-        [
-          [28, 80],
-          [17, 23],
-          [0, 5],
-          [-17, 23],
-          [-28, 80],
-        ],
-      ],
-    },
-    {
-      fabric,
-      outline: [
-        [
-          [-62, 68],
-          [0, 72],
-          [62, 68],
-        ],
-        [
-          [62, 68],
-          [73, 160],
-          [62, 190],
-          [0, 195],
-          [-62, 190],
-          [-73, 160],
-          [-62, 68],
-        ],
-      ],
-      stitches: [
-        [
-          [-64, 80],
-          [0, 84],
-          [64, 80],
-        ],
-        ...mirrorCurves([
-          [
-            [32, 72],
-            [34, 194],
-          ],
-        ]),
-      ],
-    },
-  ];
-  return (body) => {
-    const [handX, handY] = createArm(body, -1)(1.16, -4);
-    return { overlay: panels.map((panel) => transformPanel(panel, ([x, y]) => [handX + x, handY + y])) };
+  const stalk: Panel = { fabric, outline: createStraightOutline(parsePoints('-14,-14 -17,-30 -11,-31 -6,-14')) };
+  const crown: Panel = {
+    fabric,
+    outline: ['-57,58 -4,32 50,28', '50,28 54,4 18,-18 -40,-12 -80,30 -57,58'].map(parsePoints),
+    folds: [parsePoints('-62,44 -12,20 44,17')],
   };
+  return () => ({ headwear: [stalk, crown] });
+}
+
+export function createBelt(fabric: string): Garment {
+  const y = LEVELS.waist;
+  const buckle: Panel = { fabric: '#c9a65a', outline: mirrorCurves([parsePoints(`15,${y - 3} 15,${y + 27}`)]) };
+  const buckleOpening: Panel = { fabric, outline: mirrorCurves([parsePoints(`9,${y + 3} 9,${y + 21}`)]) };
+  return (body) => ({ front: [createWaistband(body, fabric, y), buckle, buckleOpening] });
 }

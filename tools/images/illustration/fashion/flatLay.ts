@@ -6,15 +6,36 @@ import { createRectanglePath } from '../pathData';
 import { fillPlate, PLATE_HEIGHT } from '../plates/definePlate';
 import type { Point } from '../points';
 import { drawSvg } from '../svg';
-import type { Body } from './body';
-import { createOutfitLayers } from './figure';
-import { drawPanel, type Garment, type Panel } from './panel';
+import { type Body, SIDES } from './body';
+import { drawPanel } from './drawPanel';
+import type { Garment, Panel } from './panel';
 import { PEOPLE } from './people';
+import { POSES } from './poses';
 
-const FLAT_BODY: Body = { ...PEOPLE.youngAdult, chest: 96, waist: 80, hip: 104, pose: 'flat' };
+const FLAT_BODY: Body = { ...PEOPLE.youngAdult, chest: 96, waist: 80, hip: 104, pose: POSES.flat };
 
-/** `x` and `y` are the garment's centre in image pixels, and `angle` is clockwise in degrees. */
-export type FlatLayItem = [garment: Garment, x: number, y: number, angle?: number];
+export interface FlatLayItem {
+  garment: Garment;
+  /** In image pixels. */
+  center: Point;
+  /** Clockwise, in degrees. */
+  rotation?: number;
+}
+
+function createFlatPanels(garment: Garment): Panel[] {
+  const { back = [], front = [], neckwear = [], headwear = [], ...limbLayers } = garment(FLAT_BODY);
+  const createPair = (layer: keyof typeof limbLayers): Panel[] =>
+    SIDES.flatMap((side) => limbLayers[layer]?.(side) ?? []);
+  return [
+    back,
+    createPair('createLegPanels'),
+    front,
+    createPair('createHeldPanels'),
+    createPair('createSleevePanels'),
+    neckwear,
+    headwear,
+  ].flat();
+}
 
 function getCenter(panels: Panel[]): Point {
   const points = panels.flatMap(({ outline }) => outline.flat());
@@ -25,11 +46,11 @@ function getCenter(panels: Panel[]): Point {
   return [x, y];
 }
 
-export function drawFlatGarment([garment, x, y, angle = 0]: FlatLayItem, scale: number): string {
-  const panels = Object.values(createOutfitLayers({ body: FLAT_BODY, outfit: [garment] })).flat();
+export function drawFlatGarment({ garment, center: [x, y], rotation = 0 }: FlatLayItem, scale: number): string {
+  const panels = createFlatPanels(garment);
   const [centerX, centerY] = getCenter(panels);
   return `<g style="filter: drop-shadow(5px 8px 5px #24162b40)">
-    <g transform="translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(${-centerX} ${-centerY})">${panels.map(drawPanel).join('')}</g>
+    <g transform="translate(${x} ${y}) rotate(${rotation}) scale(${scale}) translate(${-centerX} ${-centerY})">${panels.map(drawPanel).join('')}</g>
   </g>`;
 }
 
@@ -50,8 +71,12 @@ export function defineFlatLay(id: string, items: FlatLayItem[], floorColor: stri
 
 /** Defines the transparent image of a `composition_editor` sprite, at one pixel per figure unit. */
 export function defineGarmentCutout(id: string, garment: Garment, size: ImageSize): ImageDefinition {
-  return defineIllustration(id, () => drawSvg(drawFlatGarment([garment, size[0] / 2, size[1] / 2], 1), size), {
-    size,
-    transparent: true,
-  });
+  return defineIllustration(
+    id,
+    () => drawSvg(drawFlatGarment({ garment, center: [size[0] / 2, size[1] / 2] }, 1), size),
+    {
+      size,
+      transparent: true,
+    },
+  );
 }

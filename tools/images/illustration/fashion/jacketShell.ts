@@ -4,7 +4,7 @@ import type { Point } from '../points';
 import { type Body, getTorsoHalfWidth, LEVELS } from './body';
 import type { Fabric } from './fabric';
 import { createLining, createPanelPair, type Curve, type Garment, type Panel } from './panel';
-import { createSleeves } from './sleeves';
+import { createSleeve } from './sleeves';
 
 export interface JacketCut {
   hemY: number;
@@ -42,7 +42,7 @@ export function createJacket(
   return (body) => {
     const { neck, shoulder, waist } = body;
     const sideSeam = traceSideSeam(body, cut);
-    const [[hemX]] = sideSeam.flat().slice(-1);
+    const [hemX] = sideSeam.flat().slice(-1)[0];
     const edgeX = gap * 1.3 - 1;
     const skirtFolds = [0.5, 0.8].map((position): Curve => [
       [body.hip * position + gap * 0.4, 470 + position * 170],
@@ -55,7 +55,7 @@ export function createJacket(
         [
           [neck + 6, 166],
           [shoulder * 0.62, 186],
-          [shoulder - 10, LEVELS.shoulder - 5],
+          [shoulder - 10, LEVELS.shoulderSeam],
         ],
         ...sideSeam,
         [
@@ -94,7 +94,7 @@ export function createJacket(
         ]),
       ],
       front: [...fronts, ...createTrim(body)],
-      sleeves: createSleeves(body, { fabric, ease: 10, length: 0.98 }),
+      createSleevePanels: (side) => createSleeve(body, side, { fabric, ease: 10, length: 0.98 }),
     };
   };
 }

@@ -1,11 +1,11 @@
 import { mapRange } from '../../mapRange';
 import { shiftLightness } from '../oklch';
-import type { Point } from '../points';
+import { parsePoints, type Point } from '../points';
 import type { Body } from './body';
 import { type Fabric, getGroundColor } from './fabric';
 import { createJacket, type JacketCut } from './jacketShell';
-import { createPanelPair, createStraightOutline, type Curve, type Garment, mirrorCurves, type Panel } from './panel';
-import { createPatchPocket } from './tops';
+import { createPanelPair, createStraightOutline, type Garment, mirrorCurves, type Panel } from './panel';
+import { createPatchPocket } from './trims';
 
 function createButtonStand(fabric: Fabric, { gap, hemY }: JacketCut, topY: number, buttonCount: number): Panel {
   const spacing = Math.min(82, (hemY - topY - 36) / (buttonCount - 1));
@@ -45,55 +45,23 @@ function createNotchedLapels({ neck }: Body, fabric: Fabric, gap: number): Panel
 }
 
 function createTieBelt({ waist }: Body, fabric: Fabric): Panel[] {
-  const outlines: Curve[][] = [
-    mirrorCurves([
-      [
-        [0, 424],
-        [waist + 7, 420],
-      ],
-      [
-        [waist + 9, 448],
-        [0, 453],
-      ],
-    ]),
+  const band = mirrorCurves([
     [
-      [
-        [14, 440],
-        [0, 520],
-        [-4, 610],
-      ],
-      [
-        [20, 622],
-        [24, 520],
-        [30, 440],
-      ],
+      [0, 424],
+      [waist + 7, 420],
     ],
     [
-      [
-        [22, 440],
-        [42, 500],
-        [50, 572],
-      ],
-      [
-        [73, 560],
-        [62, 494],
-        [38, 436],
-      ],
+      [waist + 9, 448],
+      [0, 453],
     ],
-    [
-      [
-        [10, 420],
-        [26, 416],
-        [40, 422],
-      ],
-      [
-        [42, 452],
-        [26, 459],
-        [10, 454],
-      ],
-    ],
-  ];
-  return outlines.map((outline) => ({ fabric: shiftLightness(getGroundColor(fabric), -0.08), outline }));
+  ]);
+  const longTail = ['14,440 0,520 -4,610', '20,622 24,520 30,440'].map(parsePoints);
+  const shortTail = ['22,440 42,500 50,572', '73,560 62,494 38,436'].map(parsePoints);
+  const knot = ['10,420 26,416 40,422', '42,452 26,459 10,454'].map(parsePoints);
+  return [band, longTail, shortTail, knot].map((outline) => ({
+    fabric: shiftLightness(getGroundColor(fabric), -0.08),
+    outline,
+  }));
 }
 
 /** A blazer or, with a low hem, an overcoat. */

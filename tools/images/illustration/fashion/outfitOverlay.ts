@@ -20,7 +20,8 @@ function extractMatte(blackPixels: Buffer, whitePixels: Buffer): Uint8ClampedArr
 
 /**
  * Defines the overlay image of a `color_editor` page. Garments that createFigure gives editableColor are transparent
- * except for their shading, seams and outlines.
+ * except for their shading, seams and outlines. The page's `shapes` fill those areas, so they must be updated when
+ * the figure's pose or garments change.
  */
 export function defineOutfitOverlay(
   id: string,

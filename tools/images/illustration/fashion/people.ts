@@ -1,4 +1,4 @@
-import type { Body } from './body';
+import type { Person } from './body';
 
 export const PEOPLE = {
   slimWoman: {
@@ -12,7 +12,7 @@ export const PEOPLE = {
     skinColor: '#eec6a4',
     hairColor: '#26201f',
     hairStyle: 'bob',
-    pose: 'handOnHip',
+    lipColor: '#c4564a',
   },
   curvyWoman: {
     neck: 26,
@@ -25,7 +25,7 @@ export const PEOPLE = {
     skinColor: '#93603f',
     hairColor: '#241a18',
     hairStyle: 'curls',
-    pose: 'handOnHip',
+    lipColor: '#7c2f2c',
   },
   olderWoman: {
     neck: 23,
@@ -38,8 +38,8 @@ export const PEOPLE = {
     skinColor: '#e6bb9a',
     hairColor: '#c9c6c2',
     hairStyle: 'bun',
+    lipColor: '#bd665c',
     hasGlasses: true,
-    pose: 'standing',
   },
   tallMan: {
     neck: 28,
@@ -53,7 +53,6 @@ export const PEOPLE = {
     hairColor: '#251d1b',
     hairStyle: 'cropped',
     hasBeard: true,
-    pose: 'handOnHip',
   },
   broadMan: {
     neck: 31,
@@ -67,7 +66,6 @@ export const PEOPLE = {
     hairColor: '#55524f',
     hairStyle: 'parted',
     hasGlasses: true,
-    pose: 'standing',
   },
   youngAdult: {
     neck: 23,
@@ -80,6 +78,5 @@ export const PEOPLE = {
     skinColor: '#f2cfb6',
     hairColor: '#9a4f2b',
     hairStyle: 'parted',
-    pose: 'standing',
   },
-} satisfies Record<string, Body>;
+} satisfies Record<string, Person>;

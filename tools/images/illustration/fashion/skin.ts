@@ -1,40 +1,29 @@
-import { getAngle, getPointAtAngle, type Point } from '../points';
-import { type Body, createArm, createLeg, type Profile, SIDES, traceLimb } from './body';
+import { getPointAtAngle, parsePoints } from '../points';
+import type { Body, Side } from './body';
+import { attachToFoot, createArm, createLeg, getArmPose, getLegPose, getTipAngle, traceLimb } from './limbs';
 import { type Curve, mirrorCurves, type Panel } from './panel';
+import type { ArmPose, FootPose } from './pose';
+import type { Profile } from './profile';
 
-/** Points are [distance beyond the wrist, outward offset]. */
-const HAND_OUTLINE: Curve[] = [
-  [
-    [0, 12],
-    [22, 17],
-    [46, 18],
-    [68, 11],
-    [83, 0],
-    [80, -7],
-    [63, -7],
-    [42, -7],
-  ],
-  [
-    [42, -7],
-    [57, -9],
-    [58, -15],
-    [40, -18],
-    [20, -16],
-    [0, -12],
-  ],
-];
-const FINGER_LINES: Curve[] = [
-  [
-    [50, 4],
-    [65, 3],
-    [78, -4],
-  ],
-  [
-    [50, 11],
-    [62, 9],
-    [72, 5],
-  ],
-];
+/** Points are the distance beyond the wrist and the offset away from the thumb. */
+const HANDS: Record<ArmPose['hand'], { outline: string[]; fingerLines: string[] }> = {
+  open: {
+    outline: ['0,12 20,15 42,16 63,10 79,-1 76,-7 60,-5 42,-7', '42,-7 54,-12 54,-18 37,-19 18,-16 0,-12'],
+    fingerLines: ['47,2 61,1 74,-5', '47,9 60,6 72,0'],
+  },
+  closed: {
+    outline: ['0,12 20,16 42,18 57,12 61,0 56,-9 46,-10', '46,-10 52,-14 49,-20 34,-21 17,-17 0,-12'],
+    fingerLines: ['44,10 57,7', '45,3 59,0', '32,-9 46,-10'],
+  },
+  inPocket: { outline: ['0,12 16,15 32,17', '12,-15 0,-12'], fingerLines: [] },
+};
+const POCKET_WELT = ['7,-23 37,25', '40,23 10,-25'];
+
+/** Points are relative to the ankle and run from the instep, on the right, to the heel. */
+const FOOT_OUTLINES: Record<FootPose['view'], string> = {
+  front: '16,10 22,36 -10,38 -15,12',
+  side: '22,10 44,38 -14,40 -18,14',
+};
 
 function getArmProfile({ limbScale }: Body): Profile {
   return [
@@ -45,58 +34,49 @@ function getArmProfile({ limbScale }: Body): Profile {
   ];
 }
 
-export function getLegProfile({ hip, limbScale }: Body): Profile {
+function getLegProfile({ hip, limbScale }: Body): Profile {
   return [
-    [0, hip * 0.46],
-    [0.25, hip * 0.4],
+    [0.25, hip * 0.36],
     [0.5, 26 * limbScale],
-    [0.66, 29 * limbScale],
+    [0.66, 28 * limbScale],
+    [0.8, 21 * limbScale],
     [0.94, 14 * limbScale],
-    [1.07, 15 * limbScale],
   ];
 }
 
-export function createArmPanels(body: Body): Panel[] {
-  return SIDES.map((side) => {
-    const arm = createArm(body, side);
-    const angle = getAngle(arm(0.9, 0), arm(1, 0));
-    const attachToWrist = (curve: Curve): Curve =>
-      curve.map(([distance, offset]): Point =>
-        getPointAtAngle(arm(1, offset * Math.sqrt(body.limbScale)), distance, angle),
-      );
-    const [outerEdge, innerEdge] = traceLimb(arm, getArmProfile(body));
-    return {
-      fabric: body.skinColor,
-      outline: [outerEdge, ...HAND_OUTLINE.map(attachToWrist), innerEdge],
-      seams: FINGER_LINES.map(attachToWrist),
-    };
-  });
+export function createBareArm(body: Body, side: Side): Panel[] {
+  const arm = createArm(body, side);
+  const { hand } = getArmPose(body, side);
+  const angle = getTipAngle(arm);
+  const attachToWrist = (pointList: string): Curve =>
+    parsePoints(pointList).map(([distance, offset]) =>
+      getPointAtAngle(arm(1, offset * Math.sqrt(body.limbScale)), distance, angle),
+    );
+  const [outerEdge, innerEdge] = traceLimb(arm, getArmProfile(body));
+  const panel: Panel = {
+    fabric: body.skinColor,
+    outline: [outerEdge, ...HANDS[hand].outline.map(attachToWrist), innerEdge],
+    seams: HANDS[hand].fingerLines.map(attachToWrist),
+  };
+  return hand === 'inPocket' ? [panel, { fabric: '#231a1c60', outline: POCKET_WELT.map(attachToWrist) }] : [panel];
 }
 
-export function createNeckAndLegPanels(body: Body): Panel[] {
-  const { neck, skinColor: fabric } = body;
-  const legs = SIDES.map((side) => ({ fabric, outline: traceLimb(createLeg(body, side), getLegProfile(body)) }));
-  const neckOutline = mirrorCurves([
-    [
-      [neck, 100],
-      [neck, 155],
-      [neck + 9, 178],
-      [neck + 34, 194],
-    ],
-    [[30, 330]],
-  ]);
-  return [
-    ...legs,
-    {
-      fabric,
-      outline: neckOutline,
-      seams: mirrorCurves([
-        [
-          [8, 204],
-          [20, 199],
-          [42, 198],
-        ],
-      ]),
-    },
+/** A leg and its foot, covered by `fabric` from startFraction of the leg's length downwards. */
+export function createFittedLeg(body: Body, side: Side, fabric: string, startFraction = 0): Panel {
+  const { view, direction } = getLegPose(body, side).foot;
+  const profile = getLegProfile(body).filter(([fraction]) => fraction >= startFraction);
+  const [outerEdge, innerEdge] = traceLimb(createLeg(body, side), profile);
+  const [foot] = attachToFoot(body, side, { fabric, outline: [parsePoints(FOOT_OUTLINES[view])] }).outline;
+  return { fabric, outline: [[...outerEdge, ...(direction === side ? foot : foot.reverse()), ...innerEdge]] };
+}
+
+export function createNeck({ neck, skinColor }: Body): Panel {
+  const rightEdge: Curve = [
+    [neck, 100],
+    [neck, 155],
+    [neck + 9, 178],
+    [neck + 34, 194],
   ];
+  const collarbone = parsePoints('8,204 20,199 42,198');
+  return { fabric: skinColor, outline: mirrorCurves([rightEdge, [[30, 330]]]), seams: mirrorCurves([collarbone]) };
 }

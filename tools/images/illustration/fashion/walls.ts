@@ -6,6 +6,23 @@ import { fillPlate, PLATE_HEIGHT, PLATE_WIDTH } from '../plates/definePlate';
 
 type CreateMotif = (color: string, floorY: number) => FilledShape[];
 
+/** The light of a window of three by two panes. */
+function createSunPatch(color: string, floorY: number): FilledShape[] {
+  const panes = mapRange(2, (row) =>
+    mapRange(3, (column) => `M${110 + column * 270} ${floorY * 0.06 + column * 90 + row * 330}l250 83v310l-250-83Z`),
+  );
+  return [fillPath(panes.flat(), color, 0.035)];
+}
+
+function createPanelling(color: string, floorY: number): FilledShape[] {
+  const createPanelPaths = (inset: number): string[] =>
+    [50, 390, 730].flatMap((left) => [
+      createRectanglePath(left + inset, 70 + inset, 300 - inset, floorY - 450 - inset),
+      createRectanglePath(left + inset, floorY - 320 + inset, 300 - inset, 250 - inset),
+    ]);
+  return [fillPath(createPanelPaths(0), color, -0.045), fillPath(createPanelPaths(6), color, 0.018)];
+}
+
 /** Coordinates are pixels of a lesson-sized image. */
 const WALL_MOTIFS = {
   arch: (color, floorY) => [fillPath(`M190 ${floorY}V500a1 1 0 0 1 700 0V${floorY}Z`, color, 0.035)],
@@ -13,17 +30,7 @@ const WALL_MOTIFS = {
     fillPath(createEllipsePath(540, floorY - 440, 490), color, -0.035),
     fillPath(createEllipsePath(540, floorY - 440, 462), color, 0.035),
   ],
-  sunPatch: (color, floorY) => [
-    fillPath(
-      mapRange(
-        6,
-        (index) =>
-          `M${110 + (index % 3) * 270} ${floorY * 0.06 + (index % 3) * 90 + Math.floor(index / 3) * 330}l250 83v310l-250-83Z`,
-      ),
-      color,
-      0.035,
-    ),
-  ],
+  sunPatch: createSunPatch,
   leafShadows: (color) => [
     fillPath(
       [
@@ -34,25 +41,7 @@ const WALL_MOTIFS = {
       -0.04,
     ),
   ],
-  panelling: (color, floorY) =>
-    mapRange(3, (index) => [
-      fillPath(
-        [
-          createRectanglePath(50 + index * 340, 70, 300, floorY - 450),
-          createRectanglePath(50 + index * 340, floorY - 320, 300, 250),
-        ],
-        color,
-        -0.045,
-      ),
-      fillPath(
-        [
-          createRectanglePath(56 + index * 340, 76, 294, floorY - 456),
-          createRectanglePath(56 + index * 340, floorY - 314, 294, 244),
-        ],
-        color,
-        0.018,
-      ),
-    ]).flat(),
+  panelling: createPanelling,
   stonework: (color) => [
     fillPath(
       mapRange(9, (row) =>
