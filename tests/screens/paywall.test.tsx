@@ -125,3 +125,24 @@ describe('when the membership expires offline during a reflection', () => {
     expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
   });
 });
+
+test('subscribing from a day that locked again returns to its saved step', async () => {
+  await seedAnsweredLesson(environment.services, 'general', 4, { stepId: 'exercise' });
+  await renderApp(lessonPath, environment);
+  await pressButton('Unlock');
+  await pressButton('Subscribe');
+  expect(await screen.findByRole('heading', { name: lesson.exercise.title.en })).toBeOnTheScreen();
+});
+
+test('a restore shows its progress on Restore purchases, not on Subscribe', async () => {
+  await renderApp('/paywall', environment);
+  environment.faults.add('storeSlow');
+  await pressButton('Restore purchases');
+  expect(screen.getByRole('button', { busy: true })).toHaveAccessibleName('Restore purchases');
+});
+
+test('the paywall has no string outside a Text, which a phone reports as an error', async () => {
+  await renderApp('/paywall', environment);
+  const viewChildren = screen.root.findAllByType('View').flatMap((view) => view.children);
+  expect(viewChildren.filter((child) => typeof child === 'string')).toEqual([]);
+});

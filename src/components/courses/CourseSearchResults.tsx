@@ -22,7 +22,7 @@ export function CourseSearchResults({ query, learnerState }: { query: string; le
     );
   }
   return (
-    <Section title={t('courses.resultCount', { count: courses.length })}>
+    <Section title={t('courses.courseCount', { count: courses.length })}>
       <CourseGrid courses={courses} learnerState={learnerState} />
     </Section>
   );

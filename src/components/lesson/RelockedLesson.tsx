@@ -31,7 +31,7 @@ export function RelockedLesson({ lesson, editor }: { lesson: Lesson; editor: Les
         <SaveErrorBanner autosave={editor} />
         <Button
           label={t('courses.unlock')}
-          onPress={() => router.navigate({ pathname: '/paywall', params: { courseId: lesson.courseId } })}
+          onPress={() => router.replace({ pathname: '/paywall', params: { lessonId: lesson.id } })}
         />
         <Button
           variant="tonal"

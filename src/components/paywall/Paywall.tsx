@@ -10,6 +10,7 @@ import { listOfferedProductIds } from '@/lib/billing/products';
 import type { Course } from '@/lib/catalogue/schemas/course';
 
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -43,7 +44,16 @@ export function Paywall({ course, firstPreviewDay, entitlements }: PaywallProps)
   return (
     <View style={styles.container}>
       <ScrollContent>
-        <PaywallIntroduction course={course} firstPreviewDay={firstPreviewDay} entitlements={entitlements} />
+        <PaywallIntroduction course={course} firstPreviewDay={firstPreviewDay} entitlements={entitlements}>
+          {hasEntitlement(entitlements, MEMBERSHIP_ID) && (
+            <Chip
+              label={t('paywall.manageSubscription')}
+              disabled={isBusy}
+              onPress={openSubscriptionManagement}
+              style={styles.manage}
+            />
+          )}
+        </PaywallIntroduction>
         <View role="radiogroup" style={styles.products}>
           {productIds.map((productId) => (
             <ProductCard
@@ -57,14 +67,6 @@ export function Paywall({ course, firstPreviewDay, entitlements }: PaywallProps)
             />
           ))}
         </View>
-        {hasEntitlement(entitlements, MEMBERSHIP_ID) && (
-          <Button
-            variant="tonal"
-            label={t('paywall.manageSubscription')}
-            disabled={isBusy}
-            onPress={openSubscriptionManagement}
-          />
-        )}
       </ScrollContent>
       <Footer>
         {selectedProductId === undefined ? (
@@ -79,12 +81,13 @@ export function Paywall({ course, firstPreviewDay, entitlements }: PaywallProps)
             <PurchaseButton
               productId={selectedProductId}
               price={getPrice(selectedProductId)}
-              isLoading={isBusy}
+              isLoading={purchase.isPending}
+              disabled={isBusy}
               onPress={() => purchase.mutate(selectedProductId)}
             />
           </>
         )}
-        <PaywallLinks isRestoreDisabled={isBusy} onRestore={() => restore.mutate()} />
+        <PaywallLinks isRestoring={restore.isPending} isRestoreDisabled={isBusy} onRestore={() => restore.mutate()} />
       </Footer>
       <IconButton variant="floating" icon="x" label={t('common.close')} onPress={goBack} style={styles.close} />
     </View>
@@ -93,6 +96,7 @@ export function Paywall({ course, firstPreviewDay, entitlements }: PaywallProps)
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  manage: { alignSelf: 'center', marginTop: spacing.xs },
   products: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   close: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

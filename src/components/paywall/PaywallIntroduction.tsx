@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +37,6 @@ function PreviewStamps({ items }: { items: (Course | Lesson)[] }): ReactNode {
   const stampWidth = Math.min(textWidth / PREVIEW_COUNT, height * STAMP_WIDTH_PER_SCREEN_HEIGHT);
   return (
     <>
-      {' '}
       <StampFan imageIds={items.map(({ coverImageId }) => coverImageId)} stampWidth={stampWidth} />
       <View style={styles.captions}>
         {items.map(({ id, title }) => (
@@ -57,8 +56,8 @@ function PreviewStamps({ items }: { items: (Course | Lesson)[] }): ReactNode {
 }
 
 /** The title, with three days of the course as a preview, or three courses if there is no current course. */
-export function PaywallIntroduction(props: PaywallProps): ReactNode {
-  const { course, firstPreviewDay } = props;
+export function PaywallIntroduction(props: PropsWithChildren<PaywallProps>): ReactNode {
+  const { course, firstPreviewDay, children } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();
@@ -73,14 +72,15 @@ export function PaywallIntroduction(props: PaywallProps): ReactNode {
       <Text variant="overline" align="center">
         {course
           ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))
-          : t('courses.resultCount', { count: items.length })}
+          : t('courses.courseCount', { count: items.length })}
       </Text>
       <Text role="heading" variant="title" align="center">
         {t(titleKey)}
       </Text>
       <Text variant="bodySmall" color="textSecondary" align="center">
-        {t(messageKey)}
+        {t(messageKey, { courseCount: catalogue.listCourses().length })}
       </Text>
+      {children}
     </View>
   );
 }

@@ -10,6 +10,7 @@ interface PurchaseButtonProps {
   productId: string;
   price: string | undefined;
   isLoading: boolean;
+  disabled: boolean;
   onPress(): void;
 }
 

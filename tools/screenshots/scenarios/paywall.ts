@@ -44,9 +44,18 @@ export default [
     faults: ['storeSlow'],
     async run(app, captureScreen) {
       await captureScreen('loading-prices');
-      await app.setFault('storeSlow', false);
+      await app.pressButton(app.t('paywall.restore'));
+      await captureScreen('restoring');
+    },
+  },
+  {
+    name: 'paywall-plans-only',
+    path: '/paywall',
+    async run(app, captureScreen) {
       await app.pressButton(app.t('paywall.restore'));
       await captureScreen('nothing-to-restore');
+      await app.pressButton(app.t('paywall.subscribe'));
+      await captureScreen('subscribed');
     },
   },
   {
@@ -59,7 +68,7 @@ export default [
       await app.pressButton(app.t('lesson.continue'));
       await app.runAction('expireMembership');
       await captureScreen('relocked');
-      await app.pressButton(app.t('courses.unlock'));
+      await app.openPath('/paywall?courseId=general');
       await app.pressControl('radio', new RegExp(app.t('paywall.course')));
       await app.pressButton(app.t('paywall.buyFor', { price: '$9.99' }));
       await captureScreen('owned');

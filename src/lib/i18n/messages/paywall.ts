@@ -1,8 +1,8 @@
 export const paywall = {
   title: { en: 'Keep looking', zh: '继续看下去' },
   message: {
-    en: 'Membership opens every course. Your notes and works stay yours either way.',
-    zh: '会员可以学习全部课程。无论是否订阅，笔记和作品都归你所有。',
+    en: 'Membership opens all {{courseCount}} courses.\nYour notes and works stay yours either way.',
+    zh: '会员可以学习全部 {{courseCount}} 门课程。\n无论是否订阅，笔记和作品都归你所有。',
   },
   memberTitle: { en: 'You’re a member', zh: '你已是会员' },
   memberMessage: { en: 'Every course is open to you.', zh: '全部课程都已为你开放。' },
@@ -13,15 +13,15 @@ export const paywall = {
   yearlyPeriod: { en: 'a year', zh: '每年' },
   monthlyPeriod: { en: 'a month', zh: '每月' },
   yearlyRenewal: {
-    en: 'Renews at {{price}} a year until you cancel in your store account.',
+    en: 'Renews at {{price}} a year.\nCancel any time in your store account.',
     zh: '每年按 {{price}} 自动续订，可随时在商店账户中取消。',
   },
   monthlyRenewal: {
-    en: 'Renews at {{price}} a month until you cancel in your store account.',
+    en: 'Renews at {{price}} a month.\nCancel any time in your store account.',
     zh: '每月按 {{price}} 自动续订，可随时在商店账户中取消。',
   },
   singlePayment: {
-    en: 'One payment of {{price}} through your store account. Nothing renews.',
+    en: 'One payment of {{price}} through the store.\nThe course is yours to keep.',
     zh: '通过商店账户一次性支付 {{price}}，不会续费。',
   },
   course: { en: 'Just this course', zh: '只买这门课' },
