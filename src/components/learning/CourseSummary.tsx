@@ -6,8 +6,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { useWorks } from '@/hooks/useWorks';
 import type { Course } from '@/lib/catalogue/schemas/course';
+import { listChosenImageIds } from '@/lib/learning/chosenImages';
 import { listLearnedTerms } from '@/lib/learning/glossary';
-import { listChosenImageIds } from '@/lib/learning/preferences';
 import type { RecordedLesson } from '@/lib/learning/recordedLessons';
 
 import { TermChips } from '../lesson/TermChips';

@@ -40,15 +40,15 @@ export function LessonRecordList({ recordedLessons }: { recordedLessons: Recorde
   return (
     <ColumnList
       items={[...new Set(sortedLessons.map(({ course }) => course))]}
-      itemGap={spacing.lg}
+      itemGap={spacing.md}
       getKey={({ id, version }) => `${id}-${version}`}
       emptyState={<EmptySection sectionName="records" />}
       renderItem={(course) => (
         <View>
-          <Text role="heading" variant="overline">
+          <Text role="heading" variant="overline" style={{ paddingTop: spacing.sm }}>
             {joinDetails(
               course.title[language],
-              t('courses.version', { version: course.version }),
+              course.legacy && t('courses.version', { version: course.version }),
               course.legacy && t('courses.legacy'),
             )}
           </Text>

@@ -3,41 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { AxisSummary } from '@/lib/learning/preferences';
 
-import { Card } from '../ui/Card';
-import { useListColumns } from '../ui/ColumnList';
-import { ContentImageRow } from '../ui/ContentImageRow';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { ChosenImagesCard } from './ChosenImagesCard';
 import { formatTendency } from './formatTendency';
-
-const MAX_IMAGE_COUNT = 6;
+import { ReflectionQuote } from './ReflectionQuote';
 
 export function PreferenceCard({ summary }: { summary: AxisSummary }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const contentWidth = useListColumns().columnWidth - 2 * (spacing.md + sizes.borderWidth);
   const { axis, tendency, imageIds, quotedLesson } = summary;
   const axisName = t(`axisNames.${axis}`);
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <Text variant="overline">{axisName}</Text>
-        <Text role="heading" variant={tendency === null ? 'body' : 'heading'}>
-          {formatTendency(summary, t)}
-        </Text>
-      </View>
-      <ContentImageRow
-        imageIds={imageIds.slice(0, MAX_IMAGE_COUNT)}
-        width={contentWidth}
-        hasEmptyCells={tendency === null}
-      />
+    <ChosenImagesCard overline={axisName} title={formatTendency(summary, t)} imageIds={imageIds}>
       {quotedLesson && (
         <View style={styles.quote}>
-          <Text variant="note" numberOfLines={5}>{`“${quotedLesson.record.reflection?.trim()}”`}</Text>
+          <ReflectionQuote record={quotedLesson.record} />
           <Text variant="caption">
             {t('learning.quoteSource', { day: quotedLesson.lesson.day, course: quotedLesson.course.title[language] })}
           </Text>
@@ -51,13 +36,11 @@ export function PreferenceCard({ summary }: { summary: AxisSummary }): ReactNode
           style={styles.share}
         />
       )}
-    </Card>
+    </ChosenImagesCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.gutter },
-  heading: { gap: spacing.xs, paddingRight: spacing.xl },
   quote: { gap: spacing.xs },
-  share: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  share: { position: 'absolute', top: 0, right: spacing.xs },
 });

@@ -10,12 +10,12 @@ import type { AxisSummary } from '@/lib/learning/preferences';
 import { StampFan } from '../ui/StampFan';
 import { Text } from '../ui/Text';
 import { formatTendency } from './formatTendency';
+import { ReflectionQuote } from './ReflectionQuote';
 
 /** The image that is shared. It is light in either colour scheme. */
 export function PreferenceShareCard({ summary, ref }: { summary: AxisSummary; ref: Ref<View> }): ReactNode {
   const { t } = useTranslation();
   const width = Math.min(useLayout().textWidth, sizes.maxActionWidth);
-  const reflection = summary.quotedLesson?.record.reflection?.trim();
   return (
     <ColorSchemeContext value="light">
       <View ref={ref} collapsable={false} style={[styles.card, { width }]}>
@@ -27,9 +27,7 @@ export function PreferenceShareCard({ summary, ref }: { summary: AxisSummary; re
           <Text role="heading" variant="heading" align="center">
             {formatTendency(summary, t)}
           </Text>
-          {reflection !== undefined && (
-            <Text variant="note" color="textSecondary" align="center">{`“${reflection}”`}</Text>
-          )}
+          {summary.quotedLesson && <ReflectionQuote record={summary.quotedLesson.record} align="center" />}
         </View>
         <Text variant="overline" align="center">
           {t('common.appName')}

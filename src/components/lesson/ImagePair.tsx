@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { roundCorners, spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
+import { PAIR_LETTERS } from '@/lib/catalogue/schemas/question';
 import { fitSize } from '@/lib/geometry';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
@@ -13,7 +14,7 @@ import { ContentImage } from '../ui/ContentImage';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PAIR_LETTERS, PairViewer, type PairImage } from './PairViewer';
+import { PairViewer, type PairImage } from './PairViewer';
 
 const CAPTIONS_HEIGHT = 56;
 

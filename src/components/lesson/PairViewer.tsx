@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native';
 import { playHaptic } from '@/hooks/haptics';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { LocalizedText } from '@/lib/catalogue/schemas/primitives';
+import { PAIR_LETTERS } from '@/lib/catalogue/schemas/question';
 import { joinDetails } from '@/lib/text/joinDetails';
 
 import { ChipSelector } from '../ui/ChipSelector';
 import { ContentImage, useImageAspectRatio } from '../ui/ContentImage';
 import { ImageViewer } from '../ui/ImageViewer';
 import { Text } from '../ui/Text';
-
-export const PAIR_LETTERS = ['A', 'B'];
 
 export interface PairImage {
   imageId: string;

@@ -68,11 +68,3 @@ export function summarizePreferences(recordedLessons: readonly RecordedLesson[])
     ...summaries.filter(({ tendency }) => tendency === null),
   ];
 }
-
-/** Returns every image that the learner preferred, in the order of recordedLessons. */
-export function listChosenImageIds(recordedLessons: readonly RecordedLesson[]): string[] {
-  const choices = recordedLessons.flatMap((source) =>
-    PREFERENCE_AXES.flatMap((axis) => listAnswers([source], axis).flat()),
-  );
-  return [...new Set(choices.map(({ imageId }) => imageId))];
-}

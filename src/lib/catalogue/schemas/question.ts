@@ -25,6 +25,9 @@ export const POLES_BY_AXIS = {
   surface: ['smooth', 'textured'],
 } as const satisfies Record<PreferenceAxis, readonly [string, string]>;
 
+/** The names of the images of a pair. The label of the option that chooses one starts with its letter: "A, …". */
+export const PAIR_LETTERS = ['A', 'B'];
+
 const optionSchema = z.strictObject({
   id: contentIdSchema,
   label: localizedTextSchema,

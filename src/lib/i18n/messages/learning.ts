@@ -25,6 +25,7 @@ export const learning = {
     zh: '几张自己的图，加一段说明，就是一件作品。第一件在《学会看》第 3 天的结尾等你。',
   },
   choicesSoFar: { en: 'Your choices so far', zh: '你目前的选择' },
+  otherChoices: { en: 'What caught your eye', zh: '让你多看一眼的' },
   tendencyHint: {
     en: 'After three choices of a kind, you will see which way you lean.',
     zh: '同一类选满三次，就能看出你的偏好。',
@@ -42,7 +43,7 @@ export const learning = {
   taggedEntries: { en: 'In your journal', zh: '你手账里的例子' },
   courseFinished: { en: 'Course finished', zh: '课程已学完' },
   courseFinishedMessage: {
-    en: 'This is what you chose, made and learned to say. Every day stays open to revisit.',
+    en: 'What you chose, made and learned to say. Every day stays open to revisit.',
     zh: '这些是你选过的、做过的和学会说的。每一天都可以随时回去再看。',
   },
   imagesChosen: { en: 'Images you chose', zh: '你选过的图' },
