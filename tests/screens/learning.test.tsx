@@ -111,7 +111,7 @@ test('a case and its lesson link to each other', async () => {
   await seedCompletedDays(environment.services, 'general', 1);
   await renderApp('/lesson/general-v1-day-1/complete', environment);
   await pressButton(/^See it in a design/);
-  expect(screen.getByRole('button', { name: /^Learning to see · Day 1,/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Learning to see · Day 1 · / })).toBeOnTheScreen();
 });
 
 test('the summary of a finished course has sections for works, images and words', async () => {

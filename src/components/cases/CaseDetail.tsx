@@ -56,6 +56,7 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
             <Text role="heading" variant="heading">
               {designCase.title[language]}
             </Text>
+            <Text variant="caption">{t('cases.locateHint')}</Text>
           </View>
           <View style={styles.details}>
             {designCase.details.map((detail, index) => (
@@ -67,15 +68,16 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
                 onPress={() => toggleDetail(index)}
               />
             ))}
-            <Text variant="caption">{t('cases.locateHint')}</Text>
           </View>
-          <CaseBreakdown breakdown={designCase.breakdown} />
-          <Section title={t('cases.tryNearby')}>
-            <Text variant="body">{designCase.tryPrompt[language]}</Text>
-          </Section>
-          <CaseStamps caseId={designCase.id} />
-          <RelatedLessonLink designCase={designCase} />
-          <Text variant="caption">{t('cases.credit', { sourceKind: t(`cases.${sourceKind}`), credit })}</Text>
+          <View style={styles.sections}>
+            <CaseBreakdown breakdown={designCase.breakdown} />
+            <Section title={t('cases.tryNearby')}>
+              <Text variant="body">{designCase.tryPrompt[language]}</Text>
+            </Section>
+            <CaseStamps caseId={designCase.id} />
+            <RelatedLessonLink designCase={designCase} />
+            <Text variant="caption">{t('cases.credit', { sourceKind: t(`cases.${sourceKind}`), credit })}</Text>
+          </View>
         </ScrollContent>
         <Footer>
           <Button
@@ -91,5 +93,6 @@ export function CaseDetail({ designCase }: { designCase: DesignCase }): ReactNod
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
+  sections: { gap: spacing.lg, paddingVertical: spacing.sm },
   details: { gap: spacing.sm },
 });

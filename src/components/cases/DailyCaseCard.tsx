@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 export function DailyCaseCard({ designCase }: { designCase: DesignCase }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isTablet } = useLayout();
+  const { isTablet, columnWidth } = useLayout();
   const title = designCase.title[language];
   return (
     <TouchableCard
@@ -23,7 +23,7 @@ export function DailyCaseCard({ designCase }: { designCase: DesignCase }): React
       onPress={() => router.navigate(`/case/${designCase.id}`)}
       style={[styles.card, isTablet && styles.tabletCard]}
     >
-      <View style={styles.image}>
+      <View style={isTablet ? { width: columnWidth } : styles.phoneImage}>
         <ContentImage isDecorative imageId={designCase.imageId} style={StyleSheet.absoluteFill} />
       </View>
       <View style={[styles.text, isTablet && styles.tabletText]}>
@@ -42,8 +42,8 @@ export function DailyCaseCard({ designCase }: { designCase: DesignCase }): React
 
 const styles = StyleSheet.create({
   card: { minHeight: 156, flexDirection: 'row' },
-  tabletCard: { minHeight: 300 },
-  image: { width: '36%' },
+  tabletCard: { minHeight: 270 },
+  phoneImage: { width: '36%' },
   text: { flex: 1, justifyContent: 'center', padding: spacing.md, gap: spacing.xs },
   tabletText: { padding: spacing.xl, gap: spacing.sm },
 });

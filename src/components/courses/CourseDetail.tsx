@@ -27,6 +27,7 @@ export function CourseDetail({ course, learnerState }: CourseDetailProps): React
   return (
     <CourseCoverLayout
       imageId={course.coverImageId}
+      title={course.title[language]}
       footer={<CoursePrimaryAction course={course} learnerState={learnerState} />}
     >
       <View style={{ gap: spacing.xs }}>
@@ -37,7 +38,11 @@ export function CourseDetail({ course, learnerState }: CourseDetailProps): React
         <Text variant="bodySmall" color="textSecondary">
           {course.description[language]}
         </Text>
-        {course.legacy && <Text variant="bodySmall">{t('courses.legacyMessage')}</Text>}
+        {course.legacy && (
+          <Text variant="bodySmall" style={{ marginTop: spacing.sm }}>
+            {t('courses.legacyMessage')}
+          </Text>
+        )}
         <CourseOptions course={course} learnerState={learnerState} />
         <DayList course={course} learnerState={learnerState} />
       </View>

@@ -17,61 +17,46 @@ import { joinDetails } from '@/lib/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 
 import { TouchableCard } from '../ui/Card';
-import { ContentThumbnail } from '../ui/ContentThumbnail';
+import { ContentImage } from '../ui/ContentImage';
 import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { DayRow } from './DayRow';
 import { FeaturedCardLayout } from './FeaturedCardLayout';
 
-interface InProgressItemProps extends InProgressCourse {
+interface CurrentDayCardProps extends InProgressCourse {
   learnerState: LearnerState;
-  isLatest: boolean;
+  caption: string;
 }
 
-function InProgressItem({
+function CurrentDayCard({
   course,
   currentLesson,
   completedDayCount,
   learnerState,
-  isLatest,
-}: InProgressItemProps): ReactNode {
+  caption,
+}: CurrentDayCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isTablet } = useLayout();
-  const { day, coverImageId } = currentLesson;
-  const title = currentLesson.title[language];
-  const caption = joinDetails(
-    course.title[language],
-    t('courses.dayOfTotal', { day, dayCount: course.dayCount }),
-    course.legacy && t('courses.legacy'),
-  );
-  const icon = <Icon name={getDayStatus(course, day, learnerState).mark === 'locked' ? 'lock' : 'arrow-right'} />;
-
-  function openCurrentDay(): void {
-    router.navigate(getDayHref(course, day, learnerState));
-  }
-
-  if (!isLatest) {
-    return (
-      <ListRow
-        caption={caption}
-        title={title}
-        leading={<ContentThumbnail imageId={coverImageId} />}
-        trailing={icon}
-        onPress={openCurrentDay}
-      />
-    );
-  }
+  const { day, title, coverImageId } = currentLesson;
+  const isLocked = getDayStatus(course, day, learnerState).mark === 'locked';
   return (
-    <TouchableCard label={`${caption}, ${title}`} onPress={openCurrentDay} style={styles.card}>
-      <FeaturedCardLayout imageId={coverImageId} phoneAspectRatio={8 / 5}>
+    <TouchableCard
+      label={joinDetails(caption, title[language], isLocked && t('courses.locked'))}
+      onPress={() => router.navigate(getDayHref(course, day, learnerState))}
+      style={styles.card}
+    >
+      <FeaturedCardLayout
+        image={<ContentImage isDecorative imageId={coverImageId} style={StyleSheet.absoluteFill} />}
+        phoneAspectRatio={3 / 2}
+      >
         <Text variant="overline">{caption}</Text>
         <View style={styles.titleRow}>
           <Text variant={isTablet ? 'title' : 'heading'} style={styles.title}>
-            {title}
+            {title[language]}
           </Text>
-          {icon}
+          <Icon name={isLocked ? 'lock' : 'arrow-right'} />
         </View>
         <ProgressBar label={t('courses.daysCompleted')} value={completedDayCount} max={course.dayCount} />
       </FeaturedCardLayout>
@@ -81,12 +66,31 @@ function InProgressItem({
 
 /** The most recently opened course as a large card, and the others as rows. */
 export function InProgressCourses({ learnerState }: { learnerState: LearnerState }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
   const items = listInProgressCourses(useServices().catalogue, learnerState.progressList);
   if (items.length === 0) return null;
+
+  function formatCaption({ course, currentLesson }: InProgressCourse): string {
+    return joinDetails(
+      course.title[language],
+      t('courses.dayOfTotal', { day: currentLesson.day, dayCount: course.dayCount }),
+      course.legacy && t('courses.legacy'),
+    );
+  }
+
+  const [latestItem, ...otherItems] = items;
   return (
     <View>
-      {items.map((item, index) => (
-        <InProgressItem key={item.currentLesson.id} {...item} learnerState={learnerState} isLatest={index === 0} />
+      <CurrentDayCard {...latestItem} learnerState={learnerState} caption={formatCaption(latestItem)} />
+      {otherItems.map((item) => (
+        <DayRow
+          key={item.currentLesson.id}
+          course={item.course}
+          day={item.currentLesson.day}
+          learnerState={learnerState}
+          caption={formatCaption(item)}
+        />
       ))}
     </View>
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { LessonEditor } from '@/hooks/useProgress';
 import type { Exercise, Lesson } from '@/lib/catalogue/schemas/lesson';
 
-import { LessonPhotoGrid } from './LessonPhotoGrid';
 import { WorkExercise } from '../works/WorkExercise';
+import { LessonPhotoGrid } from './LessonPhotoGrid';
 import { PageBody } from './PageBody';
 import { SelfCheckList } from './SelfCheckList';
 

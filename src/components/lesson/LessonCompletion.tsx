@@ -1,12 +1,11 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design/tokens';
-import { getCourseSummaryHref, getDayHref, goBack } from '@/hooks/navigation';
+import { goBack } from '@/hooks/navigation';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCourseStatus } from '@/lib/progress/courseStatus';
 
 import { RelatedCases } from '../cases/RelatedCases';
 import { LearningLink } from '../learning/LearningLink';
@@ -17,12 +16,12 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { StampHeading } from '../ui/StampHeading';
 import { Text } from '../ui/Text';
 import type { LessonScreenProps } from './LessonLoader';
+import { NextDayButton } from './NextDayButton';
 import { TermChips } from './TermChips';
 
 export function LessonCompletion({ course, lesson, learnerState, initialRecord }: LessonScreenProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { currentDay } = getCourseStatus(course, learnerState);
   if (!initialRecord?.completedAt) return <Redirect href={`/lesson/${lesson.id}`} />;
   return (
     <Screen>
@@ -46,19 +45,7 @@ export function LessonCompletion({ course, lesson, learnerState, initialRecord }
       </ScrollContent>
       <Footer>
         <Button label={t('lesson.doneForToday')} onPress={goBack} />
-        {currentDay === null ? (
-          <Button
-            variant="tonal"
-            label={t('courses.seeSummary')}
-            onPress={() => router.replace(getCourseSummaryHref(course))}
-          />
-        ) : (
-          <Button
-            variant="tonal"
-            label={t('lesson.goToDay', { day: currentDay })}
-            onPress={() => router.replace(getDayHref(course, currentDay, learnerState))}
-          />
-        )}
+        <NextDayButton course={course} completedDay={lesson.day} learnerState={learnerState} />
       </Footer>
     </Screen>
   );

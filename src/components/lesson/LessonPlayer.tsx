@@ -61,6 +61,7 @@ export function LessonPlayer({ lesson, access, initialRecord }: LessonScreenProp
       <PlayerControls
         stepIndex={stepIndex}
         stepCount={steps.length}
+        hasMedia={step.kind !== 'exercise'}
         canContinue={canContinueFromStep(step, editor.value)}
         canFinish={access === 'full' && canCompleteLesson(lesson, editor.value)}
         onChangeStep={(index) => editor.updateValue({ stepId: steps[index].id })}

@@ -11,12 +11,11 @@ import { CompositionEditor } from '../interactive/CompositionEditor';
 import { CropEditor } from '../interactive/CropEditor';
 import { ImageSequence } from '../interactive/ImageSequence';
 import { TypographyEditor } from '../interactive/TypographyEditor';
-import { Section } from '../ui/Section';
 import { ImagePair } from './ImagePair';
 import { ImageStepLayout } from './ImageStepLayout';
 import { PageBody } from './PageBody';
+import { PrincipleStep } from './PrincipleStep';
 import { StepLayout } from './StepLayout';
-import { TermChips } from './TermChips';
 
 interface PageStepProps {
   lesson: Lesson;
@@ -48,12 +47,9 @@ export function PageStep({ lesson, page, editor }: PageStepProps): ReactNode {
       );
     case 'text':
       return (
-        <StepLayout overline={t('lesson.principle')} title={title}>
+        <PrincipleStep lesson={lesson} title={title}>
           {body}
-          <Section title={t('lesson.todaysWords')}>
-            <TermChips terms={lesson.terms} />
-          </Section>
-        </StepLayout>
+        </PrincipleStep>
       );
     case 'image_sequence':
       return <ImageSequence lesson={lesson} page={page} editor={editor} />;

@@ -12,6 +12,8 @@ import { IconButton } from '../ui/IconButton';
 interface PlayerControlsProps extends PropsWithChildren {
   stepIndex: number;
   stepCount: number;
+  /** On a tablet in landscape, a step with media has its text, and so its buttons, in the side pane. */
+  hasMedia: boolean;
   canContinue: boolean;
   canFinish: boolean;
   onChangeStep(stepIndex: number): void;
@@ -22,6 +24,7 @@ interface PlayerControlsProps extends PropsWithChildren {
 export function PlayerControls({
   stepIndex,
   stepCount,
+  hasMedia,
   canContinue,
   canFinish,
   onChangeStep,
@@ -32,7 +35,7 @@ export function PlayerControls({
   const { isWide } = useLayout();
   const isLastStep = stepIndex === stepCount - 1;
   return (
-    <Footer isInSidePane={isWide}>
+    <Footer isInSidePane={isWide && hasMedia}>
       {children}
       <View style={styles.row}>
         {stepIndex > 0 && (

@@ -22,6 +22,8 @@ export interface CourseStatus {
 interface DayStatus {
   access: LessonAccess;
   mark: 'done' | 'locked' | 'current' | 'available';
+  /** True from the first saved step of the day, or of a redo, until it is finished. */
+  isInProgress: boolean;
   /** The screen that opening the day shows. */
   destination: 'paywall' | 'record' | 'player';
 }
@@ -51,14 +53,24 @@ export function getCourseStatus(course: Course, { progressList, entitlements }: 
   };
 }
 
+/** Returns the first uncompleted day after completedDay, else the lowest skipped day, else null. */
+export function getNextDay(course: Course, completedDay: number, learnerState: LearnerState): number | null {
+  const { progress, currentDay } = getCourseStatus(course, learnerState);
+  for (let day = completedDay + 1; day <= course.dayCount; day += 1) {
+    if (!progress?.completedDays.includes(day)) return day;
+  }
+  return currentDay;
+}
+
 export function getDayStatus(course: Course, day: number, learnerState: LearnerState): DayStatus {
   const { progress, currentDay } = getCourseStatus(course, learnerState);
   const access = getLessonAccess(course, day, learnerState.entitlements, progress);
-  if (access !== 'full') return { access, mark: 'locked', destination: 'paywall' };
+  const isInProgress = progress?.inProgressDays.includes(day) ?? false;
+  if (access !== 'full') return { access, isInProgress, mark: 'locked', destination: 'paywall' };
   if (progress?.completedDays.includes(day)) {
-    return { access, mark: 'done', destination: progress.inProgressDays.includes(day) ? 'player' : 'record' };
+    return { access, isInProgress, mark: 'done', destination: isInProgress ? 'player' : 'record' };
   }
-  return { access, mark: day === currentDay ? 'current' : 'available', destination: 'player' };
+  return { access, isInProgress, mark: day === currentDay ? 'current' : 'available', destination: 'player' };
 }
 
 /** Returns the started courses that are neither paused nor finished, most recently opened first. */

@@ -7,12 +7,15 @@ export default [
     hasVariants: true,
     path: '/cases',
     async run(app, captureScreen) {
-      const designCase = catalogue.listCases()[2];
+      const [designCase] = catalogue.listCases();
       await captureScreen('list');
       await app.pressControl('radio', app.t('cases.pattern'));
       await captureScreen('filtered');
       await app.openPath(`/case/${designCase.id}`);
       await captureScreen('detail');
+      await app.pressButton(catalogue.getImage(designCase.imageId).description[app.language]);
+      await captureScreen('viewer');
+      await app.pressButton(app.t('common.close'));
       await app.pressButton(designCase.details[0].text[app.language]);
       await captureScreen('located');
       await app.pressButton(app.t('cases.showBreakdown'));

@@ -12,6 +12,10 @@ export default [
       await captureScreen('no-results');
       await app.openPath('/course/general');
       await captureScreen('detail-new');
+      await app.openPath('/course/typography');
+      await captureScreen('detail-locked');
+      await app.page.getByRole('button', { name: app.t('courses.day', { day: 14 }) }).scrollIntoViewIfNeeded();
+      await captureScreen('detail-scrolled');
     },
   },
   {
@@ -29,6 +33,20 @@ export default [
     },
   },
   {
+    name: 'courses-relocked',
+    actions: ['completeFreeDays', 'reachSelfCheck'],
+    async run(app, captureScreen) {
+      await captureScreen('home');
+      await app.openPath('/course/general');
+      await app.page.getByRole('button', { name: app.t('courses.day', { day: 5 }) }).scrollIntoViewIfNeeded();
+      await captureScreen('detail');
+      await app.openPath('/lesson/general-v1-day-4/record');
+      await captureScreen('record');
+      await app.page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+      await captureScreen('record-end');
+    },
+  },
+  {
     name: 'courses-finished-legacy',
     path: '/course/general?version=1',
     actions: ['completeGeneralPlan', 'publishVersionTwo'],
@@ -38,7 +56,6 @@ export default [
   { name: 'database-error', faults: ['databaseOpen'], run: (_app, captureScreen) => captureScreen('screen') },
   {
     name: 'crash',
-
     actions: ['crashApp'],
     async run(app, captureScreen) {
       await captureScreen('screen');

@@ -23,12 +23,26 @@ export default [
     },
   },
   {
+    name: 'player-first-day',
+    path: '/lesson/general-v1-day-1',
+    async run(app, captureScreen) {
+      const lesson = getVersionOneLesson({ catalogue }, 'general', 1);
+      await app.pressButton(catalogue.getImage(lesson.coverImageId).description[app.language]);
+      await captureScreen('image-viewer');
+      await app.pressButton(app.t('common.close'));
+      await playLesson(app, lesson, { endIndex: lesson.pages.length });
+      await captureScreen('unanswered');
+    },
+  },
+  {
     name: 'player-self-check',
     path: '/lesson/general-v1-day-4',
     actions: ['becomeMember', 'reachSelfCheck'],
     async run(app, captureScreen) {
       await app.page.getByRole('checkbox').first().click();
       await captureScreen('one-checked');
+      await app.pressButton(app.t('lesson.finish'));
+      await captureScreen('completed-out-of-order');
     },
   },
   {
