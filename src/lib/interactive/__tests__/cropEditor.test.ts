@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { gestureOffset } from '../../../../tests/utils/arbitraries';
 import { cropPage } from '../../../../tests/utils/interactivePages';
 import { changeAspectRatio, dragCropCorner, parseCropState, transformCrop } from '../cropEditor';
 
@@ -47,8 +48,11 @@ test('changing the aspect ratio keeps the centre and the area', () => {
 });
 
 test('any sequence of edits yields a state that is restored unchanged', () => {
-  const offset = fc.double({ min: -2, max: 2, noNaN: true });
-  const edit = fc.record({ x: offset, y: offset, aspectRatio: fc.constantFrom(...cropPage.aspectRatios) });
+  const edit = fc.record({
+    x: gestureOffset,
+    y: gestureOffset,
+    aspectRatio: fc.constantFrom(...cropPage.aspectRatios),
+  });
   fc.assert(
     fc.property(fc.array(edit), (edits) => {
       let state = parseCropState(cropPage, 0.8, undefined);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { cropSchema } from '@/lib/catalogue/schemas/primitives';
 
+import { gestureOffset } from '../../../../tests/utils/arbitraries';
 import { getCapturedFormat, getCenteredFraming, getNearestFormat, panCrop, zoomCrop } from '../stampFormat';
 
 const PORTRAIT_WINDOW = { width: 390, height: 844 };
@@ -43,8 +44,11 @@ test('zooming keeps the focus on the same part of the photo', () => {
 });
 
 test('any sequence of gestures leaves a valid crop', () => {
-  const fraction = fc.double({ min: -2, max: 2, noNaN: true });
-  const gesture = fc.record({ scale: fc.double({ min: 0.1, max: 10, noNaN: true }), x: fraction, y: fraction });
+  const gesture = fc.record({
+    scale: fc.double({ min: 0.1, max: 10, noNaN: true }),
+    x: gestureOffset,
+    y: gestureOffset,
+  });
   fc.assert(
     fc.property(fc.array(gesture), (gestures) => {
       let { crop } = getCenteredFraming({ width: 4000, height: 3000 }, 'portrait');

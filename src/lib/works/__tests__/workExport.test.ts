@@ -65,11 +65,13 @@ describe('exporting a version', () => {
     expect(printedColors).toEqual(storedColors.map((color) => matchColor(...color)));
   });
 
-  test('times out if printing never settles', async () => {
+  test('times out if printing takes over a minute', async () => {
     jest.useFakeTimers();
-    jest.spyOn(environment.pdfPrinter, 'printHtml').mockReturnValue(new Promise(() => {}));
+    jest
+      .spyOn(environment.pdfPrinter, 'printHtml')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 61_000)));
     const result = createWorkPdf(environment.services, documentText, images, jest.fn());
-    await Promise.all([expect(result).rejects.toThrow('printHtml exceeded'), jest.advanceTimersByTimeAsync(60_000)]);
+    await Promise.all([expect(result).rejects.toThrow('printHtml exceeded'), jest.runAllTimersAsync()]);
   });
 
   test.each(['lowStorage', 'diskFull'])('rejects a PDF with LowStorageError on %s', async (fault) => {
