@@ -3,12 +3,14 @@ import { useState } from 'react';
 
 import type { LessonEditor } from './useProgress';
 
-interface PageState<State> {
+export interface PageState<State> {
+  /** The preview during a gesture, or else savedState. */
   state: State;
+  savedState: State;
   /** Whether the saved state differs from the initial state. */
   isChanged: boolean;
-  /** Shows `state` during a gesture, without saving it. */
-  previewState(state: State): void;
+  /** Shows a change without saving it. */
+  previewChange(applyChange: (state: State) => State): void;
   saveState(state: State): void;
   resetState(): void;
   canUndo: boolean;
@@ -47,8 +49,9 @@ export function usePageState<State>(
 
   return {
     state: preview ?? savedState,
+    savedState,
     isChanged: !isEqual(savedState, initialState),
-    previewState: setPreview,
+    previewChange: (applyChange) => setPreview((previousPreview) => applyChange(previousPreview ?? savedState)),
     saveState,
     resetState: () => saveState(initialState),
     canUndo: history.length > 0,

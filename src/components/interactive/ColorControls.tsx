@@ -1,69 +1,83 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { getTrackColors, listControlledParts, type ColorPage, type ColorValues } from '@/lib/interactive/colorEditor';
-import { replaceAtIndex } from '@/lib/replaceAtIndex';
+import {
+  getChannels,
+  getTrackColors,
+  listControlledParts,
+  type Channels,
+  type ColorControl,
+  type ColorPage,
+  type ColorValues,
+} from '@/lib/interactive/colorEditor';
 
-import { ChipSelector } from '../ui/ChipSelector';
 import { Slider } from '../ui/Slider';
-import { ControlGrid, MAX_CONTROL_ROW_COUNT } from './ControlGrid';
+import { MAX_CONTROL_ROW_COUNT } from './ControlGrid';
+import { PartControls } from './PartControls';
+import type { ControlHandlers } from './useControlValues';
+
+/** The channels are separate props, so the track is recomputed only if one of their values changes. */
+interface ColorSliderProps extends Channels {
+  control: ColorControl;
+  index: number;
+  value: number;
+  handlers: ControlHandlers<number>;
+}
+
+function ColorSlider({
+  control,
+  index,
+  value,
+  handlers,
+  hue,
+  lightness,
+  saturation,
+  area,
+}: ColorSliderProps): ReactNode {
+  const language = useLanguage();
+  return (
+    <Slider
+      label={control.label[language]}
+      value={value}
+      min={control.min}
+      max={control.max}
+      trackColors={getTrackColors({ hue, lightness, saturation, area }, control)}
+      onChange={(newValue) => handlers.onChange(index, newValue)}
+      onChangeEnd={(newValue) => handlers.onChangeEnd(index, newValue)}
+    />
+  );
+}
 
 interface ColorControlsProps {
   page: ColorPage;
   values: ColorValues;
-  onChange(values: ColorValues): void;
-  onChangeEnd(values: ColorValues): void;
+  handlers: ControlHandlers<number>;
 }
 
-/** The sliders of a page. If there are many, chips choose the part whose sliders show. */
-export function ColorControls({ page, values, onChange, onChangeEnd }: ColorControlsProps): ReactNode {
-  const language = useLanguage();
+/** The sliders of a page. If there are many, they are grouped by their first part. */
+export function ColorControls({ page, values, handlers }: ColorControlsProps): ReactNode {
   const parts = listControlledParts(page);
-  const [selectedPartId, setSelectedPartId] = useState(parts[0].id);
 
-  function renderSlider(control: ColorPage['controls'][number]): ReactNode {
+  function renderSlider(control: ColorControl): ReactNode {
     const index = page.controls.indexOf(control);
+    const channels = getChannels(page, values, control.partIds[0]);
     return (
-      <Slider
+      <ColorSlider
         key={index}
-        label={control.label[language]}
+        control={control}
+        index={index}
         value={values[index]}
-        min={control.min}
-        max={control.max}
-        trackColors={getTrackColors(page, values, control)}
-        onChange={(value) => onChange(replaceAtIndex(values, index, value))}
-        onChangeEnd={(value) => onChangeEnd(replaceAtIndex(values, index, value))}
+        handlers={handlers}
+        {...channels}
       />
     );
   }
 
   if (page.controls.length <= MAX_CONTROL_ROW_COUNT || parts.length === 1) return page.controls.map(renderSlider);
   return (
-    <>
-      <ChipSelector
-        options={parts.map(({ id, label }) => ({ value: id, label: label[language] }))}
-        value={selectedPartId}
-        onChange={(partId) => setSelectedPartId(partId)}
-      />
-      <View style={styles.groups}>
-        {parts.map(({ id }) => (
-          <View
-            key={id}
-            aria-hidden={id !== selectedPartId}
-            style={[styles.group, id !== selectedPartId && styles.hidden]}
-          >
-            <ControlGrid controls={page.controls.filter(({ partIds }) => partIds[0] === id).map(renderSlider)} />
-          </View>
-        ))}
-      </View>
-    </>
+    <PartControls
+      parts={parts}
+      renderControls={(partId) => page.controls.filter(({ partIds }) => partIds[0] === partId).map(renderSlider)}
+    />
   );
 }
-
-// The groups overlap in a row as tall as the tallest one, so choosing a part does not resize the canvas.
-const styles = StyleSheet.create({
-  groups: { flexDirection: 'row' },
-  group: { width: '100%', marginRight: '-100%' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { usePageState } from '@/hooks/usePageState';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { parseColorValues } from '@/lib/interactive/colorEditor';
 import { joinDetails } from '@/lib/text/joinDetails';
@@ -13,11 +12,14 @@ import { ColorControls } from './ColorControls';
 import { ColorIsolation, ColorPicture } from './ColorPicture';
 import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayout';
 import { PageActions } from './PageActions';
+import { useControlValues } from './useControlValues';
 
 export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'color_editor'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const pageState = usePageState(editor, page.id, (storedState) => parseColorValues(page, storedState));
+  const { pageState, handlers } = useControlValues(editor, page.id, (storedState) =>
+    parseColorValues(page, storedState),
+  );
   const [isIsolated, setIsIsolated] = useState(false);
   const aspectRatio = page.canvas.width / page.canvas.height;
   const values = pageState.state;
@@ -39,7 +41,7 @@ export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'colo
         </CanvasFrame>
       )}
     >
-      <ColorControls page={page} values={values} onChange={pageState.previewState} onChangeEnd={pageState.saveState} />
+      <ColorControls page={page} values={values} handlers={handlers} />
       <PageActions pageState={pageState} result={{ lesson, aspectRatio, renderPicture }}>
         <HoldButton label={t('interactive.holdToIsolate')} isHeld={isIsolated} onChange={setIsIsolated} />
       </PageActions>

@@ -40,7 +40,7 @@ export function ImageSequence({ lesson, page, editor }: InteractivePageProps<'im
 
   function previewFrame(index: number): void {
     if (index !== frameIndex) playHaptic('selection');
-    pageState.previewState(index);
+    pageState.previewChange(() => index);
   }
 
   return (

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePageState } from '@/hooks/usePageState';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { applyTypographyValues, getControlValue, parseTypographyValues } from '@/lib/interactive/typographyEditor';
-import { replaceAtIndex } from '@/lib/replaceAtIndex';
 
 import { HoldButton } from './ActionButton';
 import { CanvasFrame } from './CanvasFrame';
@@ -13,10 +11,13 @@ import { InteractiveLayout, type InteractivePageProps } from './InteractiveLayou
 import { PageActions } from './PageActions';
 import { TypographyField } from './TypographyField';
 import { TypographyPicture } from './TypographyPicture';
+import { useControlValues } from './useControlValues';
 
 export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<'typography_editor'>): ReactNode {
   const { t } = useTranslation();
-  const pageState = usePageState(editor, page.id, (storedState) => parseTypographyValues(page, storedState));
+  const { pageState, handlers } = useControlValues(editor, page.id, (storedState) =>
+    parseTypographyValues(page, storedState),
+  );
   const [isComparing, setIsComparing] = useState(false);
   const aspectRatio = page.canvas.width / page.canvas.height;
   const blocks = applyTypographyValues(page, pageState.state);
@@ -25,10 +26,10 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
     <TypographyField
       key={index}
       control={control}
+      index={index}
       value={getControlValue(blocks, control)}
       isNarrow={hasTwoColumns}
-      onChange={(value) => pageState.previewState(replaceAtIndex(pageState.state, index, value))}
-      onChangeEnd={(value) => pageState.saveState(replaceAtIndex(pageState.state, index, value))}
+      handlers={handlers}
     />
   ));
 

@@ -11,14 +11,15 @@ import type { IconName } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
+import type { ControlHandlers } from './useControlValues';
 
 interface TypographyFieldProps {
   control: TypographyControl;
+  index: number;
   value: TypographyValue;
   /** Puts the label of a segmented control above it instead of beside it. */
   isNarrow: boolean;
-  onChange(value: TypographyValue): void;
-  onChangeEnd(value: TypographyValue): void;
+  handlers: ControlHandlers<TypographyValue>;
 }
 
 const CHOICE_ICONS: Partial<Record<string, IconName>> = {
@@ -28,13 +29,22 @@ const CHOICE_ICONS: Partial<Record<string, IconName>> = {
 };
 
 /** A slider for a numeric property, or a segmented control for the others. */
-export function TypographyField({ control, value, isNarrow, onChange, onChangeEnd }: TypographyFieldProps): ReactNode {
+export function TypographyField({ control, index, value, isNarrow, handlers }: TypographyFieldProps): ReactNode {
   const { t } = useTranslation();
   const label = control.label[useLanguage()];
+
+  function previewValue(newValue: TypographyValue): void {
+    handlers.onChange(index, newValue);
+  }
+
+  function saveValue(newValue: TypographyValue): void {
+    handlers.onChangeEnd(index, newValue);
+  }
+
   if ('min' in control) {
     const { min, max } = control;
     return (
-      <Slider label={label} value={Number(value)} min={min} max={max} onChange={onChange} onChangeEnd={onChangeEnd} />
+      <Slider label={label} value={Number(value)} min={min} max={max} onChange={previewValue} onChangeEnd={saveValue} />
     );
   }
   const options = TYPOGRAPHY_CHOICES[control.property].map((choice) => ({
@@ -51,7 +61,7 @@ export function TypographyField({ control, value, isNarrow, onChange, onChangeEn
         label={label}
         options={options}
         value={value}
-        onChange={onChangeEnd}
+        onChange={saveValue}
         style={!isNarrow && styles.segments}
       />
     </View>

@@ -5,9 +5,9 @@ import type { PageOfKind } from '../catalogue/schemas/pages';
 import { clampNumber } from '../clampNumber';
 
 export type ColorPage = PageOfKind<'color_editor'>;
-type ColorControl = ColorPage['controls'][number];
+export type ColorControl = ColorPage['controls'][number];
 type Shape = ColorPage['shapes'][number];
-type Channels = Record<ColorControl['channel'], number>;
+export type Channels = Record<ColorControl['channel'], number>;
 
 /** The value of each control, in the order of the page's controls. */
 export type ColorValues = number[];
@@ -36,7 +36,7 @@ function getInitialValue(page: ColorPage, { partIds, channel, min }: ColorContro
   return channel === 'hue' ? min + ((value - min + 360) % 360) : value;
 }
 
-function getChannels(page: ColorPage, values: ColorValues, fill: string): Channels {
+export function getChannels(page: ColorPage, values: ColorValues, fill: string): Channels {
   const channels = getInitialChannels(page, fill);
   page.controls.forEach((control, index) => {
     if (control.partIds.includes(fill)) channels[control.channel] += values[index] - getInitialValue(page, control);
@@ -76,10 +76,8 @@ export function getShapeAttributes(
   };
 }
 
-/** Returns the colours that the control gives its first part, at even intervals from `min` to `max`. */
-export function getTrackColors(page: ColorPage, values: ColorValues, control: ColorControl): string[] {
-  const { partIds, channel, min, max } = control;
-  const channels = getChannels(page, values, partIds[0]);
+/** Returns the colours of `channels` with the control's channel at even intervals from `min` to `max`. */
+export function getTrackColors(channels: Channels, { channel, min, max }: ColorControl): string[] {
   return Array.from({ length: TRACK_STOP_COUNT }, (_, index) =>
     formatChannels({ ...channels, [channel]: min + ((max - min) * index) / (TRACK_STOP_COUNT - 1) }),
   );

@@ -1,7 +1,7 @@
 import { oklch } from 'culori';
 
 import { colorPage } from '../../../../tests/utils/interactivePages';
-import { getPartColor, getShapeAttributes, getTrackColors, parseColorValues } from '../colorEditor';
+import { getChannels, getPartColor, getShapeAttributes, getTrackColors, parseColorValues } from '../colorEditor';
 
 const [LIGHTNESS_INDEX, SATURATION_INDEX, HUE_INDEX, AREA_INDEX] = [0, 1, 2, 3];
 const initialValues = parseColorValues(colorPage, undefined);
@@ -54,6 +54,6 @@ test('four times the area doubles both sides of a shape about its origin', () =>
 });
 
 test('a track runs from the minimum to the maximum of its control', () => {
-  const colors = getTrackColors(colorPage, initialValues, colorPage.controls[LIGHTNESS_INDEX]);
+  const colors = getTrackColors(getChannels(colorPage, initialValues, 'wall'), colorPage.controls[LIGHTNESS_INDEX]);
   expect([oklch(colors[0]).l, oklch(colors.at(-1)).l]).toEqual([expect.closeTo(0.2), expect.closeTo(0.9)]);
 });
