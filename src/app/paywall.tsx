@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Paywall } from '@/components/paywall/Paywall';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { getDayHref } from '@/hooks/navigation';
 import { useLearnerState } from '@/hooks/useProgress';
 import { getDayStatus } from '@/lib/progress/courseStatus';
@@ -17,16 +17,16 @@ export default function PaywallScreen(): ReactNode {
   const lesson = catalogue.findLesson(lessonId);
   const course = lesson ? catalogue.getCourseOfLesson(lesson) : catalogue.findCourse(courseId);
   return (
-    <Screen topInset="modal">
-      <QueryView query={learnerStateQuery}>
-        {(learnerState) =>
-          lesson && course && getDayStatus(course, lesson.day, learnerState).access === 'full' ? (
-            <Redirect href={getDayHref(course, lesson.day, learnerState)} />
-          ) : (
+    <ScreenLoader query={learnerStateQuery}>
+      {(learnerState) =>
+        lesson && course && getDayStatus(course, lesson.day, learnerState).access === 'full' ? (
+          <Redirect href={getDayHref(course, lesson.day, learnerState)} />
+        ) : (
+          <Screen topInset="modal">
             <Paywall course={course} firstPreviewDay={lesson?.day ?? 1} entitlements={learnerState.entitlements} />
-          )
-        }
-      </QueryView>
-    </Screen>
+          </Screen>
+        )
+      }
+    </ScreenLoader>
   );
 }

@@ -26,9 +26,12 @@ export function useSetCoursePaused(course: Course): UseMutationResult<void, Erro
   return useMutation({ mutationFn: (isPaused) => setCoursePaused(database, course, isPaused) });
 }
 
-export function useInitialLessonRecord(lessonId: string): UseQueryResult<LessonRecord | null> {
+/** `record` is null for a lesson that is not started. */
+export function useInitialLessonRecord(lessonId: string): UseQueryResult<{ record: LessonRecord | null }> {
   const { database } = useServices();
-  return useInitialQuery(['lessonRecord', lessonId], () => findLessonRecord(database, lessonId));
+  return useInitialQuery(['lessonRecord', lessonId], async () => ({
+    record: await findLessonRecord(database, lessonId),
+  }));
 }
 
 export function useLessonEditor(lesson: Lesson, initialRecord: LessonRecord | null): LessonEditor {

@@ -37,3 +37,10 @@ test('Taste shows the image chosen on day 1', async () => {
   await renderApp('/learning', environment);
   expect(screen.getByRole('button', { name: catalogue.getImage('general_01_table').description.en })).toBeOnTheScreen();
 });
+
+test('a lesson that fails to load can be left', async () => {
+  await renderApp('/', environment);
+  environment.faults.add('databaseRead');
+  await pressButton('Start');
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});

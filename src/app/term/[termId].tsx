@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { TermDetail } from '@/components/learning/TermDetail';
 import { NotFoundView } from '@/components/ui/NotFoundView';
-import { QueryView } from '@/components/ui/QueryView';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useRecordedLessons } from '@/hooks/useLearning';
 import { listLearnedTerms } from '@/lib/learning/glossary';
 
@@ -11,11 +11,11 @@ export default function TermScreen(): ReactNode {
   const { termId } = useLocalSearchParams<{ termId: string }>();
   const recordedLessonsQuery = useRecordedLessons();
   return (
-    <QueryView query={recordedLessonsQuery}>
+    <ScreenLoader query={recordedLessonsQuery}>
       {(recordedLessons) => {
         const learnedTerm = listLearnedTerms(recordedLessons).find(({ term }) => term.id === termId);
         return learnedTerm ? <TermDetail {...learnedTerm} /> : <NotFoundView />;
       }}
-    </QueryView>
+    </ScreenLoader>
   );
 }

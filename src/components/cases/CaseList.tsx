@@ -14,6 +14,7 @@ import { useServices } from '@/services/ServicesContext';
 import { ChipSelector } from '../ui/ChipSelector';
 import { CoverTile } from '../ui/CoverTile';
 import { ScreenTitle } from '../ui/ScreenHeader';
+import { useTopEdgeFade } from '../ui/useTopEdgeFade';
 import { DailyCaseCard } from './DailyCaseCard';
 
 export function CaseList({ dailyCase }: { dailyCase: DesignCase }): ReactNode {
@@ -21,40 +22,45 @@ export function CaseList({ dailyCase }: { dailyCase: DesignCase }): ReactNode {
   const language = useLanguage();
   const { catalogue } = useServices();
   const { width, gridWidth, columnCount } = useLayout();
+  const { topEdgeFade, onScroll } = useTopEdgeFade();
   const [filter, setFilter] = useState<CaseCategory | 'all'>('all');
   const cases = interleaveCategories(catalogue.listCases()).filter(
     ({ category }) => filter === 'all' || category === filter,
   );
   const categoryOptions = CASE_CATEGORIES.map((value) => ({ value, label: t(`cases.${value}`) }));
   return (
-    <FlashList
-      data={cases}
-      numColumns={columnCount}
-      keyExtractor={(designCase) => designCase.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: (width - gridWidth - spacing.gutter) / 2 }}
-      ListHeaderComponent={
-        <View style={[styles.cell, styles.header]}>
-          <ScreenTitle title={t('common.casesTab')} />
-          <DailyCaseCard designCase={dailyCase} />
-          <ChipSelector
-            options={[{ value: 'all', label: t('common.all') }, ...categoryOptions]}
-            value={filter}
-            onChange={(value) => setFilter(value)}
-          />
-        </View>
-      }
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <CoverTile
-            imageId={item.imageId}
-            title={item.title[language]}
-            caption={t(`cases.${item.category}`)}
-            onPress={() => router.navigate(`/case/${item.id}`)}
-          />
-        </View>
-      )}
-    />
+    <>
+      {topEdgeFade}
+      <FlashList
+        onScroll={onScroll}
+        data={cases}
+        numColumns={columnCount}
+        keyExtractor={(designCase) => designCase.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: (width - gridWidth - spacing.gutter) / 2 }}
+        ListHeaderComponent={
+          <View style={[styles.cell, styles.header]}>
+            <ScreenTitle title={t('common.casesTab')} />
+            <DailyCaseCard designCase={dailyCase} />
+            <ChipSelector
+              options={[{ value: 'all', label: t('common.all') }, ...categoryOptions]}
+              value={filter}
+              onChange={(value) => setFilter(value)}
+            />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <CoverTile
+              imageId={item.imageId}
+              title={item.title[language]}
+              caption={t(`cases.${item.category}`)}
+              onPress={() => router.navigate(`/case/${item.id}`)}
+            />
+          </View>
+        )}
+      />
+    </>
   );
 }
 

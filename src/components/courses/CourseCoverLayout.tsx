@@ -14,6 +14,7 @@ import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
 import { Reveal } from '../ui/Reveal';
 import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 
 interface CourseCoverLayoutProps extends PropsWithChildren {
@@ -48,10 +49,14 @@ export function CourseCoverLayout({ imageId, title, footer, children }: CourseCo
       <View style={styles.row}>
         {isWide && <ContentImage imageId={imageId} style={styles.pane} />}
         <View style={[styles.pane, isWide && { paddingTop: top }]}>
-          <ScrollView scrollEventThrottle={32} onScroll={({ nativeEvent }) => updateBar(nativeEvent.contentOffset.y)}>
-            {!isWide && <ContentImage imageId={imageId} style={{ height: coverHeight }} />}
-            <View style={styles.content}>{children}</View>
-          </ScrollView>
+          {isWide ? (
+            <ScrollContent columnStyle={{ paddingTop: spacing.lg }}>{children}</ScrollContent>
+          ) : (
+            <ScrollView scrollEventThrottle={32} onScroll={({ nativeEvent }) => updateBar(nativeEvent.contentOffset.y)}>
+              <ContentImage imageId={imageId} style={{ height: coverHeight }} />
+              <View style={styles.content}>{children}</View>
+            </ScrollView>
+          )}
           <Footer>{footer}</Footer>
         </View>
         {/* Keeps the status bar legible over a cover of any lightness. */}

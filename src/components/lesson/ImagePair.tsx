@@ -49,7 +49,9 @@ export function ImagePair({ images, maxSize }: { images: readonly PairImage[]; m
       </View>
       <View aria-hidden style={[styles.row, styles.hint]}>
         <Icon name="maximize-2" size={12} color="textSecondary" />
-        <Text variant="caption">{t('lesson.flipHint')}</Text>
+        <Text variant="caption" style={styles.hintText}>
+          {t('lesson.flipHint')}
+        </Text>
       </View>
       {openIndex !== null && (
         <PairViewer images={images} index={openIndex} onChangeIndex={setOpenIndex} onClose={() => setOpenIndex(null)} />
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
   column: { gap: spacing.xs },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   hint: { alignItems: 'center' },
+  hintText: { flexShrink: 1 },
 });

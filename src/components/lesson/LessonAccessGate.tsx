@@ -10,7 +10,7 @@ import { getDayStatus, type LearnerState } from '@/lib/progress/courseStatus';
 import { useServices } from '@/services/ServicesContext';
 
 import { NotFoundView } from '../ui/NotFoundView';
-import { QueryView } from '../ui/QueryView';
+import { ScreenLoader } from '../ui/ScreenLoader';
 
 export interface AccessibleLesson {
   course: Course;
@@ -33,12 +33,12 @@ export function LessonAccessGate({ lessonId, children }: LessonAccessGateProps):
 
   const course = catalogue.getCourseOfLesson(lesson);
   return (
-    <QueryView query={learnerStateQuery}>
+    <ScreenLoader query={learnerStateQuery}>
       {(learnerState) => {
         const { access } = getDayStatus(course, lesson.day, learnerState);
         if (access === 'locked') return <Redirect href={getDayHref(course, lesson.day, learnerState)} />;
         return children({ course, lesson, access, learnerState });
       }}
-    </QueryView>
+    </ScreenLoader>
   );
 }

@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useInitialLessonRecord } from '@/hooks/useProgress';
 import type { LessonRecord } from '@/lib/progress/lessonRecord';
 
-import { QueryView } from '../ui/QueryView';
+import { ScreenLoader } from '../ui/ScreenLoader';
 import { LessonAccessGate, type AccessibleLesson } from './LessonAccessGate';
 
 export interface LessonScreenProps extends AccessibleLesson {
@@ -18,9 +18,9 @@ export function LessonLoader({ component: Component }: { component: ComponentTyp
   return (
     <LessonAccessGate lessonId={lessonId}>
       {(accessibleLesson) => (
-        <QueryView query={recordQuery}>
-          {(record) => <Component key={lessonId} {...accessibleLesson} initialRecord={record} />}
-        </QueryView>
+        <ScreenLoader query={recordQuery}>
+          {({ record }) => <Component key={lessonId} {...accessibleLesson} initialRecord={record} />}
+        </ScreenLoader>
       )}
     </LessonAccessGate>
   );

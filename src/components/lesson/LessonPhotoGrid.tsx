@@ -25,6 +25,7 @@ export function LessonPhotoGrid({ lesson }: { lesson: Lesson }): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const tileWidth = Math.floor((textWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT);
   const tileSize = { width: tileWidth, height: tileWidth / TILE_ASPECT_RATIO };
+  const emptyGridSize = { width: textWidth, height: textWidth / 2 };
   return (
     <QueryView query={photosQuery}>
       {(photos) => (
@@ -39,7 +40,11 @@ export function LessonPhotoGrid({ lesson }: { lesson: Lesson }): ReactNode {
               />
             ))}
             {photos.length < MAX_LESSON_PHOTO_COUNT && (
-              <AddPhotoTile size={tileSize} isLoading={addition.isPending} onPress={() => setIsPickerOpen(true)} />
+              <AddPhotoTile
+                size={photos.length === 0 ? emptyGridSize : tileSize}
+                isLoading={addition.isPending}
+                onPress={() => setIsPickerOpen(true)}
+              />
             )}
           </View>
           <Text variant="caption">

@@ -32,6 +32,8 @@ export default [
       await app.pressButton(app.t('common.close'));
       await playLesson(app, lesson, { endIndex: lesson.pages.length });
       await captureScreen('unanswered');
+      await playLesson(app, lesson, { startIndex: lesson.pages.length, endIndex: -1 });
+      await captureScreen('photo-exercise');
     },
   },
   {
@@ -58,6 +60,14 @@ export default [
       await captureScreen('save-failed');
       await app.pressButton(app.t('lesson.leave'));
       await captureScreen('leave-unsaved');
+    },
+  },
+  {
+    name: 'player-load-failed',
+    async run(app, captureScreen) {
+      await app.setFault('databaseRead', true);
+      await app.pressButton(app.t('courses.start'));
+      await captureScreen('screen');
     },
   },
 ] satisfies Scenario[];

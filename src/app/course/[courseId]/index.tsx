@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CourseDetail } from '@/components/courses/CourseDetail';
 import { NotFoundView } from '@/components/ui/NotFoundView';
-import { QueryView } from '@/components/ui/QueryView';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useLearnerState } from '@/hooks/useProgress';
 import { useRouteCourse } from '@/hooks/useRouteCourse';
 
@@ -11,8 +11,8 @@ export default function CourseScreen(): ReactNode {
   const learnerStateQuery = useLearnerState();
   if (!course) return <NotFoundView />;
   return (
-    <QueryView query={learnerStateQuery}>
+    <ScreenLoader query={learnerStateQuery}>
       {(learnerState) => <CourseDetail course={course} learnerState={learnerState} />}
-    </QueryView>
+    </ScreenLoader>
   );
 }

@@ -5,7 +5,10 @@ export const paywall = {
     zh: '会员可以学习全部 {{courseCount}} 门课程。\n无论是否订阅，笔记和作品都归你所有。',
   },
   memberTitle: { en: 'You’re a member', zh: '你已是会员' },
-  memberMessage: { en: 'Every course is open to you.', zh: '全部课程都已为你开放。' },
+  memberMessage: {
+    en: 'Every course is open to you.\nA course you buy outlasts your membership.',
+    zh: '全部课程都已为你开放。\n单独买下的课程，会员到期后仍然归你。',
+  },
   ownedTitle: { en: 'This course is yours', zh: '这门课归你了' },
   ownedMessage: { en: 'You keep it, and every later version of it.', zh: '永久保留，今后的新版本也包含在内。' },
   yearly: { en: 'Yearly', zh: '年度会员' },

@@ -4,6 +4,7 @@ import {
   getCourseStatus,
   getCurrentDay,
   getDayStatus,
+  getNextDay,
   listAvailableVersions,
   listInProgressCourses,
 } from '../courseStatus';
@@ -35,6 +36,17 @@ test.each([
   ['a half-done paid day', 'locked', 'paywall', 6],
 ])('without an entitlement, %s is marked %s and opens the %s', (_description, mark, destination, day) => {
   expect(getDayStatus(catalogue.findCourse('general', 1), day, learnerState)).toMatchObject({ mark, destination });
+});
+
+test.each([
+  ['the following day, even if earlier days were skipped', [6], 6, 7],
+  ['the first uncompleted day after a redone day', [1, 2, 3], 2, 4],
+  ['the lowest skipped day if no later day is left', [1, 6, 7], 6, 2],
+  ['null once every day is completed', [1, 2, 3, 4, 5, 6, 7], 3, null],
+])('getNextDay returns %s', (_description, completedDays, completedDay, expectedDay) => {
+  const course = catalogue.findCourse('home');
+  const progressList = [{ ...progress, courseId: course.id, completedDays }];
+  expect(getNextDay(course, completedDay, { progressList, entitlements: [] })).toBe(expectedDay);
 });
 
 describe('listInProgressCourses', () => {
