@@ -55,6 +55,16 @@ test('typography_editor sliders start inside their range', () => {
   expect(errors).toEqual([]);
 });
 
+test('no fontFamily control sets Chinese text, which has only one typeface', () => {
+  const errors = collectPageErrors('typography_editor', (page) => {
+    const blockIds = page.controls
+      .filter(({ property }) => property === 'fontFamily')
+      .flatMap((control) => control.blockIds);
+    return page.blocks.filter(({ id, text }) => blockIds.includes(id) && /\p{Script=Han}/u.test(text.zh));
+  });
+  expect(errors).toEqual([]);
+});
+
 test('every sprite matches the schema', () => {
   const errors = spriteFiles.flatMap(([id, sprite]) => {
     const { error } = spriteSchema.safeParse(sprite);
