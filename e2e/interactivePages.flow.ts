@@ -40,3 +40,16 @@ testFlow('a moved and enlarged composition item survives a reload', {}, async (a
   await app.page.reload();
   assert.deepEqual(await getSettledBox(app, cat), draggedBox);
 });
+
+testFlow(
+  'on a small phone, the canvas stays in view with the last control',
+  { device: 'smallPhone', actions: ['becomeMember'] },
+  async (app) => {
+    await openLessonPage(app, 'typography-v1-day-7', 'typography_editor');
+    const headerBox = await getSettledBox(app, app.page.getByRole('button', { name: 'Leave lesson' }));
+
+    await app.page.getByRole('button', { name: 'Keep as a photo' }).scrollIntoViewIfNeeded();
+    const canvasBox = await getSettledBox(app, app.page.getByTestId('interactive-canvas'));
+    assert.ok(canvasBox.y >= headerBox.y + headerBox.height);
+  },
+);

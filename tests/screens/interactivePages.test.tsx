@@ -127,6 +127,14 @@ describe('composition tools', () => {
     expect(Object.values(pageStates).flat(2)).toMatchObject([expectedFields]);
   });
 
+  test('a recoloured item can take its original colour again', async () => {
+    await openPage(compositionPage);
+    await performAccessibilityAction('bear', 'activate');
+    await pressControl('radio', 'Red');
+    await pressControl('radio', 'Original colour');
+    expect(screen.getByRole('radio', { name: 'Original colour' })).toBeChecked();
+  });
+
   test('Undo brings back a removed item as it was', async () => {
     await openPage(compositionPage);
     await performAccessibilityAction('bear', 'moveRight');
@@ -159,6 +167,12 @@ describe('Keep', () => {
     await pressKeep();
     await screen.findByText('2 pictures kept with this lesson’s photos');
     expect(await listLessonPhotos(services.database, LESSON_ID)).toHaveLength(2);
+  });
+
+  test('shows progress until the picture is kept', async () => {
+    await openPage(cropPage);
+    await pressKeep();
+    expect(screen.getByLabelText('Keep as a photo')).toBeBusy();
   });
 
   test('captures a picture only after its image is displayed', async () => {

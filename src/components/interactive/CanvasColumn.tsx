@@ -8,6 +8,8 @@ import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { fitSize } from '@/lib/geometry';
 import { getMaxCanvasHeight, type ColumnHeights } from '@/lib/interactive/canvasHeight';
 
+import { useTopEdgeFade } from '../ui/useTopEdgeFade';
+
 export interface CanvasProps {
   aspectRatio: number;
   /** Keeps the canvas inside the screen margins, clear of the system's back gesture. */
@@ -15,17 +17,21 @@ export interface CanvasProps {
   renderCanvas(size: Size): ReactNode;
 }
 
+/** marginTop keeps the sticky canvas clear of the top edge fade. */
+const PHONE_CANVAS_MARGINS = { marginTop: spacing.md, marginBottom: spacing.gutter };
+const TABLET_CANVAS_MARGINS = { marginTop: spacing.lg, marginBottom: spacing.lg };
+
 /** The introduction, the canvas and the controls (`children`). If they do not fit, the controls scroll under the canvas. */
 export function CanvasColumn(props: PropsWithChildren<CanvasProps & { introduction: ReactNode }>): ReactNode {
   const { introduction, aspectRatio, isDraggable = false, renderCanvas, children } = props;
   const { colors } = useTheme();
   const { height, mediaWidth, textWidth, isTablet } = useLayout();
   const [heights, setHeights] = useState<ColumnHeights>({ viewport: height, introduction: 0, controls: 0 });
-  const canvasPadding = isTablet ? spacing.lg : spacing.gutter;
-  const maxHeight = getMaxCanvasHeight(heights);
+  const { topEdgeFade, onScroll } = useTopEdgeFade();
+  const margins = isTablet ? TABLET_CANVAS_MARGINS : PHONE_CANVAS_MARGINS;
   const canvasSize = fitSize(aspectRatio, {
     width: isDraggable || isTablet ? textWidth : mediaWidth,
-    height: maxHeight - 2 * canvasPadding,
+    height: getMaxCanvasHeight(heights) - margins.marginTop - margins.marginBottom,
   });
 
   function updateHeight(name: keyof ColumnHeights, { nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -34,7 +40,13 @@ export function CanvasColumn(props: PropsWithChildren<CanvasProps & { introducti
 
   return (
     <View onLayout={(event) => updateHeight('viewport', event)} style={styles.viewport}>
-      <ScrollView alwaysBounceVertical={false} stickyHeaderIndices={[1]} style={isTablet && styles.contentHeight}>
+      {topEdgeFade}
+      <ScrollView
+        onScroll={onScroll}
+        alwaysBounceVertical={false}
+        stickyHeaderIndices={[1]}
+        style={isTablet && styles.centeredScrollView}
+      >
         <View
           onLayout={(event) => updateHeight('introduction', event)}
           style={[styles.introduction, { width: textWidth }]}
@@ -43,7 +55,7 @@ export function CanvasColumn(props: PropsWithChildren<CanvasProps & { introducti
         </View>
         {/* ScrollView moves the style of a sticky child to a wrapper, so the alignment needs an inner view. */}
         <View style={{ backgroundColor: colors.background }}>
-          <View testID="interactive-canvas" style={[styles.canvas, { marginVertical: canvasPadding }]}>
+          <View testID="interactive-canvas" style={[styles.canvas, margins]}>
             {renderCanvas(canvasSize)}
           </View>
         </View>
@@ -60,7 +72,7 @@ export function CanvasColumn(props: PropsWithChildren<CanvasProps & { introducti
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, justifyContent: 'center' },
-  contentHeight: { flexGrow: 0 },
+  centeredScrollView: { flexGrow: 0 },
   introduction: { alignSelf: 'center', gap: spacing.xs, paddingTop: spacing.sm },
   canvas: { alignSelf: 'center' },
   controls: { alignSelf: 'center', paddingBottom: spacing.gutter },

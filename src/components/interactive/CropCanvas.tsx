@@ -1,16 +1,17 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { transitionTiming } from '@/design/motion';
-import { fixedColors, sizes, spacing } from '@/design/tokens';
+import { fixedColors } from '@/design/tokens';
 import type { Crop, Size } from '@/lib/catalogue/schemas/primitives';
 import { getCropCenter, transformCrop } from '@/lib/interactive/cropEditor';
 import { TRANSFORM_STEPS, type TransformStepName } from '@/lib/interactive/transform';
 
 import { ContentImage } from '../ui/ContentImage';
+import { CropHandles } from './CropHandles';
 import { formatPosition, listTransformActions, MOVE_AND_SCALE_STEPS } from './transformAccessibility';
 import { FRAME_TOUCH_MARGIN, useCropGesture } from './useCropGesture';
 
@@ -20,14 +21,6 @@ interface CropCanvasProps {
   size: Size;
   onChangeEnd(crop: Crop): void;
 }
-
-const CORNER_WIDTH = 4;
-const CORNER_STYLES: ViewStyle[] = [
-  { top: 0, left: 0, borderTopWidth: CORNER_WIDTH, borderLeftWidth: CORNER_WIDTH },
-  { top: 0, right: 0, borderTopWidth: CORNER_WIDTH, borderRightWidth: CORNER_WIDTH },
-  { bottom: 0, left: 0, borderBottomWidth: CORNER_WIDTH, borderLeftWidth: CORNER_WIDTH },
-  { bottom: 0, right: 0, borderBottomWidth: CORNER_WIDTH, borderRightWidth: CORNER_WIDTH },
-];
 
 /** A dimmed image under a draggable frame, which shows an undimmed copy of it. */
 export function CropCanvas({ imageId, crop, size, onChangeEnd }: CropCanvasProps): ReactNode {
@@ -58,10 +51,7 @@ export function CropCanvas({ imageId, crop, size, onChangeEnd }: CropCanvasProps
             <ContentImage isDecorative imageId={imageId} style={size} />
           </Animated.View>
         </View>
-        <View style={[StyleSheet.absoluteFill, styles.outline]} />
-        {CORNER_STYLES.map((cornerStyle, index) => (
-          <View key={index} style={[styles.corner, cornerStyle]} />
-        ))}
+        <CropHandles />
         <GestureDetector gesture={gesture}>
           <View
             accessible
@@ -84,7 +74,5 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: fixedColors.scrim },
   positioned: { position: 'absolute' },
   clip: { overflow: 'hidden' },
-  outline: { borderWidth: sizes.borderWidth, borderColor: fixedColors.handle },
-  corner: { position: 'absolute', width: spacing.md, height: spacing.md, borderColor: fixedColors.handle },
   touchArea: { position: 'absolute', inset: -FRAME_TOUCH_MARGIN },
 });

@@ -7,7 +7,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import {
   bringItemToFront,
-  canRecolorSprite,
+  flipItem,
+  listSpriteColors,
   removeItem,
   replaceItem,
   sendItemToBack,
@@ -32,11 +33,12 @@ function ToolButton({ icon, ...props }: TouchableProps & { icon: IconName }): Re
   );
 }
 
-function ColorSwatch({
-  color,
-  isSelected,
-  ...props
-}: TouchableProps & { color: string; isSelected: boolean }): ReactNode {
+interface ColorSwatchProps extends TouchableProps {
+  color: string;
+  isSelected: boolean;
+}
+
+function ColorSwatch({ color, isSelected, ...props }: ColorSwatchProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable role="radio" aria-checked={isSelected} style={styles.target} {...props}>
@@ -65,7 +67,7 @@ export function ItemTools({ palette, items, item, onChange }: ItemToolsProps): R
       <ToolButton
         icon="repeat"
         label={t('interactive.flip')}
-        onPress={() => onChange(replaceItem(items, { ...item, isFlipped: !item.isFlipped }))}
+        onPress={() => onChange(replaceItem(items, flipItem(item)))}
       />
       <ToolButton
         icon="layers"
@@ -74,16 +76,15 @@ export function ItemTools({ palette, items, item, onChange }: ItemToolsProps): R
         onPress={() => onChange(isInFront ? sendItemToBack(items, item) : bringItemToFront(items, item))}
       />
       <ToolButton icon="trash-2" label={t('interactive.remove')} onPress={() => onChange(removeItem(items, item))} />
-      {canRecolorSprite(sprite) &&
-        palette.map(({ color, label }) => (
-          <ColorSwatch
-            key={color}
-            color={color}
-            label={label[language]}
-            isSelected={color === (item.color ?? sprite.defaultColor)}
-            onPress={() => onChange(replaceItem(items, { ...item, color }))}
-          />
-        ))}
+      {listSpriteColors(sprite, palette).map((color) => (
+        <ColorSwatch
+          key={color}
+          color={color}
+          label={palette.find((entry) => entry.color === color)?.label[language] ?? t('interactive.originalColor')}
+          isSelected={color === (item.color ?? sprite.defaultColor)}
+          onPress={() => onChange(replaceItem(items, { ...item, color }))}
+        />
+      ))}
     </ToolRow>
   );
 }

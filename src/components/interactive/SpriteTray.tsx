@@ -11,16 +11,15 @@ import { Touchable } from '../ui/Touchable';
 import { SpritePicture } from './SpritePicture';
 import { ToolRow } from './ToolRow';
 
+interface SpriteTrayProps {
+  spriteIds: readonly string[];
+  onAdd(spriteId: string): void;
+}
+
 const PREVIEW_SIZE = sizes.touchTarget - spacing.sm;
 
 /** The sprites that the learner can add to a panel. */
-export function SpriteTray({
-  spriteIds,
-  onAdd,
-}: {
-  spriteIds: readonly string[];
-  onAdd(spriteId: string): void;
-}): ReactNode {
+export function SpriteTray({ spriteIds, onAdd }: SpriteTrayProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { catalogue } = useServices();

@@ -62,6 +62,14 @@ export function sendItemToBack(items: readonly CompositionItem[], item: Composit
   return [item, ...removeItem(items, item)];
 }
 
-export function canRecolorSprite(sprite: Sprite): boolean {
-  return sprite.shapes.some((shape) => shape.fill === undefined);
+/** Mirrors the item about the vertical, so an item that leans left then leans right. */
+export function flipItem(item: CompositionItem): CompositionItem {
+  return { ...item, isFlipped: !item.isFlipped, rotation: item.rotation === 0 ? 0 : -item.rotation };
+}
+
+/** Returns the colours that an item of `sprite` can take. Its default colour is added if `palette` lacks it. */
+export function listSpriteColors(sprite: Sprite, palette: CompositionPage['palette']): string[] {
+  const colors = palette.map(({ color }) => color);
+  if (colors.length === 0 || sprite.shapes.every((shape) => shape.fill !== undefined)) return [];
+  return sprite.defaultColor && !colors.includes(sprite.defaultColor) ? [sprite.defaultColor, ...colors] : colors;
 }

@@ -45,7 +45,7 @@ export default [
     async run(app, captureScreen) {
       await openLessonPage(app, 'colour-v1-day-6', 'color_editor');
       await captureScreen('initial');
-      await dragFirstSlider(app, -80);
+      await dragFirstSlider(app, 110);
       await captureScreen('changed');
       await holdButton(app, app.t('interactive.holdToIsolate'));
       await captureScreen('isolated');

@@ -39,6 +39,7 @@ export const interactive = {
   bringToFront: { en: 'In front', zh: '放前面' },
   sendToBack: { en: 'Behind', zh: '放后面' },
   remove: { en: 'Remove', zh: '拿走' },
+  originalColor: { en: 'Original colour', zh: '原来的颜色' },
   add: { en: 'Add', zh: '添加' },
   addSprite: { en: 'Add: {{name}}', zh: '添加：{{name}}' },
   panelFull: { en: 'This picture is full. Remove a piece to make room.', zh: '画面放满了，先拿走一件再添加。' },

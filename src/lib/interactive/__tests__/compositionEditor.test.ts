@@ -1,5 +1,12 @@
 import { compositionPage } from '../../../../tests/utils/interactivePages';
-import { bringItemToFront, createItem, parseCompositionState, sendItemToBack } from '../compositionEditor';
+import {
+  bringItemToFront,
+  createItem,
+  flipItem,
+  listSpriteColors,
+  parseCompositionState,
+  sendItemToBack,
+} from '../compositionEditor';
 
 const initialState = parseCompositionState(compositionPage, undefined);
 const [[bear]] = initialState;
@@ -40,4 +47,29 @@ test('an item brought to the front is painted last', () => {
 
 test('an item sent to the back is painted first', () => {
   expect(sendItemToBack([bear, mouse], mouse)).toEqual([mouse, bear]);
+});
+
+test('a flipped item leans the other way', () => {
+  expect(flipItem({ ...bear, rotation: 30 })).toMatchObject({ isFlipped: true, rotation: -30 });
+});
+
+describe('listSpriteColors', () => {
+  const sprite = { shapes: [{ path: 'M0 0H1V1Z' }], defaultColor: '#000000' };
+  const palette = [{ color: '#ff0000' }];
+
+  test('adds a default colour that the palette lacks', () => {
+    expect(listSpriteColors(sprite, palette)).toEqual(['#000000', '#ff0000']);
+  });
+
+  test('does not repeat a default colour that the palette has', () => {
+    expect(listSpriteColors({ ...sprite, defaultColor: '#ff0000' }, palette)).toEqual(['#ff0000']);
+  });
+
+  test('is empty for an empty palette', () => {
+    expect(listSpriteColors(sprite, [])).toEqual([]);
+  });
+
+  test('is empty for a sprite whose fills are all fixed', () => {
+    expect(listSpriteColors({ shapes: [{ path: 'M0 0H1V1Z', fill: '#ffffff' }] }, palette)).toEqual([]);
+  });
 });
