@@ -10,10 +10,17 @@ export default [
   defineScene('objects_cover', () =>
     createStillLifeScene(
       [
-        createPlasterBackdrop('#ad6444', OAK, 0.16),
+        createPlasterBackdrop('#5a5048', OAK, 0.16),
         placeNode(createKettle(createPaint('#efe6d2', 0.18)), [0.02, 0, 0], 12),
       ],
-      { target: [0, 0, 0.135], frameSize: 0.52, elevation: 9, light: 'window', lightDirection: [-1, -0.55, 0.6] },
+      {
+        target: [0, 0, 0.135],
+        frameSize: 0.52,
+        elevation: 9,
+        light: 'window',
+        lightDirection: [-1, -0.8, 0.5],
+        sampleCount: 6,
+      },
     ),
   ),
 ];

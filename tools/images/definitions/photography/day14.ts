@@ -103,8 +103,8 @@ export default [
   ),
   defineScene('photography_14_ending', createEveningScene),
   defineScene('photography_14_canopy', () => ({
-    ...createAfternoonScene({ position: [-0.9, -2.4, 0.8], target: [0.35, 0.8, 3.35], focalLength: 52 }),
-    exposure: 0.6,
+    ...createAfternoonScene({ position: [-0.9, -2.4, 0.8], target: [0.45, 0.8, 3.55], focalLength: 52 }),
+    exposure: 0.35,
   })),
   defineIllustration('photography_14_wide_first', () => drawAlbumPage(['wide', 'medium', 'detail', 'ending'])),
   defineIllustration('photography_14_detail_first', () => drawAlbumPage(['detail', 'medium', 'wide', 'ending'])),
