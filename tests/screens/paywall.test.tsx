@@ -59,12 +59,15 @@ describe('opened by a deep link to a locked day', () => {
       await pressButton('Subscribe');
     });
 
-    test.each(['Subscribe', 'Restore purchases'])('disables %s', (name) => {
-      expect(screen.getByRole('button', { name })).toBeDisabled();
+    test('disables the store buttons', () => {
+      expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+      expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled();
     });
 
     test('asks for a retry after 20 seconds', async () => {
-      await advanceTimers(20_000);
+      await advanceTimers(19_000);
+      expect(screen.queryByRole('alert')).toBeNull();
+      await advanceTimers(1000);
       expect(screen.getByRole('alert')).toHaveTextContent(/taking too long/);
     });
 
@@ -80,6 +83,11 @@ describe('opened by a deep link to a locked day', () => {
       expect(environment.store.account.transactions).toHaveLength(1);
     });
   });
+});
+
+test('a deep link to the work of a locked day opens the paywall', async () => {
+  await renderApp('/work/general-v1-day-7', environment);
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
 
 test('Retry loads prices that were unavailable', async () => {

@@ -8,15 +8,15 @@ function selectIds(definedIds: string[], selectors: string[]) {
 const IDS = ['table_06_oranges', 'table_06_oranges_soft', 'table_07_shared'];
 
 describe('selectDefinitions', () => {
-  it('selects every id that starts with a prefix', () => {
+  test('selects every id that starts with a prefix', () => {
     expect(selectIds(IDS, ['table_06'])).toEqual(['table_06_oranges', 'table_06_oranges_soft']);
   });
 
-  it('does not treat an exact id as a prefix', () => {
+  test('does not treat an exact id as a prefix', () => {
     expect(selectIds(IDS, ['table_06_oranges'])).toEqual(['table_06_oranges']);
   });
 
-  it('returns each definition once, in the order of the selectors', () => {
+  test('returns each definition once, in the order of the selectors', () => {
     expect(selectIds(IDS, ['table_07', 'table'])).toEqual([
       'table_07_shared',
       'table_06_oranges',
@@ -24,11 +24,11 @@ describe('selectDefinitions', () => {
     ]);
   });
 
-  it('rejects a selector that matches no id', () => {
+  test('rejects a selector that matches no id', () => {
     expect(() => selectIds(IDS, ['table_06', 'table_08'])).toThrow('No image id starts with "table_08".');
   });
 
-  it('rejects two definitions that would write the same file', () => {
+  test('rejects two definitions that would write the same file', () => {
     expect(() => selectIds([...IDS, 'table_07_shared'], ['table'])).toThrow(
       'Image id "table_07_shared" is defined more than once.',
     );

@@ -1,8 +1,8 @@
 import { createNodeEnvironment } from '../../../../dev/node/createNodeEnvironment';
-import { seedEntry, seedLongJournal } from '../../../../dev/seed/journal';
+import { seedDraft, seedEntry, seedLongJournal } from '../../../../dev/seed/journal';
 import { upsertEntry } from '../../journal/entryRepository';
 import { saveSetting } from '../../settings/settings';
-import { estimateBackupSize, isBackupReminderDue } from '../backupStatus';
+import { estimateBackupSize, hasStoredData, isBackupReminderDue } from '../backupStatus';
 
 let environment, database;
 
@@ -45,4 +45,14 @@ test('the size estimate of 300 files is extrapolated from a sample', async () =>
   }
   jest.spyOn(environment.fileStore, 'getFileSize').mockResolvedValue(1000);
   expect(await estimateBackupSize(environment.services)).toBeCloseTo(300_000);
+});
+
+test('a setting is not data that a restore replaces', async () => {
+  await saveSetting(database, 'language', 'zh');
+  expect(await hasStoredData(database)).toBe(false);
+});
+
+test('a draft alone is data that a restore replaces', async () => {
+  await seedDraft(environment);
+  expect(await hasStoredData(database)).toBe(true);
 });

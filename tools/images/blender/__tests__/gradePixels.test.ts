@@ -9,31 +9,31 @@ function gradeGrey(light: number, grade = {}) {
 }
 
 describe('gradePixels', () => {
-  it('keeps middle grey within two levels of its sRGB value, 118', () => {
+  test('keeps middle grey within two levels of its sRGB value, 118', () => {
     expect(Math.abs(gradeGrey(0.18) - 118)).toBeLessThanOrEqual(2);
   });
 
-  it('keeps highlights above 1 distinct', () => {
+  test('keeps highlights above 1 distinct', () => {
     expect(gradeGrey(4)).toBeGreaterThan(gradeGrey(2));
   });
 
-  it('doubles the light for each stop of exposure', () => {
+  test('doubles the light for each stop of exposure', () => {
     expect(gradeGrey(0.05, { exposure: 3 })).toBe(gradeGrey(0.4));
   });
 
-  it('pivots contrast about middle grey', () => {
+  test('pivots contrast about middle grey', () => {
     const changes = [0.05, 0.18, 0.5].map((light) => gradeGrey(light, { contrast: 1.5 }) - gradeGrey(light));
 
     expect(changes.map(Math.sign)).toEqual([-1, 0, 1]);
   });
 
-  it('reduces a colour to its Rec. 709 luminance at saturation 0', () => {
-    const expected = gradeGrey(0.2126);
+  test('reduces a colour to its Rec. 709 luminance at saturation 0', () => {
+    const expectedLevel = gradeGrey(0.2126);
 
-    expect(gradePixel([1, 0, 0, 1], { saturation: 0 })).toEqual([expected, expected, expected, 255]);
+    expect(gradePixel([1, 0, 0, 1], { saturation: 0 })).toEqual([expectedLevel, expectedLevel, expectedLevel, 255]);
   });
 
-  it('unpremultiplies alpha, so that the edge of a cut-out is not darkened', () => {
+  test('unpremultiplies alpha, so that the edge of a cut-out is not darkened', () => {
     const [red, green, blue] = gradePixel([0.4, 0.2, 0.1, 1]);
 
     expect(gradePixel([0.1, 0.05, 0.025, 0.25])).toEqual([red, green, blue, 64]);

@@ -1,11 +1,11 @@
 import { parseLinearColor } from '../colors';
 
 describe('parseLinearColor', () => {
-  it('decodes sRGB to linear light', () => {
+  test('decodes sRGB to linear light', () => {
     expect(parseLinearColor('#ff8000')).toEqual([1, expect.closeTo(0.216, 3), 0]);
   });
 
-  it('rejects text that is not a CSS colour', () => {
+  test('rejects text that is not a CSS colour', () => {
     expect(() => parseLinearColor('#12345')).toThrow('"#12345" is not a CSS colour.');
   });
 });

@@ -1,17 +1,17 @@
 import { getGridPoints, getPolarPoint, parsePoints2, parsePoints3 } from '../points';
 
 describe('parsePoints2', () => {
-  it('converts millimetres to metres', () => {
+  test('converts millimetres to metres', () => {
     expect(parsePoints2('500,-250', 'mm')).toEqual([[0.5, -0.25]]);
   });
 
-  it.each(['1', '1,2,3', '1,', '1,a'])('rejects the malformed point "%s"', (point) => {
+  test.each(['1', '1,2,3', '1,', '1,a'])('rejects the malformed point "%s"', (point) => {
     expect(() => parsePoints2(`0,0 ${point}`, 'm')).toThrow(`Point "${point}" must be 2 comma-separated numbers.`);
   });
 });
 
 describe('parsePoints3', () => {
-  it('accepts line breaks and indentation around points', () => {
+  test('accepts line breaks and indentation around points', () => {
     expect(parsePoints3('\n  1,2,3\n  4,5,6 ', 'm')).toEqual([
       [1, 2, 3],
       [4, 5, 6],
@@ -20,13 +20,13 @@ describe('parsePoints3', () => {
 });
 
 describe('getPolarPoint', () => {
-  it('measures degrees from the first axis towards the second', () => {
+  test('measures degrees from the first axis towards the second', () => {
     expect(getPolarPoint(2, 30)).toEqual([expect.closeTo(Math.sqrt(3)), expect.closeTo(1)]);
   });
 });
 
 describe('getGridPoints', () => {
-  it('lists a centred grid row by row', () => {
+  test('lists a centred grid row by row', () => {
     expect(getGridPoints([3, 2], [1, 4])).toEqual(parsePoints3('-1,-2,0 0,-2,0 1,-2,0 -1,2,0 0,2,0 1,2,0', 'm'));
   });
 });
