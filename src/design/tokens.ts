@@ -10,6 +10,8 @@ export const fixedColors = {
   handleOutline: 'rgba(0, 0, 0, 0.35)',
   neutralGround: '#B9B9B9',
   spriteTile: '#CECECE',
+  toastBackground: '#333333',
+  toastText: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 

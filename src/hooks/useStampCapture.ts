@@ -19,6 +19,7 @@ interface StampCapture {
   isPending: boolean;
   error: Error | null;
   capturePhoto(request: CaptureRequest): void;
+  dismissError(): void;
   /** Defined while a readable photo has failed to be stored. */
   retryStoring?(): void;
 }
@@ -43,6 +44,10 @@ export function useStampCapture(): StampCapture {
     isPending,
     error: acquisition.error ?? creation.error,
     capturePhoto: acquisition.mutate,
+    dismissError() {
+      acquisition.reset();
+      creation.reset();
+    },
     retryStoring: canRetry ? () => creation.mutate(creation.variables) : undefined,
   };
 }

@@ -66,6 +66,13 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
 
+test('the message of a failed capture can be dismissed', async () => {
+  await openViewfinder('captureFailed');
+  await pressButton('Take photo');
+  await pressButton('Dismiss');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a photo taken with low storage can be kept with Retry', async () => {
   const { faults } = await openViewfinder('lowStorage');
   await pressButton('Take photo');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getWork, listWorkVersions } from '@/lib/works/workRepository';
 
@@ -6,7 +6,7 @@ import { createNodeEnvironment } from '../../dev/node/createNodeEnvironment';
 import { seedAnsweredLesson } from '../../dev/seed/lessons';
 import { seedWork } from '../../dev/seed/works';
 import { performAccessibilityAction } from '../utils/accessibilityActions';
-import { pressButton, relaunchApp, renderApp, typeText } from '../utils/renderApp';
+import { advanceTimers, pressButton, relaunchApp, renderApp, typeText } from '../utils/renderApp';
 
 const LESSON_ID = 'general-v1-day-3';
 let environment;
@@ -76,6 +76,34 @@ describe('the editor of a work with two versions', () => {
     await pressButton('Export');
     await pressButton('Save a version and export it');
     expect(screen.getByRole('heading', { name: 'Export version 3' })).toBeOnTheScreen();
+  });
+
+  test('keeps a sheet that opens while a version is being saved', async () => {
+    await typeText('Caption', 'One more');
+    fireEvent.press(screen.getByRole('button', { name: 'Save version' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Add photos' }));
+    await advanceTimers();
+    expect(screen.getByRole('button', { name: 'Photo library' })).toBeOnTheScreen();
+  });
+
+  test('gets a removed image back by restoring the current version', async () => {
+    await performAccessibilityAction('Image 4 of 4', 'remove');
+    for (const name of ['History', /^Version 2,/, 'Restore as new version', 'Replace and restore'])
+      await pressButton(name);
+    expect(screen.getByLabelText('Image 4 of 4')).toBeOnTheScreen();
+  });
+
+  test('cannot save a version while images are being added', async () => {
+    let finishImport;
+    const { imageProcessor } = environment.services;
+    const { normalizeImage } = imageProcessor;
+    const importGate = new Promise((resolve) => (finishImport = resolve));
+    imageProcessor.normalizeImage = (...parameters) => importGate.then(() => normalizeImage(...parameters));
+    for (const name of ['Add photos', 'Photo library']) await pressButton(name);
+    const disabledButton = screen.queryByRole('button', { name: 'Save version', disabled: true });
+    finishImport();
+    await advanceTimers();
+    expect(disabledButton).not.toBeNull();
   });
 
   test('refuses to export with a title that is too long', async () => {

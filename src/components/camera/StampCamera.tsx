@@ -35,7 +35,7 @@ export function StampCamera({ origin, sourceCase }: { origin: CameraOrigin; sour
   const { width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { draft, earlierDrafts, isPending, error, capturePhoto, retryStoring } = useStampCapture();
+  const { draft, earlierDrafts, isPending, error, capturePhoto, dismissError, retryStoring } = useStampCapture();
   const [settings, setSettings] = useState<ViewfinderSettings>({
     format: 'portrait',
     effect: 'original',
@@ -69,7 +69,14 @@ export function StampCamera({ origin, sourceCase }: { origin: CameraOrigin; sour
       <Screen>
         {!isTab && <ModalHeader title={sourceCase?.title[language] ?? t('media.stampCamera')} />}
         <View style={styles.notices}>
-          {error && <Banner isError message={getErrorMessage(error)} onRetry={retryStoring} />}
+          {error && (
+            <Banner
+              isError
+              message={getErrorMessage(error)}
+              onRetry={retryStoring}
+              onDismiss={retryStoring ? undefined : dismissError}
+            />
+          )}
           {!error && isTab && !draft && <DraftBanner drafts={earlierDrafts} />}
         </View>
         {draft ? (

@@ -58,7 +58,7 @@ export function EntryEditor({ initialDraft, isNewEntry, onSaved }: EntryEditorPr
     <Screen topInset={isTabletDevice() ? 'safeArea' : 'modal'}>
       <ModalHeader title={t(isNewEntry ? 'journal.newStamp' : 'journal.editStamp')} />
       <SplitLayout mainPane={photoFields}>
-        <ScrollContent>
+        <ScrollContent columnStyle={isWide && styles.sideColumn}>
           {!isWide && photoFields}
           <Section title={t('journal.note')}>
             <TextField
@@ -106,6 +106,7 @@ export function EntryEditor({ initialDraft, isNewEntry, onSaved }: EntryEditorPr
 }
 
 const styles = StyleSheet.create({
+  sideColumn: { paddingTop: spacing.xxl },
   actions: { flexDirection: 'row', gap: spacing.sm },
   discard: { flexGrow: 1 },
   save: { flexGrow: 6 },

@@ -20,17 +20,23 @@ interface FramingSheetProps {
   onClose(): void;
 }
 
-const STAGE_HEIGHT_FRACTION = 0.45;
+/** Leaves room for the sheet's title, formats, hint and button. */
+const RESERVED_HEIGHT = 300;
 
 export function FramingSheet({ draft, onChange, onClose }: FramingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { textWidth, height } = useLayout();
+  const stageWidth = Math.min(textWidth - spacing.md, sizes.maxActionWidth);
   const stageSize = {
-    width: Math.min(textWidth - spacing.md, sizes.maxActionWidth),
-    height: height * STAGE_HEIGHT_FRACTION,
+    width: stageWidth,
+    height: Math.min(height - RESERVED_HEIGHT, stageWidth / STAMP_ASPECT_RATIOS.portrait),
   };
   return (
-    <Sheet title={t('journal.reframe')} onClose={onClose}>
+    <Sheet
+      title={t('journal.reframe')}
+      buttons={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <FormatSelector
         format={draft.format}
         onChange={(format) => onChange(getCenteredFraming(draft.original, format))}
@@ -46,7 +52,6 @@ export function FramingSheet({ draft, onChange, onClose }: FramingSheetProps): R
       <Text variant="caption" align="center">
         {t('camera.framingHint')}
       </Text>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { roundCorners, shadows, sizes, spacing } from '@/design/tokens';
+import { fixedColors, roundCorners, shadows, sizes, spacing } from '@/design/tokens';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useTheme } from '@/hooks/useTheme';
+import { useOverlayStore } from '@/lib/state/overlayStore';
 import { hideToast, useToastStore } from '@/lib/state/toastStore';
 
 import { Reveal } from '../ui/Reveal';
@@ -13,12 +14,19 @@ import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4500;
 
-/** Shows the current toast just below the header, clear of its buttons, the pinned actions and the keyboard. */
+/** Above the pinned action, the tab bar and the keyboard. A sheet would cover that position, so it is then the top. */
+function useToastPosition(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const isOverlayOpen = useOverlayStore(({ overlayCount }) => overlayCount > 0);
+  if (isOverlayOpen) return { top: insets.top + spacing.sm };
+  return { bottom: Math.max(keyboardHeight, insets.bottom, spacing.gutter) + sizes.buttonHeight + spacing.lg };
+}
+
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const getErrorMessage = useErrorMessage();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const position = useToastPosition();
   const message = toast && ('error' in toast ? getErrorMessage(toast.error) : toast.message);
 
   useEffect(() => {
@@ -30,12 +38,9 @@ export function ToastHost(): ReactNode {
 
   if (message === null) return null;
   const content = (
-    <View style={[styles.container, { top: insets.top + sizes.headerHeight + spacing.sm }]}>
-      <Reveal
-        offsetY={-spacing.md}
-        style={[styles.toast, { backgroundColor: colors.text, borderColor: colors.textSecondary }]}
-      >
-        <Text role="alert" variant="bodySmall" color="background" align="center" maxFontSizeMultiplier={1.5}>
+    <View style={[styles.container, position]}>
+      <Reveal offsetY={spacing.md} style={styles.toast}>
+        <Text role="alert" variant="chip" style={styles.message} align="center" maxFontSizeMultiplier={1.5}>
           {message}
         </Text>
       </Reveal>
@@ -49,12 +54,12 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    ...roundCorners('md'),
-    width: '100%',
+    ...roundCorners('xl'),
+    backgroundColor: fixedColors.toastBackground,
     maxWidth: sizes.maxActionWidth,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.gutter,
-    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: shadows.raised,
   },
+  message: { color: fixedColors.toastText },
 });

@@ -7,16 +7,18 @@ import { sizes, spacing } from '@/design/tokens';
 import { Card } from './Card';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface BannerProps {
   message: string;
   isError?: boolean;
   onRetry?(): void;
+  onDismiss?(): void;
 }
 
 /** A notice that stays on screen and is announced to screen readers. */
-export function Banner({ message, isError = false, onRetry }: BannerProps): ReactNode {
+export function Banner({ message, isError = false, onRetry, onDismiss }: BannerProps): ReactNode {
   const { t } = useTranslation();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -28,6 +30,7 @@ export function Banner({ message, isError = false, onRetry }: BannerProps): Reac
         {message}
       </Text>
       {onRetry && <Chip label={t('common.retry')} onPress={onRetry} />}
+      {onDismiss && <IconButton icon="x" label={t('common.dismiss')} onPress={onDismiss} style={styles.dismiss} />}
     </Card>
   );
 }
@@ -41,4 +44,5 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
   },
   message: { flex: 1 },
+  dismiss: { marginHorizontal: -spacing.gutter },
 });

@@ -5,11 +5,11 @@ import Sortable from 'react-native-sortables';
 
 import { spacing } from '@/design/tokens';
 import { playHaptic } from '@/hooks/haptics';
-import { useAddDraftImages, useMoveDraftImage, useRemoveDraftImage } from '@/hooks/useWorks';
+import { useMoveDraftImage, useRemoveDraftImage } from '@/hooks/useWorks';
 import type { Lesson } from '@/lib/catalogue/schemas/lesson';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { fitSize } from '@/lib/geometry';
-import type { PickedPhoto } from '@/lib/media/storedPhoto';
+import type { ImageSource, PickedPhoto } from '@/lib/media/storedPhoto';
 import { joinDetails } from '@/lib/text/joinDetails';
 import { WORK_LIMITS } from '@/lib/works/work';
 
@@ -28,11 +28,18 @@ interface DraftImageGridProps {
   images: PickedPhoto[];
   /** A full grid fits in this size. */
   maxSize: Size;
+  isAddingImages: boolean;
+  onAddImages(sources: ImageSource[]): void;
 }
 
-export function DraftImageGrid({ lesson, images, maxSize }: DraftImageGridProps): ReactNode {
+export function DraftImageGrid({
+  lesson,
+  images,
+  maxSize,
+  isAddingImages,
+  onAddImages,
+}: DraftImageGridProps): ReactNode {
   const { t } = useTranslation();
-  const addImages = useAddDraftImages(lesson);
   const { mutate: removeImage } = useRemoveDraftImage(lesson);
   const { mutate: saveMove } = useMoveDraftImage(lesson);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -82,7 +89,7 @@ export function DraftImageGrid({ lesson, images, maxSize }: DraftImageGridProps)
         />
         {remainingCount > 0 && (
           <View style={{ position: 'absolute', ...addTilePosition }}>
-            <AddPhotoTile size={size} isLoading={addImages.isPending} onPress={() => setIsPickerOpen(true)} />
+            <AddPhotoTile size={size} isLoading={isAddingImages} onPress={() => setIsPickerOpen(true)} />
           </View>
         )}
       </View>
@@ -95,7 +102,7 @@ export function DraftImageGrid({ lesson, images, maxSize }: DraftImageGridProps)
             )}
       </Text>
       {isPickerOpen && (
-        <ImageSourcePicker maxCount={remainingCount} onPick={addImages.mutate} onClose={() => setIsPickerOpen(false)} />
+        <ImageSourcePicker maxCount={remainingCount} onPick={onAddImages} onClose={() => setIsPickerOpen(false)} />
       )}
       {viewedIndex >= 0 && (
         <PhotoViewer

@@ -31,12 +31,7 @@ export function RestoreVersionButton({ lesson, work, version }: WorkScreenProps 
 
   return (
     <>
-      <Button
-        label={t('works.restore')}
-        disabled={version.id === work.currentVersion?.id}
-        isLoading={createVersion.isPending}
-        onPress={checkDraft}
-      />
+      <Button label={t('works.restore')} isLoading={createVersion.isPending} onPress={checkDraft} />
       {openSheet === 'replace' && (
         <ConfirmSheet
           isDestructive

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
-import { useWorkText } from '@/hooks/useWorks';
+import { useAddDraftImages, useWorkText } from '@/hooks/useWorks';
 import { WORK_LIMITS, type Work } from '@/lib/works/work';
 
 import { PageBody } from '../lesson/PageBody';
@@ -35,6 +35,7 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
   const language = useLanguage();
   const { mainPaneSize, textWidth, isWide } = useLayout();
   const text = useWorkText(lesson, work);
+  const { mutate: addImages, isPending: isAddingImages } = useAddDraftImages(lesson);
   const editedWork = { ...work, title: text.value.title, draft: { ...work.draft, caption: text.value.caption } };
 
   async function runAfterFlush(action: (editedWork: Work) => void): Promise<void> {
@@ -42,7 +43,15 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
   }
 
   const maxGridSize = isWide ? mainPaneSize : { width: textWidth, height: Infinity };
-  const imageGrid = <DraftImageGrid lesson={lesson} images={work.draft.images} maxSize={maxGridSize} />;
+  const imageGrid = (
+    <DraftImageGrid
+      lesson={lesson}
+      images={work.draft.images}
+      maxSize={maxGridSize}
+      isAddingImages={isAddingImages}
+      onAddImages={addImages}
+    />
+  );
   return (
     <Screen>
       <ScreenHeader>
@@ -54,7 +63,7 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
         <IconButton
           icon="share"
           label={t('works.export')}
-          disabled={!work.currentVersion && work.draft.images.length === 0}
+          disabled={isAddingImages || (!work.currentVersion && work.draft.images.length === 0)}
           onPress={() => runAfterFlush(onExport)}
         />
       </ScreenHeader>
@@ -98,7 +107,12 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
         </ScrollContent>
         <Footer>
           <SaveErrorBanner autosave={text} />
-          <Button label={t('works.saveVersion')} isLoading={isSaving} onPress={() => runAfterFlush(onSave)} />
+          <Button
+            label={t('works.saveVersion')}
+            disabled={isAddingImages}
+            isLoading={isSaving}
+            onPress={() => runAfterFlush(onSave)}
+          />
         </Footer>
       </SplitLayout>
     </Screen>

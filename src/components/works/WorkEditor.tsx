@@ -26,6 +26,12 @@ export function WorkEditor({ lesson, work }: WorkScreenProps): ReactNode {
   const createVersion = useCreateVersion(lesson);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
+  // A version that this editor did not save is a restored one. Its caption reaches the uncontrolled field by a remount.
+  const versionNumber = work.currentVersion?.number;
+  const [formKey, setFormKey] = useState(versionNumber);
+  const isSavedHere = createVersion.isPending || createVersion.data === versionNumber;
+  if (!isSavedHere && formKey !== versionNumber) setFormKey(versionNumber);
+
   function closeSheet(): void {
     setSheet(null);
   }
@@ -55,9 +61,8 @@ export function WorkEditor({ lesson, work }: WorkScreenProps): ReactNode {
 
   return (
     <>
-      {/* Restoring a version replaces the caption, so each version remounts the uncontrolled fields. */}
       <WorkDraftForm
-        key={work.currentVersion?.id}
+        key={formKey}
         lesson={lesson}
         work={work}
         isSaving={createVersion.isPending}

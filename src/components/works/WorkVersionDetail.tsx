@@ -11,7 +11,7 @@ import { fitSize } from '@/lib/geometry';
 import { formatDate } from '@/lib/i18n/formatDate';
 import type { StoredPhoto } from '@/lib/media/storedPhoto';
 import { joinDetails } from '@/lib/text/joinDetails';
-import { getWorkTitle } from '@/lib/works/work';
+import { getWorkTitle, hasUnsavedChanges } from '@/lib/works/work';
 
 import { PhotoViewer } from '../media/PhotoViewer';
 import { StoredImage } from '../media/StoredImage';
@@ -50,6 +50,8 @@ export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode 
   const versionsQuery = useWorkVersions(lesson.id);
   const version = versionsQuery.data?.find((candidate) => candidate.number === number);
   if (!version) return <ScreenLoader query={versionsQuery}>{() => <NotFoundView />}</ScreenLoader>;
+  const isCurrent = version.id === work.currentVersion?.id;
+  const canRestore = !isCurrent || hasUnsavedChanges(work);
   const images = version.images.map((image, index) => (
     <VersionImage
       key={image.path}
@@ -65,13 +67,13 @@ export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode 
           <ScrollView contentContainerStyle={{ gap: spacing.md, paddingBottom: spacing.xl }}>{images}</ScrollView>
         }
       >
-        <ScrollContent>
+        <ScrollContent hasBottomInset={!canRestore}>
           <View style={{ gap: spacing.xs }}>
             <Text variant="overline">
               {joinDetails(
                 t('works.version', { number }),
                 formatDate(version.createdAt, language, 'full'),
-                version.id === work.currentVersion?.id && t('works.current'),
+                isCurrent && t('works.current'),
               )}
             </Text>
             <Text role="heading" variant="title">
@@ -81,9 +83,11 @@ export function WorkVersionDetail({ lesson, work }: WorkScreenProps): ReactNode 
           </View>
           {!isWide && images}
         </ScrollContent>
-        <Footer>
-          <RestoreVersionButton lesson={lesson} work={work} version={version} />
-        </Footer>
+        {canRestore && (
+          <Footer>
+            <RestoreVersionButton lesson={lesson} work={work} version={version} />
+          </Footer>
+        )}
       </SplitLayout>
     </Screen>
   );

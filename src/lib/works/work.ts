@@ -66,7 +66,8 @@ export function findVersionError(work: Work, content: WorkContent): AppError | n
   if (countCodePoints(content.caption) > WORK_LIMITS.captionLength) {
     return new AppError('works.captionTooLong', `caption exceeds ${WORK_LIMITS.captionLength} code points`);
   }
-  if (work.currentVersion && isSameContent(content, work.currentVersion)) {
+  // Restoring the current version's content is the only way to undo unsaved changes, so it is allowed.
+  if (work.currentVersion && isSameContent(content, work.currentVersion) && !hasUnsavedChanges(work)) {
     return new AppError('works.noChanges', `Content equals version number=${work.currentVersion.number}`);
   }
   return null;

@@ -73,6 +73,7 @@ export default [
       await app.page.getByText(t('media.unreadableImage')).waitFor();
       await captureScreen('unreadable-import');
       await app.setFault('unreadableImage', false);
+      await app.pressButton(t('common.dismiss'));
       await app.pressButton(t('camera.allowCamera'));
       await captureScreen('live');
       await takePhoto(app);

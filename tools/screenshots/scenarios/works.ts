@@ -35,11 +35,12 @@ export default [
       await app.pressButton(app.t('works.history'));
       await captureScreen('no-history');
       await app.pressButton(app.t('common.back'));
-      for (const total of [3, 6, 9]) {
+      for (const [index, total] of [3, 6, 9].entries()) {
         await app.pressButton(app.t('media.addPhotos'));
         await app.pressButton(app.t('media.fromLibrary'));
         await app.page.getByRole('button', { name: app.t('works.image', { number: total, total }) }).waitFor();
         await app.pressButton(app.t('works.saveVersion'));
+        await app.page.getByText(app.t('works.versionSaved', { number: index + 1 })).waitFor();
       }
       await captureScreen('nine-images');
       await app.pressButton(app.t('works.history'));

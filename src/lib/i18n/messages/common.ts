@@ -6,6 +6,7 @@ export const common = {
   journalTab: { en: 'Journal', zh: '手账' },
   back: { en: 'Back', zh: '返回' },
   close: { en: 'Close', zh: '关闭' },
+  dismiss: { en: 'Dismiss', zh: '关闭提示' },
   cancel: { en: 'Cancel', zh: '取消' },
   done: { en: 'Done', zh: '完成' },
   retry: { en: 'Retry', zh: '重试' },
