@@ -1,10 +1,11 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawText } from '../../illustration/print/html';
+import { BOARD_SHADOW, drawBranchShadow, drawDaylight } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
+import { drawCupFromAbove, drawReadingGlasses } from '../../illustration/print/tabletopProps';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawCupFromAbove, drawReadingGlasses } from './layoutProps';
-import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';
 
 const PAGE_WIDTH = 702;
 const PAGE_HEIGHT = 1053;
@@ -106,9 +107,10 @@ function drawOpenBook(t: Translate): string {
 export default [
   defineCaseLayout('case_book_spread', (t) => [
     drawNoiseSurface('linen', '#3a5673'),
-    drawCupFromAbove(140, -50, '#bfd2c0', '#a4661c'),
+    drawCupFromAbove({ left: 140, top: -50, glazeColor: '#bfd2c0', drinkColor: '#a4661c' }),
     drawOpenBook(t),
     drawReadingGlasses(890, 1660, -14),
-    drawDaylight([1700, -80], 140),
+    drawBranchShadow([1700, -80], 140),
+    drawDaylight(),
   ]),
 ];

@@ -1,10 +1,11 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawText } from '../../illustration/print/html';
+import { BOARD_SHADOW, drawBranchShadow, drawDaylight } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';
 
 const FIRST_HOUR = 6;
 const DEPARTURE_COUNTS = [3, 8, 10, 6, 4, 3, 3, 3, 3, 4, 6, 10, 8, 4, 3, 2, 2];
@@ -114,6 +115,7 @@ export default [
       },
       drawTimetable(t),
     ),
-    drawDaylight([1960, 2200], 225),
+    drawBranchShadow([1960, 2200], 225),
+    drawDaylight(),
   ]),
 ];

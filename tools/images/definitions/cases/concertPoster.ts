@@ -1,11 +1,12 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { drawBranchShadow, drawDaylight, SHEET_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const POSTER_SIZE = [1200, 1700] as const;
 const WATER_COLOR = '#12284a';
@@ -89,6 +90,7 @@ export default [
   defineCaseLayout('case_concert_poster', (t) => [
     drawNoiseSurface('plaster', '#d9ab8e'),
     drawPoster(t),
-    drawDaylight([-160, 640], 20),
+    drawBranchShadow([-160, 640], 20),
+    drawDaylight(),
   ]),
 ];

@@ -1,10 +1,11 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawRow, drawText } from '../../illustration/print/html';
+import { BOARD_SHADOW, drawBranchShadow, drawDaylight } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { defineCaseLayout } from './defineCaseImage';
 import { CHINESE_ENTRIES, type DictionaryEntry, ENGLISH_ENTRIES } from './dictionaryEntries';
-import { BOARD_SHADOW, drawDaylight, drawNoiseSurface } from './layoutSurfaces';
 
 function drawHeadword(headword: string): string {
   return `<span style="font:800 1.08em/1 ${FONTS.grotesque};color:#14110f">${headword}</span>`;
@@ -95,6 +96,7 @@ export default [
   defineCaseLayout('case_dictionary_page', (t) => [
     drawNoiseSurface('wood', '#c79a63'),
     drawPage(t),
-    drawDaylight([1780, 2140], 225),
+    drawBranchShadow([1780, 2140], 225),
+    drawDaylight(),
   ]),
 ];

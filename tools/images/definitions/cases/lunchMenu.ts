@@ -1,9 +1,10 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawText, drawVerticalText } from '../../illustration/print/html';
+import { BOARD_SHADOW, drawBranchShadow, drawDaylight, SHEET_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 type Dish = [name: string, description: string, price: string];
 
@@ -134,6 +135,7 @@ export default [
   defineCaseLayout('case_lunch_menu', (t) => [
     drawNoiseSurface('linen', '#73845a'),
     drawClipboard(drawMenuSheet(t)),
-    drawDaylight([1720, 2060], 228),
+    drawBranchShadow([1720, 2060], 228),
+    drawDaylight(),
   ]),
 ];

@@ -3,11 +3,12 @@ import { FONTS } from '../../illustration/fonts';
 import { createCurvePath } from '../../illustration/pathData';
 import { getPointAtAngle, type Point } from '../../illustration/points';
 import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { drawBranchShadow, drawDaylight, SHEET_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const RADISH_COLOR = '#c62c48';
 const LEAF_HALF_WIDTHS = [4, 26, 12, 44, 28, 66, 64, 72, 54, 34, 0];
@@ -128,6 +129,7 @@ function drawPacket(t: Translate): string {
 function drawLooseSeeds(): string[] {
   const random = createRandom(9);
   return mapRange(44, (index) => {
+    // Steps of the golden angle, 137.5°, spread the points evenly.
     const [x, y] = getPointAtAngle([0, 0], 15 * Math.sqrt(index) + random(0, index ** 2 / 26), index * 137.5);
     return drawBox({
       left: 1160 + x * (1.1 + index / 40),
@@ -146,6 +148,7 @@ export default [
     drawNoiseSurface('wood', '#5f4733'),
     drawPacket(t),
     ...drawLooseSeeds(),
-    drawDaylight([-200, 2000], 320),
+    drawBranchShadow([-200, 2000], 320),
+    drawDaylight(),
   ]),
 ];

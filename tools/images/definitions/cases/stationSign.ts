@@ -3,9 +3,10 @@ import type { CSSProperties } from 'react';
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawSvgBox, drawText } from '../../illustration/print/html';
+import { BOARD_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
-import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawBevelledTiles } from './layoutSurfaces';
+import { drawTileSurface } from '../../illustration/print/surfaces';
+import { CASE_IMAGE_SIZE, defineCaseLayout } from './defineCaseImage';
 
 const LINE_COLOR = '#c8432b';
 
@@ -106,7 +107,7 @@ function drawExitPanel(t: Translate): string {
 
 export default [
   defineCaseLayout('case_station_sign', (t) => [
-    drawBevelledTiles('#2f6b5c'),
+    drawTileSurface('#2f6b5c', { finish: 'glazed', groutColor: '#b9b7a4', imageSize: CASE_IMAGE_SIZE }),
     drawBox({ inset: 0, background: 'radial-gradient(ellipse at 30% 0, #fff3c838, #0000 55%, #00100c55)' }),
     drawExitPanel(t),
     drawNamePanel(t),

@@ -3,14 +3,15 @@ import { FONTS } from '../../illustration/fonts';
 import { createPolygonPath } from '../../illustration/pathData';
 import type { Point } from '../../illustration/points';
 import { drawBox, drawRow, drawSvgBox, drawText } from '../../illustration/print/html';
+import { BOARD_SHADOW, drawBranchShadow, drawDaylight, SHEET_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { BOARD_SHADOW, drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const PAGE_WIDTH = 1040;
-const INK_COLOR = '#c9321f';
+const CALENDAR_RED = '#c9321f';
 
 function drawTornStub(seed: number): string {
   const random = createRandom(seed);
@@ -28,7 +29,7 @@ function drawTornStub(seed: number): string {
 function drawMonthGrid(t: Translate): string {
   const weekdays = [...t('MTWTFSS', '一二三四五六日')].map((name) => drawBox({ fontWeight: 700 }, name));
   const days = mapRange(31, (index) =>
-    drawBox(index === 20 ? { borderRadius: 21, color: INK.white, background: INK_COLOR } : {}, String(index + 1)),
+    drawBox(index === 20 ? { borderRadius: 21, color: INK.white, background: CALENDAR_RED } : {}, String(index + 1)),
   );
   return drawBox(
     {
@@ -83,7 +84,7 @@ function drawCalendarPad(t: Translate): string {
       height: 1470,
       textAlign: 'center',
       fontFamily: FONTS.geometric,
-      color: INK_COLOR,
+      color: CALENDAR_RED,
       background: 'linear-gradient(172deg, #fdfaf1 70%, #f1ead9)',
       boxShadow: `${pageEdges.join()}, 34px 52px 26px #0b1a1466, 64px 84px 80px #0b1a1444`,
     },
@@ -110,7 +111,7 @@ function drawCalendarPad(t: Translate): string {
       letterSpacing: '.24em',
       textIndent: '.24em',
       color: INK.white,
-      background: INK_COLOR,
+      background: CALENDAR_RED,
     }),
     drawAlmanac(t),
     ...[3, 2, 1].map(drawTornStub),
@@ -147,6 +148,7 @@ export default [
     }),
     drawRivet(777, 112),
     drawCalendarPad(t),
-    drawDaylight([1740, 40], 135),
+    drawBranchShadow([1740, 40], 135),
+    drawDaylight(),
   ]),
 ];

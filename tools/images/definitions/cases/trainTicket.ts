@@ -1,12 +1,13 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
 import { drawBox, drawRow, drawSvgBox, drawText } from '../../illustration/print/html';
+import { drawBranchShadow, drawDaylight, SHEET_SHADOW } from '../../illustration/print/lighting';
 import { INK } from '../../illustration/print/palette';
+import { drawNoiseSurface } from '../../illustration/print/surfaces';
+import { drawCupFromAbove } from '../../illustration/print/tabletopProps';
 import { mapRange } from '../../mapRange';
 import { createRandom } from '../../random';
 import { defineCaseLayout } from './defineCaseImage';
-import { drawCupFromAbove } from './layoutProps';
-import { drawDaylight, drawNoiseSurface, SHEET_SHADOW } from './layoutSurfaces';
 
 const CARD_STYLE = {
   width: 1320,
@@ -130,9 +131,10 @@ function drawRouteCard(t: Translate): string {
 export default [
   defineCaseLayout('case_train_ticket', (t) => [
     drawNoiseSurface('wood', '#b98650'),
-    drawCupFromAbove(960, 30, '#ebe6da', t('#7a3510', '#a8932f')),
+    drawCupFromAbove({ left: 960, top: 30, glazeColor: '#ebe6da', drinkColor: t('#7a3510', '#a8932f') }),
     drawRouteCard(t),
     drawTicket(t),
-    drawDaylight([-60, -40], 30),
+    drawBranchShadow([-60, -40], 30),
+    drawDaylight(),
   ]),
 ];

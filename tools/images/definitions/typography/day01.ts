@@ -1,17 +1,17 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import { drawCatMotif, drawLanternMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawPotPlantMotif } from '../../illustration/print/plantMotifs';
 import { drawLemonMotif } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawPin, drawSheet, drawTape } from '../../illustration/print/stationery';
-import { drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawSheet, drawTape } from '../../illustration/print/stationery';
+import { drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
 
 function drawNightMarketPoster(t: Translate): string {
   return drawLitLayers(
-    drawTileSurface('#b4694a', '#cdb79c', 250, 88),
+    drawTileSurface('#b4694a', { finish: 'brick', groutColor: '#cdb79c', tileSize: [250, 88] }),
     drawSheet(
       { background: INK.navy, color: INK.cream },
       placeMotif(drawLanternMotif(INK.red), { left: t(490, 40), top: t(500, 150), size: 400 }),
@@ -36,7 +36,7 @@ function drawPlantSwapPoster(t: Translate, highlightIndex: number): string {
   const lines = t(['Plant swap', 'Sunday at 10', 'On the roof'], ['绿植交换会', '周日十点整', '楼顶天台见']);
   const highlight = { background: INK.red, color: INK.white };
   return drawLitLayers(
-    drawWoodSurface('#6f8a72'),
+    drawPlankSurface('#6f8a72'),
     drawSheet(
       { background: INK.cream, color: INK.moss, padding: '100px 0', fontFamily: FONTS.geometric, fontWeight: 600 },
       ...lines.map((line, index) =>
@@ -62,7 +62,7 @@ function drawLostCatPoster(t: Translate): string {
     '她叫芝麻，有一只白爪子，胆小。\n请帮忙看看车棚和楼道。',
   );
   return drawLitLayers(
-    drawWoodSurface('#3f6480'),
+    drawPlankSurface('#3f6480'),
     ...[0, 1, 3, 4, 6, 7].map((index) => drawTearOffTab(t, index)),
     drawSheet(
       { left: 140, top: 80, width: 800, height: 950, padding: '70px 40px', textAlign: 'center', boxShadow: 'none' },
@@ -70,8 +70,8 @@ function drawLostCatPoster(t: Translate): string {
       placeMotif(drawCatMotif(INK.black), { left: 160, top: 250, size: 500 }),
       drawText(details, 38, { left: 0, right: 0, top: 790, lineHeight: 1.4 }),
     ),
-    drawPin(180, 118, INK.ochre),
-    drawPin(900, 118, INK.ochre),
+    drawPin([180, 118], INK.ochre),
+    drawPin([900, 118], INK.ochre),
   );
 }
 

@@ -1,12 +1,13 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { SHEET_SHADOW } from '../../illustration/print/lighting';
 import { drawBicycleMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawTomatoMotif } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawPin, drawRule, drawSheet, PAPER_SHADOW } from '../../illustration/print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawRule, drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
 
@@ -23,7 +24,7 @@ function drawTomatoSign(t: Translate): string {
     });
   });
   return drawLitLayers(
-    drawWoodSurface('#4a2a1a'),
+    drawPlankSurface('#4a2a1a'),
     ...tomatoes,
     drawSheet(
       { left: 190, top: 250, width: 700, height: 830, padding: 60, rotate: '-3deg', textAlign: 'center' },
@@ -46,7 +47,7 @@ function drawTomatoSign(t: Translate): string {
 
 function drawCyclingSlide(t: Translate, numberSize: number): string {
   return drawLitLayers(
-    drawPlasterSurface('#d9c8ac'),
+    drawNoiseSurface('plaster', '#d9c8ac'),
     drawBox({ left: 538, top: 1120, width: 4, height: 110, background: INK.black }),
     drawBox({ left: 516, top: 1226, width: 48, height: 48, border: `6px solid ${INK.black}`, borderRadius: 24 }),
     drawSheet(
@@ -74,7 +75,7 @@ function drawCyclingSlide(t: Translate, numberSize: number): string {
       height: 48,
       borderRadius: 14,
       background: '#3b3936',
-      boxShadow: PAPER_SHADOW,
+      boxShadow: SHEET_SHADOW,
     }),
     drawBox({ left: 46, top: 1106, width: 988, height: 20, borderRadius: 10, background: '#3b3936' }),
   );
@@ -83,7 +84,7 @@ function drawCyclingSlide(t: Translate, numberSize: number): string {
 function drawTearOffCalendar(t: Translate): string {
   const bounds = { left: 180, width: 720, height: 1000 };
   return drawLitLayers(
-    drawTileSurface(INK.celadon, '#e9e6d8'),
+    drawTileSurface(INK.celadon, { finish: 'glazed', groutColor: '#e9e6d8' }),
     ...[200, 190].map((top) => drawSheet({ ...bounds, top })),
     drawSheet(
       { ...bounds, top: 180, padding: '130px 60px 0', color: INK.red, textAlign: 'center', fontFamily: FONTS.serif },
@@ -101,9 +102,9 @@ function drawTearOffCalendar(t: Translate): string {
       height: 110,
       borderRadius: 8,
       background: INK.pine,
-      boxShadow: PAPER_SHADOW,
+      boxShadow: SHEET_SHADOW,
     }),
-    drawPin(540, 204, INK.ochre),
+    drawPin([540, 204], INK.ochre),
   );
 }
 

@@ -1,13 +1,13 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawCatMotif, drawDiscMotif, drawFerryMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawWheatMotif } from '../../illustration/print/plantMotifs';
 import { drawLemonMotif } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawPin, drawRule, drawSheet } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawRule, drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface } from '../../illustration/print/surfaces';
 
 function drawRecipeCard(t: Translate): string {
   const method = t(
@@ -15,7 +15,7 @@ function drawRecipeCard(t: Translate): string {
     '把<b>四个柠檬</b>的汁挤进壶里，加入<b>一百克糖</b>，搅到听不见沙沙声。再倒进<b>一升凉水</b>，尝一口酸甜，放进冰箱，等客人来了再端上桌。',
   );
   return drawLitLayers(
-    drawLinenSurface('#5e86a6'),
+    drawNoiseSurface('linen', '#5e86a6'),
     drawSheet(
       { top: 120, height: 950, rotate: '-2deg', borderRadius: 18, fontFamily: FONTS.serif },
       drawText(t('Lemonade', '自制柠檬水'), 104, { fontWeight: 300, color: INK.blue }),
@@ -35,7 +35,7 @@ function drawRecipeCard(t: Translate): string {
 
 function drawBreadBag(t: Translate, fontWeight: number): string {
   return drawLitLayers(
-    drawLinenSurface(INK.navy),
+    drawNoiseSurface('linen', INK.navy),
     drawSheet(
       {
         left: 130,
@@ -73,7 +73,7 @@ function drawFerryTimetable(t: Translate): string {
     return drawRow({ ...style, fontVariantNumeric: 'tabular-nums' }, departure, FERRY_ARRIVALS[index]);
   });
   return drawLitLayers(
-    drawWoodSurface('#9dbcc4'),
+    drawPlankSurface('#9dbcc4'),
     drawSheet(
       { padding: '300px 90px 0', color: INK.navy, borderRadius: 30 },
       drawBox({ left: 0, top: 0, width: 880, height: 250, background: INK.navy }),
@@ -83,7 +83,7 @@ function drawFerryTimetable(t: Translate): string {
       ...rows,
       drawText(t('Fast boats are in <b>bold</b>', '<b>粗体</b>为快船'), 34, { marginTop: 22 }),
     ),
-    ...[140, 940].flatMap((x) => [140, 1210].map((y) => drawPin(x, y, '#9a9a94', 24))),
+    ...[140, 940].flatMap((x) => [140, 1210].map((y) => drawPin([x, y], '#9a9a94', 24))),
   );
 }
 

@@ -1,11 +1,12 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawNoodleBowlMotif, drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawChopsticksMotif, drawPin, drawSheet, drawLitLayers } from '../../illustration/print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
+import { drawChopsticksMotif } from '../../illustration/print/tabletopProps';
 
 function drawNoodleMenu(t: Translate): string {
   const sections = [
@@ -33,7 +34,7 @@ function drawNoodleMenu(t: Translate): string {
     ),
   );
   return drawLitLayers(
-    drawWoodSurface('#a8703f'),
+    drawPlankSurface('#a8703f'),
     drawSheet(
       { left: 90, width: 790, padding: '90px 84px', background: INK.cream, fontFamily: FONTS.serif, rotate: '-1.5deg' },
       drawText(t('Lane End', '巷口面馆'), 92, { fontWeight: 900 }),
@@ -54,7 +55,7 @@ function drawLibraryProgramme(t: Translate, innerGap: number, outerGap: number):
     drawBox({ display: 'grid', gap: innerGap }, ...lines.map((line) => drawText(line, 66))),
   );
   return drawLitLayers(
-    drawPlasterSurface('#b98a58'),
+    drawNoiseSurface('plaster', '#b98a58'),
     drawSheet(
       {
         padding: '340px 100px 0',
@@ -75,14 +76,14 @@ function drawLibraryProgramme(t: Translate, innerGap: number, outerGap: number):
       ),
       drawBox({ display: 'grid', gap: outerGap }, ...groups),
     ),
-    drawPin(540, 140, INK.red),
+    drawPin([540, 140], INK.red),
   );
 }
 
 function drawCakeBoard(t: Translate): string {
   const lineStyle = { marginTop: 70, fontWeight: 700 };
   return drawLitLayers(
-    drawTileSurface('#efe6d6', '#c9bda8'),
+    drawTileSurface('#efe6d6', { finish: 'glazed', groutColor: '#c9bda8' }),
     drawSheet(
       {
         background: '#27332e',

@@ -1,11 +1,12 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { INK } from '../../illustration/print/palette';
 import { drawWheatMotif } from '../../illustration/print/plantMotifs';
-import { drawPencilMotif, drawSaucerMotif, drawSheet, drawLitLayers } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
+import { drawCupFromAbove, drawPencilMotif } from '../../illustration/print/tabletopProps';
 import { mapRange } from '../../mapRange';
 
 function drawResume(t: Translate): string {
@@ -27,7 +28,7 @@ function drawResume(t: Translate): string {
     ),
   );
   return drawLitLayers(
-    drawLinenSurface(INK.moss),
+    drawNoiseSurface('linen', INK.moss),
     drawSheet(
       { padding: '120px 30px 0 290px' },
       placeMotif(drawWheatMotif(INK.ochre), { left: 90, top: 130, size: 210 }),
@@ -55,7 +56,7 @@ function drawRecitalProgramme(t: Translate, textAlign: 'left' | 'center'): strin
     drawBox({ left: index * 63 - 20, bottom: 76, width: 37, height: 115, background: INK.plum }),
   );
   return drawLitLayers(
-    drawLinenSurface('#d9b9a4'),
+    drawNoiseSurface('linen', '#d9b9a4'),
     drawSheet(
       { background: INK.plum, color: INK.cream, fontFamily: FONTS.display, padding: '110px 90px', textAlign },
       drawText(t('A winter\nrecital', '冬夜\n钢琴会'), 128, { fontWeight: 600, lineHeight: t(1.08, 1.2) }),
@@ -100,7 +101,7 @@ function drawReceipt(t: Translate): string {
         lineHeight: 1.5,
       }),
     ),
-    placeMotif(drawSaucerMotif(INK.pine, '#a85a22'), { left: 700, top: 930, size: 440, rotation: -40 }),
+    drawCupFromAbove({ left: 618, top: 880, glazeColor: '#3d6b58', drinkColor: '#a85a22', scale: 0.78 }),
   );
 }
 

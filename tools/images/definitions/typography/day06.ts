@@ -1,6 +1,6 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import { drawPotteryMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
@@ -13,8 +13,9 @@ import {
   drawRadishMotif,
   drawTomatoMotif,
 } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawSaucerMotif, drawSheet, drawTape } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet, drawTape } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface } from '../../illustration/print/surfaces';
+import { drawCupFromAbove } from '../../illustration/print/tabletopProps';
 
 function drawTeaPacket(t: Translate): string {
   const crimp = {
@@ -24,7 +25,7 @@ function drawTeaPacket(t: Translate): string {
     background: 'repeating-linear-gradient(90deg,#0000 0 8px,#00000016 8px 14px)',
   };
   return drawLitLayers(
-    drawWoodSurface('#4b3526'),
+    drawPlankSurface('#4b3526'),
     drawSheet(
       {
         left: 140,
@@ -43,13 +44,13 @@ function drawTeaPacket(t: Translate): string {
       placeMotif(drawSprigMotif(INK.moss), { left: t(510, 502), top: t(330, 490), size: 100 }),
       drawText(t('First picking, 50 g', '头采　五十克'), 28, { left: 80, bottom: 120 }),
     ),
-    placeMotif(drawSaucerMotif(INK.celadon, '#b9ad4e'), { left: 720, top: 940, size: 380, rotation: 30 }),
+    drawCupFromAbove({ left: 630, top: 890, glazeColor: INK.celadon, drinkColor: '#b0a23e', scale: 0.7 }),
   );
 }
 
 function drawPotteryPoster(t: Translate, scale: number): string {
   return drawLitLayers(
-    drawPlasterSurface(INK.terracotta),
+    drawNoiseSurface('plaster', INK.terracotta),
     drawSheet(
       { background: INK.cream },
       drawBox(
@@ -94,7 +95,7 @@ function drawGrocerFlyer(t: Translate): string {
     ),
   );
   return drawLitLayers(
-    drawLinenSurface(INK.pine),
+    drawNoiseSurface('linen', INK.pine),
     drawSheet(
       { padding: 14, background: INK.yellow, fontFamily: FONTS.condensed, fontWeight: 700, rotate: '2deg' },
       drawText(t('FRESH TODAY!', '今日特价菜'), t(138, 160), {

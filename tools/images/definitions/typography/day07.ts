@@ -1,9 +1,9 @@
 import type { Translate } from '../../illustration/defineIllustration';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawText, placeMotif } from '../../illustration/print/html';
 import { drawScallopedBandsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawLitLayers, drawTape } from '../../illustration/print/stationery';
+import { drawSheet, drawTape } from '../../illustration/print/stationery';
 import { drawLiftDoors, drawTileSurface } from '../../illustration/print/surfaces';
 
 /** Each revision keeps the changes of the revisions before it. */
@@ -42,7 +42,7 @@ function drawWaterNotice(t: Translate): string {
     '各位住户：因主管道检修，本周四下午两点至五点暂停供水，请提前储水。给您带来不便，敬请谅解。',
   );
   return drawLitLayers(
-    drawTileSurface('#d9a58a', '#efe2d2'),
+    drawTileSurface('#d9a58a', { finish: 'glazed', groutColor: '#efe2d2' }),
     drawSheet(
       { color: INK.navy, paddingTop: 130 },
       drawText(t('NOTICE', '通　知'), t(180, 210), { fontWeight: 900, textAlign: 'center', color: INK.blue }),

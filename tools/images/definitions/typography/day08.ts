@@ -1,7 +1,8 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
+import { drawDistantHills } from '../../illustration/print/landscape';
 import { drawHillsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawSprigMotif } from '../../illustration/print/plantMotifs';
@@ -11,8 +12,8 @@ import {
   drawRadishMotif,
   drawTomatoMotif,
 } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawSheet } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawPlasterSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
 const PRODUCE_MOTIFS = [drawCarrotMotif(), drawTomatoMotif(), drawPeaMotif(), drawRadishMotif()];
@@ -27,7 +28,7 @@ function getGardenStory(t: Translate): string {
 function drawPaperback(t: Translate): string {
   const page = { top: 110, height: 1130, fontFamily: FONTS.serif };
   return drawLitLayers(
-    drawLinenSurface(INK.ochre),
+    drawNoiseSurface('linen', INK.ochre),
     drawSheet({ left: -40, top: 92, width: 1050, height: 1166, background: INK.pine, borderRadius: 10 }),
     drawSheet({ ...page, left: -760, background: 'linear-gradient(90deg,#f5ecd9 85%,#cdbf9f)' }),
     drawSheet(
@@ -57,7 +58,7 @@ function drawPaperback(t: Translate): string {
 
 function drawNewsletter(t: Translate, columnCount: number): string {
   return drawLitLayers(
-    drawWoodSurface('#b98a58'),
+    drawPlankSurface('#b98a58'),
     drawSheet(
       { left: 60, width: 960, padding: '100px 50px 0', fontFamily: FONTS.serif },
       drawText(t('Stairwell News', '楼道小报'), t(98, 112), { fontWeight: 900, color: INK.pine, textAlign: 'center' }),
@@ -86,7 +87,8 @@ function drawTrailSign(t: Translate): string {
     '从山门出发，沿小溪一直走，到一棵倒下的老树旁，路分成两条。走上面那条，穿过竹林，就能看到一座白房子，墙边的水龙头可以接水。然后贴着左手边的篱笆，一直走到第二个路口，再穿过草坡，朝信号塔的方向去。下山的路从长椅后面开始，雨后很滑，请放慢脚步。到了村道向右转，不多久就会回到这块牌子跟前，正好赶上喝茶。',
   );
   return drawLitLayers(
-    drawPlasterSurface(INK.sky),
+    drawDistantHills(1240),
+    drawBox({ inset: '1200px 0 0', background: 'linear-gradient(#7fa08a, #a9b56e)' }),
     ...[170, 850].map((left) => drawBox({ left, top: 900, width: 60, height: 450, background: '#6b4a2e' })),
     ...mapRange(7, (index) =>
       placeMotif(drawSprigMotif(index % 2 ? INK.pine : INK.moss), {

@@ -1,16 +1,16 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import {
   drawCatMotif,
   drawDiscMotif,
-  drawUmbrellaMotif,
   drawScallopedBandsMotif,
+  drawUmbrellaMotif,
 } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
 
 function drawPoemCard(t: Translate): string {
   const english = drawBox(
@@ -33,7 +33,7 @@ function drawPoemCard(t: Translate): string {
     }),
   ].join('');
   return drawLitLayers(
-    drawLinenSurface('#47647e'),
+    drawNoiseSurface('linen', '#47647e'),
     drawSheet(
       { color: INK.navy, fontFamily: t(FONTS.serif, FONTS.kai), rotate: '1.5deg' },
       t(english, chinese),
@@ -48,7 +48,7 @@ function drawWelcomeLetter(t: Translate, lineHeight: number): string {
     '门锁有点涩，转钥匙时往上提一提。面包在铁盒里，牛奶在冰箱里。热水龙头要先哼上一分钟，水才会热。要是有只黑猫来叫门，别信她，她已经吃过了。',
   );
   return drawLitLayers(
-    drawWoodSurface('#8a5a36'),
+    drawPlankSurface('#8a5a36'),
     drawSheet(
       { padding: '110px 90px', fontFamily: FONTS.serif, borderBottom: `30px solid ${INK.terracotta}` },
       drawText(t('Welcome', '欢迎来住'), 104, { fontWeight: 700, color: INK.terracotta }),
@@ -64,7 +64,7 @@ function drawSwimPoster(t: Translate): string {
     '露天泳池五月一日开放。\n六点起晨泳，十点起亲子场。\n记得带上毛巾和外套。',
   );
   return drawLitLayers(
-    drawTileSurface('#7fb4bf', '#e6efe9', 120, 120),
+    drawTileSurface('#7fb4bf', { finish: 'glazed', groutColor: '#e6efe9', tileSize: [120, 120] }),
     drawSheet(
       { background: INK.cream, color: INK.navy, padding: 76 },
       drawText(t('COME\nON IN', '下水\n正好'), t(230, 220), {

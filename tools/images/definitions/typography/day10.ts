@@ -2,13 +2,14 @@ import type { CSSProperties } from 'react';
 
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
+import { drawDistantHills } from '../../illustration/print/landscape';
 import { drawScallopedBandsMotif, drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawCitrusMotif } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawPin, drawSheet } from '../../illustration/print/stationery';
-import { drawPlasterSurface, drawTileSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawSheet } from '../../illustration/print/stationery';
+import { drawTileSurface } from '../../illustration/print/surfaces';
+import { drawMarmaladeJar } from './marmaladeJar';
 
 function drawBakerySigns(t: Translate): string {
   const styles: CSSProperties[] = [
@@ -23,65 +24,21 @@ function drawBakerySigns(t: Translate): string {
       lineHeight: '300px',
       textAlign: 'center',
     });
-    const screws = [150, 930].map((x) => drawPin(x, top + 160, INK.ochre, 22));
+    const screws = [150, 930].map((x) => drawPin([x, top + 160], INK.ochre, 22));
     return drawSheet({ top, height: 320, padding: 0, ...style }, name) + screws.join('');
   });
-  return drawLitLayers(drawTileSurface('#dfcdb0', '#efe6d4', 250, 88), ...signs);
-}
-
-function drawMarmaladeJar(t: Translate, fontFamily: string): string {
-  const glass = 'linear-gradient(90deg,#b9530f,#f3a23c 12%,#ffd08a 16%,#e98a22 22%,#d9741a 75%,#993f0a)';
-  const lid = 'linear-gradient(90deg,#9c7a34,#f1dc9a 18%,#c9a552 45%,#8a6826)';
   return drawLitLayers(
-    drawTileSurface(INK.celadon, '#e9e6d8'),
-    drawBox({ left: 0, top: 1130, width: 1080, height: 220, background: 'linear-gradient(#9a6a3e,#bd8c58)' }),
-    drawBox({
-      left: 170,
-      top: 1170,
-      width: 860,
-      height: 90,
-      borderRadius: '50%',
-      background: '#2b150380',
-      filter: 'blur(16px)',
-    }),
-    drawBox({ left: 230, top: 230, width: 620, height: 100, background: glass }),
-    drawBox(
-      { left: 140, top: 290, width: 800, height: 940, borderRadius: '150px 150px 90px 90px', background: glass },
-      drawBox(
-        {
-          left: 0,
-          top: 170,
-          width: 800,
-          height: 630,
-          paddingTop: 230,
-          textAlign: 'center',
-          fontFamily,
-          color: INK.navy,
-          background: 'linear-gradient(90deg,#ddd2ba,#fdfaf3 16%,#faf4e6 72%,#cfc2a6)',
-        },
-        placeMotif(drawCitrusMotif(INK.orange), { left: 310, top: 30, size: 180 }),
-        drawText(t('Marmalade', '香橙果酱'), t(130, 160), { fontWeight: 600 }),
-        drawText(t('Bitter orange, thick cut', '带皮慢熬　微苦回甘'), 52, { marginTop: 30 }),
-      ),
-    ),
-    drawBox({
-      left: 205,
-      top: 150,
-      width: 670,
-      height: 116,
-      borderRadius: 22,
-      background: lid,
-      boxShadow: '0 8px 10px #0004',
-    }),
+    drawTileSurface('#dfcdb0', { finish: 'brick', groutColor: '#efe6d4', tileSize: [250, 88] }),
+    ...signs,
   );
 }
 
 function drawWarningSign(t: Translate): string {
   return drawLitLayers(
-    drawPlasterSurface('#d5e2e2'),
-    placeMotif(drawScallopedBandsMotif([INK.sky, '#8db6cc', '#5c90b8', INK.blue]), { left: 0, top: 860, size: 1080 }),
+    drawDistantHills(1000),
+    placeMotif(drawScallopedBandsMotif([INK.sky, '#8db6cc', '#5c90b8', INK.blue]), { left: 0, top: 960, size: 1080 }),
     drawBox({ left: 510, top: 800, width: 60, height: 550, background: 'linear-gradient(90deg,#8b9296,#565d61)' }),
-    placeMotif(drawScallopedBandsMotif(['#28527f', INK.navy]), { left: 0, top: 1170, size: 1080 }),
+    placeMotif(drawScallopedBandsMotif(['#28527f', INK.navy]), { left: 0, top: 1220, size: 1080 }),
     drawSheet(
       {
         top: 160,

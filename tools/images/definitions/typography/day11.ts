@@ -1,11 +1,11 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, placeMotif } from '../../illustration/print/html';
 import { drawHillsMotif, drawNoodleBowlMotif, drawScallopedBandsMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
-import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
 function drawMagazinePage(t: Translate): string {
@@ -39,7 +39,7 @@ function drawMagazinePage(t: Translate): string {
 
 function drawCookbook(t: Translate, titleFont: string): string {
   return drawLitLayers(
-    drawLinenSurface(INK.sand),
+    drawNoiseSurface('linen', INK.sand),
     drawSheet(
       {
         padding: '100px 80px 0 120px',
@@ -75,7 +75,7 @@ function drawFairFlyer(t: Translate): string {
     }),
   );
   return drawLitLayers(
-    drawWoodSurface('#587a94'),
+    drawPlankSurface('#587a94'),
     drawSheet(
       {
         padding: '190px 40px 90px',

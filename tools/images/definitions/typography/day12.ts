@@ -1,16 +1,19 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
+import { drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawRow, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
+import { SHEET_SHADOW } from '../../illustration/print/lighting';
 import { drawSteamingCupMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawSprigMotif } from '../../illustration/print/plantMotifs';
-import { drawPencilMotif, drawSheet, drawLitLayers, PAPER_SHADOW } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
+import { drawPencilMotif } from '../../illustration/print/tabletopProps';
 import { mapRange } from '../../mapRange';
 
 function drawStreetSign(): string {
   return drawLitLayers(
-    drawTileSurface('#8d8f8c', '#c4c1b8', 250, 80),
+    drawTileSurface('#8d8f8c', { finish: 'brick', groutColor: '#c4c1b8', tileSize: [250, 80] }),
     ...mapRange(4, (index) =>
       placeMotif(drawSprigMotif(index % 2 ? INK.pine : INK.moss, INK.yellow), {
         left: 480 + index * 130,
@@ -54,7 +57,7 @@ function drawCafeCard(gapWidth: string): string {
     ['一杯', 'Latte', '起送'],
   ];
   return drawLitLayers(
-    drawWoodSurface('#c79a64'),
+    drawPlankSurface('#c79a64'),
     drawSheet(
       { background: INK.pine, color: INK.cream, padding: '450px 0 0 84px', borderRadius: 28 },
       placeMotif(drawSteamingCupMotif(INK.ochre), { left: 530, top: 90, size: 280 }),
@@ -79,7 +82,7 @@ function drawManuscript(lines: string[]): string {
     return drawBox({ display: 'flex', marginBottom: 56 }, ...cells);
   });
   return drawLitLayers(
-    drawLinenSurface(INK.navy),
+    drawNoiseSurface('linen', INK.navy),
     drawSheet({ padding: '210px 90px 0', fontFamily: FONTS.kai, fontWeight: 500, textAlign: 'center' }, ...rows),
     placeMotif(drawPencilMotif(INK.red), { left: 330, top: 800, size: 640, rotation: 76 }),
   );
@@ -87,14 +90,14 @@ function drawManuscript(lines: string[]): string {
 
 function drawTeaBox(): string {
   return drawLitLayers(
-    drawLinenSurface(INK.terracotta),
+    drawNoiseSurface('linen', INK.terracotta),
     drawSheet(
       {
         left: 170,
         width: 740,
         background: INK.celadon,
         borderRadius: 26,
-        boxShadow: `10px 14px #7f9c88,${PAPER_SHADOW}`,
+        boxShadow: `10px 14px #7f9c88,${SHEET_SHADOW}`,
       },
       drawBox(
         {

@@ -1,6 +1,6 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { definePrint } from '../../illustration/print/definePrint';
+import { definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, placeMotif } from '../../illustration/print/html';
 import { drawCatMotif, drawDiscMotif, drawFerryMotif, drawUmbrellaMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
@@ -14,8 +14,8 @@ import {
   drawRadishMotif,
   drawTomatoMotif,
 } from '../../illustration/print/produceMotifs';
-import { drawLitLayers, drawPin, drawSheet } from '../../illustration/print/stationery';
-import { drawPlasterSurface, drawTileSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawPin, drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTileSurface } from '../../illustration/print/surfaces';
 import { mapRange } from '../../mapRange';
 
 interface CatalogueLayout {
@@ -65,7 +65,7 @@ function drawSeedCatalogue(t: Translate, { columnCount, leadSpan = 1, hasGuides 
     }),
   );
   return drawLitLayers(
-    drawWoodSurface('#55684a'),
+    drawPlankSurface('#55684a'),
     drawSheet(
       { padding: '84px 60px 0', fontFamily: FONTS.geometric },
       drawText(t('Seeds for spring', '春播种子目录'), 88, {
@@ -99,7 +99,7 @@ function drawWallCalendar(t: Translate): string {
     return drawText(date >= 1 && date <= 30 ? String(date) : '', 50, { color, lineHeight: '92px', ...ring });
   });
   return drawLitLayers(
-    drawPlasterSurface(INK.ochre),
+    drawNoiseSurface('plaster', INK.ochre),
     drawSheet(
       { padding: '440px 60px 0', fontFamily: FONTS.geometric },
       drawBox({ left: 0, top: 0, width: 880, height: 410, background: INK.sky }),
@@ -114,7 +114,7 @@ function drawWallCalendar(t: Translate): string {
       drawText(t('April', '四月'), 92, { fontWeight: 600, margin: '0 0 16px 28px' }),
       drawBox({ display: 'grid', gridTemplateColumns: 'repeat(7,1fr)', textAlign: 'center' }, ...weekdays, ...dates),
     ),
-    drawPin(540, 136, INK.black, 28),
+    drawPin([540, 136], INK.black, 28),
   );
 }
 
@@ -139,7 +139,7 @@ function drawFilmPoster(t: Translate): string {
     ),
   );
   return drawLitLayers(
-    drawTileSurface('#a85a40', '#c9b298', 250, 88),
+    drawTileSurface('#a85a40', { finish: 'brick', groutColor: '#c9b298', tileSize: [250, 88] }),
     drawSheet(
       { background: '#18283c', color: INK.cream, padding: '80px 60px' },
       drawText(t('Films\non the\nroof', '天台\n电影'), t(146, 196), { fontWeight: 800, lineHeight: t(0.95, 1.08) }),

@@ -1,12 +1,12 @@
 import type { Translate } from '../../illustration/defineIllustration';
 import { FONTS } from '../../illustration/fonts';
-import { defineEditorBackground, definePrint } from '../../illustration/print/definePrint';
+import { defineEditorBackground, definePrint, drawLitLayers } from '../../illustration/print/definePrint';
 import { drawBox, drawText, drawVerticalText, placeMotif } from '../../illustration/print/html';
 import { drawBalloonMotif, drawDiscMotif } from '../../illustration/print/objectMotifs';
 import { INK } from '../../illustration/print/palette';
 import { drawPotPlantMotif, drawSprigMotif } from '../../illustration/print/plantMotifs';
-import { drawSheet, drawLitLayers } from '../../illustration/print/stationery';
-import { drawLinenSurface, drawTerrazzoSurface, drawWoodSurface } from '../../illustration/print/surfaces';
+import { drawSheet } from '../../illustration/print/stationery';
+import { drawNoiseSurface, drawPlankSurface, drawTerrazzoSurface } from '../../illustration/print/surfaces';
 
 function drawEnvelope(background: string): string {
   const flap = drawBox({ inset: 0, background: '#00000018', clipPath: 'polygon(100% 0,45% 50%,100% 100%)' });
@@ -38,7 +38,7 @@ function drawMoonInvitation(t: Translate): string {
     drawVerticalText('带件外套就好，月饼我们备着。', 34, { left: 90, top: 372 }),
   ].join('');
   return drawLitLayers(
-    drawLinenSurface(INK.sand),
+    drawNoiseSurface('linen', INK.sand),
     drawEnvelope(INK.terracotta),
     drawSheet(
       { top: 130, width: 780, height: 1090, rotate: '-2deg', background: INK.navy, color: INK.cream },
@@ -51,7 +51,7 @@ function drawMoonInvitation(t: Translate): string {
 
 function drawHousewarmingInvitation(t: Translate, background: string, color: string): string {
   return drawLitLayers(
-    drawWoodSurface('#b98a58'),
+    drawPlankSurface('#b98a58'),
     drawEnvelope(INK.ochre),
     drawSheet(
       {

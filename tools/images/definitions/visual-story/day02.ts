@@ -6,22 +6,43 @@ import { placeFigure } from '../../illustration/cutPaper/figure';
 import { cutBirchTrunk, cutDisc, cutFern } from '../../illustration/cutPaper/nature';
 import { cutBoat, cutBowl } from '../../illustration/cutPaper/objects';
 import { PAPER } from '../../illustration/cutPaper/palette';
-import { cutStrip } from '../../illustration/cutPaper/pieces';
+import { convertToMark, cutEllipse, cutPath, cutStrip } from '../../illustration/cutPaper/pieces';
 import { drawGrass, drawGround, drawSky } from '../../illustration/cutPaper/scenery';
+import { clipBelow } from '../../illustration/cutPaper/viewport';
 import { mapRange } from '../../mapRange';
 
 function drawStillLake(): string[] {
+  const clouds = [
+    cutStrip([30, 96], [190, 96], 12),
+    cutStrip([120, 120], [240, 120], 9),
+    cutStrip([-10, 196], [130, 196], 9),
+  ];
+  const blanket = [
+    cutPath('M92 352L96 310Q132 296 164 316Q176 318 182 306Q196 304 198 322L196 352', PAPER.ochre),
+    ...[318, 328].map((y) => convertToMark(cutStrip([100, y], [156, y], 3, PAPER.cream))),
+  ];
+  const boatReflection = mapRange(3, (index) =>
+    cutStrip([44 + index * 18, 391 + index * 9], [190 - index * 18, 391 + index * 9], 4),
+  );
+  const heronRipple = [cutEllipse([294, 390], [36, 7], PAPER.sky), cutEllipse([294, 389], [28, 4], PAPER.water)];
+  const heron = placeFigure(cutHeron(), { x: 294, y: 408, scale: 1.25, isFlipped: true });
+  const bear = placeFigure(cutBear({ mood: 'asleep', armAngles: [80, 100] }), {
+    x: 178,
+    y: 366,
+    scale: 0.8,
+    rotation: -62,
+  });
   return [
     drawLake(),
     placeFigure(cutDisc(), { x: 96, y: 176, scale: 0.9, color: PAPER.white }),
-    drawPieces(
-      [cutStrip([30, 96], [190, 96], 12), cutStrip([120, 120], [240, 120], 9), cutStrip([-10, 196], [130, 196], 9)],
-      PAPER.cream,
-    ),
-    placeFigure(cutBear({ mood: 'asleep', armAngles: [60, 84] }), { x: 196, y: 314, scale: 0.86, rotation: -82 }),
-    placeFigure(cutBoat(), { x: 116, y: 372, scale: 1.2 }),
-    placeFigure(cutHeron(), { x: 296, y: 396, scale: 1.25, isFlipped: true }),
-    drawPieces([cutStrip([26, 372], [206, 372], 5), cutStrip([262, 396], [330, 396], 6)], PAPER.sky),
+    drawPieces(clouds, PAPER.cream),
+    drawPieces(boatReflection.map(convertToMark), '#4f8199'),
+    drawPieces([cutEllipse([48, 324], [26, 19])], PAPER.white),
+    clipBelow(bear, 360),
+    drawPieces(blanket),
+    placeFigure(cutBoat(), { x: 118, y: 384, scale: 1.2 }),
+    drawPieces(heronRipple.map(convertToMark)),
+    clipBelow(heron, 390),
   ];
 }
 

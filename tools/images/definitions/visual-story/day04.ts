@@ -3,7 +3,14 @@ import { cutBear, cutBird, cutFox } from '../../illustration/cutPaper/characters
 import { defineCollage } from '../../illustration/cutPaper/defineCollage';
 import { drawCutPath, drawPieces } from '../../illustration/cutPaper/drawPieces';
 import { placeFigure } from '../../illustration/cutPaper/figure';
-import { cutCloud, cutDaisy, cutFern, cutPearCore, cutPineTree } from '../../illustration/cutPaper/nature';
+import {
+  cutCloud,
+  cutDaisy,
+  cutFern,
+  cutPearCore,
+  cutPineTree,
+  cutRoundTree,
+} from '../../illustration/cutPaper/nature';
 import { cutBowl } from '../../illustration/cutPaper/objects';
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { cutPath } from '../../illustration/cutPaper/pieces';
@@ -15,8 +22,13 @@ function drawHilltop(): string[] {
     drawSky(PAPER.cream),
     placeFigure(cutCloud(), { x: 70, y: 130 }),
     drawCutPath('M-10 300Q60 250 170 320L170 460L-10 460', PAPER.celadon),
+    placeFigure(cutRoundTree(), { x: 134, y: 308, scale: 0.24, color: PAPER.grass }),
     drawCutPath('M-10 416L110 412C190 400 180 136 264 132C320 130 340 190 370 230L370 460L-10 460', PAPER.grass),
-    placeFigure(cutDaisy(), { x: 226, y: 300, scale: 0.6 }),
+    drawCutPath(
+      'M262 136Q296 176 256 210Q226 238 278 282Q322 350 170 460L110 460Q284 350 254 296Q204 240 246 204Q284 176 258 136',
+      PAPER.sand,
+    ),
+    placeFigure(cutDaisy(), { x: 210, y: 300, scale: 0.6 }),
     placeFigure(cutDaisy(), { x: 316, y: 262, scale: 0.55 }),
     placeFigure(cutFern(), { x: 300, y: 420, scale: 0.9, color: PAPER.moss }),
     placeFigure(cutBird(), { x: 264, y: 137, scale: 0.85, isFlipped: true }),
@@ -24,15 +36,23 @@ function drawHilltop(): string[] {
   ];
 }
 
+function drawPineRow(color: string, startX: number, centerY: number): string[] {
+  return mapRange(9, (index) => {
+    const x = startX + index * 46;
+    return placeFigure(cutPineTree(), { x, y: centerY - Math.abs(x - 180) * 0.24, scale: 0.66, color });
+  });
+}
+
 function drawFlight(birdY: number): string[] {
   return [
     drawSky(PAPER.sky),
-    placeFigure(cutCloud(), { x: 56, y: 220, scale: 1.1 }),
-    placeFigure(cutCloud(), { x: 312, y: 268, scale: 0.9 }),
-    ...mapRange(8, (index) =>
-      placeFigure(cutPineTree(), { x: index * 52, y: 502 - Math.abs(index - 3.5) * 11, scale: 0.66 }),
-    ),
-    placeFigure(cutBird({ hasRaisedWings: true }), { x: 180, y: birdY, scale: 1.1 }),
+    placeFigure(cutCloud(), { x: 56, y: 220, scale: 1.3 }),
+    placeFigure(cutCloud(), { x: 312, y: 268, scale: 1.1 }),
+    drawCutPath('M-10 340Q70 330 180 410Q290 320 370 346L370 460L-10 460', PAPER.celadon),
+    ...drawPineRow(PAPER.grass, 19, 494),
+    ...drawPineRow(PAPER.moss, -4, 512),
+    ...drawPineRow(PAPER.pine, 19, 534),
+    placeFigure(cutBird({ hasRaisedWings: true }), { x: 176, y: birdY, scale: 1.1, rotation: 10 }),
   ];
 }
 

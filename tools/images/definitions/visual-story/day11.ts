@@ -1,7 +1,6 @@
 import { drawAutumnField, drawPond, drawRoom } from '../../illustration/cutPaper/backdrops';
 import { cutBear, cutBird, cutFox } from '../../illustration/cutPaper/characters';
-import { type Bounds, drawViewport } from '../../illustration/cutPaper/comicPage';
-import { COLLAGE_WIDTH, defineCollage } from '../../illustration/cutPaper/defineCollage';
+import { defineCollage } from '../../illustration/cutPaper/defineCollage';
 import { drawPieces } from '../../illustration/cutPaper/drawPieces';
 import { placeFigure } from '../../illustration/cutPaper/figure';
 import { cutLooseLeaf, cutPear, cutSplash } from '../../illustration/cutPaper/nature';
@@ -9,6 +8,7 @@ import { cutBowl } from '../../illustration/cutPaper/objects';
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { cutEllipse } from '../../illustration/cutPaper/pieces';
 import { drawBranch } from '../../illustration/cutPaper/scenery';
+import { clipBelow } from '../../illustration/cutPaper/viewport';
 import { drawStroke } from '../../illustration/svg';
 
 function drawFallingPear(): string[] {
@@ -33,11 +33,6 @@ function drawLeapingFox(): string[] {
   ];
 }
 
-function clipAtWaterline(layer: string, waterlineY: number): string {
-  const bounds: Bounds = [0, 0, COLLAGE_WIDTH, waterlineY];
-  return drawViewport(bounds, bounds, [layer]);
-}
-
 function drawRipple(): string {
   return drawPieces([cutEllipse([226, 354], [98, 17], PAPER.sky), cutEllipse([226, 353], [86, 11], PAPER.water)]);
 }
@@ -48,7 +43,7 @@ function drawDivingFox(): string[] {
     drawPond(),
     drawRipple(),
     placeFigure(cutSplash(), { x: 228, y: 354, scale: 1.75 }),
-    clipAtWaterline(fox, 352),
+    clipBelow(fox, 352),
     placeFigure(cutSplash(), { x: 228, y: 364, scale: 0.62, color: PAPER.sky }),
   ];
 }
@@ -58,7 +53,7 @@ function drawSwimmingFox(): string[] {
   return [
     drawPond(),
     drawRipple(),
-    clipAtWaterline(fox, 354),
+    clipBelow(fox, 354),
     placeFigure(cutLooseLeaf(), { x: 250, y: 303, scale: 0.9, color: PAPER.moss, rotation: -10 }),
   ];
 }

@@ -1,6 +1,6 @@
 import { drawMeadow, drawSnowfield } from '../../illustration/cutPaper/backdrops';
 import { cutBear, cutBird, cutFox } from '../../illustration/cutPaper/characters';
-import { type Bounds, drawComicPage } from '../../illustration/cutPaper/comicPage';
+import { drawComicPage } from '../../illustration/cutPaper/comicPage';
 import { defineCollage } from '../../illustration/cutPaper/defineCollage';
 import { drawCutPath } from '../../illustration/cutPaper/drawPieces';
 import { placeFigure } from '../../illustration/cutPaper/figure';
@@ -8,6 +8,7 @@ import { cutFern, cutPear, cutPearCore, cutRoundTree } from '../../illustration/
 import { cutBowl } from '../../illustration/cutPaper/objects';
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { drawSky } from '../../illustration/cutPaper/scenery';
+import type { Bounds } from '../../illustration/cutPaper/viewport';
 import type { Point } from '../../illustration/points';
 
 const WIDE_VIEW: Bounds = [0, 205, 360, 223];

@@ -1,12 +1,6 @@
 import { drawAutumnField, drawLake } from '../../illustration/cutPaper/backdrops';
 import { cutBird, cutHeron } from '../../illustration/cutPaper/characters';
-import {
-  createPanelFrames,
-  drawBlankPage,
-  drawComicPage,
-  drawComicPanel,
-  FULL_VIEW,
-} from '../../illustration/cutPaper/comicPage';
+import { createPanelFrames, drawBlankPage, drawComicPage, drawComicPanel } from '../../illustration/cutPaper/comicPage';
 import { defineCollage } from '../../illustration/cutPaper/defineCollage';
 import { drawCutPath, drawPieces } from '../../illustration/cutPaper/drawPieces';
 import { cutEye } from '../../illustration/cutPaper/faces';
@@ -15,6 +9,7 @@ import { cutBirchTrunk, cutCloud, cutDisc, cutLooseLeaf, cutSplash } from '../..
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { cutLeaf, cutPath, cutStrip } from '../../illustration/cutPaper/pieces';
 import { drawGround, drawPointedWaves, drawSky, drawStars } from '../../illustration/cutPaper/scenery';
+import { FULL_VIEW } from '../../illustration/cutPaper/viewport';
 import { mapRange } from '../../mapRange';
 
 function drawWaitingHeron(): string[] {

@@ -1,12 +1,13 @@
 import { drawLake, drawMeadow, drawSnowfield } from '../../illustration/cutPaper/backdrops';
 import { cutBear, cutBird, cutFox, cutHeron, cutPersimmon } from '../../illustration/cutPaper/characters';
-import { drawComicPage, FULL_VIEW } from '../../illustration/cutPaper/comicPage';
+import { drawComicPage } from '../../illustration/cutPaper/comicPage';
 import { defineCollage } from '../../illustration/cutPaper/defineCollage';
 import { placeFigure } from '../../illustration/cutPaper/figure';
 import { cutPear, cutPineTree } from '../../illustration/cutPaper/nature';
 import { cutHouse, cutUmbrella } from '../../illustration/cutPaper/objects';
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { drawBranch, drawPointedWaves, drawRain, drawSky } from '../../illustration/cutPaper/scenery';
+import { FULL_VIEW } from '../../illustration/cutPaper/viewport';
 import { drawStroke } from '../../illustration/svg';
 
 function drawPersimmonStory(): string[] {

@@ -7,13 +7,13 @@ import {
   drawSnowfield,
   drawSunset,
 } from '../../illustration/cutPaper/backdrops';
-import { type Bounds, drawViewport } from '../../illustration/cutPaper/comicPage';
 import { COLLAGE_WIDTH, drawCollage } from '../../illustration/cutPaper/defineCollage';
 import { drawPieces } from '../../illustration/cutPaper/drawPieces';
 import { PAPER } from '../../illustration/cutPaper/palette';
 import { cutEllipse } from '../../illustration/cutPaper/pieces';
 import { defineSpriteOverlay, needsOverlay } from '../../illustration/cutPaper/sprites';
 import { SPRITE_SOURCES } from '../../illustration/cutPaper/spriteSources';
+import { type Bounds, drawViewport } from '../../illustration/cutPaper/viewport';
 import { defineIllustration } from '../../illustration/defineIllustration';
 import type { ImageDefinition } from '../../imageDefinition';
 

@@ -1,16 +1,7 @@
 import { mapRange } from '../../mapRange';
 import { COLLAGE_HEIGHT, COLLAGE_WIDTH } from './defineCollage';
 import { PAPER } from './palette';
-
-export type Bounds = readonly [x: number, y: number, width: number, height: number];
-
-export const FULL_VIEW: Bounds = [0, 0, COLLAGE_WIDTH, COLLAGE_HEIGHT];
-
-/** Fills `frame` with the part of the scene that `view` covers. */
-export function drawViewport([x, y, width, height]: Bounds, view: Bounds, layers: string[]): string {
-  const frame = `x="${x}" y="${y}" width="${width}" height="${height}"`;
-  return `<svg ${frame} viewBox="${view.join(' ')}" preserveAspectRatio="xMidYMid slice">${layers.join('')}</svg>`;
-}
+import { type Bounds, drawViewport } from './viewport';
 
 /** Draws a viewport with an outline, which separates white content such as snow from the gutter. */
 export function drawComicPanel(frame: Bounds, view: Bounds, layers: string[]): string {

@@ -8,6 +8,7 @@ import { convertToMark, cutCircle, cutLeaf, cutPath, cutStrip, tintPiece } from 
 export function cutRoundTree(): PaperFigure {
   const random = createRandom(3);
   const leaves = mapRange(26, (index) => {
+    // Steps of the golden angle, 137.5°, spread the points evenly.
     const base = getPointAtAngle([0, -118], Math.sqrt(index + 0.5) * 9.4, index * 137.5);
     return convertToMark(
       cutLeaf(base, { length: 12, width: 6, angle: random(-130, -50) }, index % 3 ? '#ffffff30' : '#10201838'),

@@ -15,16 +15,17 @@ export interface TopOptions {
   isTucked?: boolean;
 }
 
-/** The neckline, shoulder seam and armhole of the right half of a bodice. */
-function traceShoulder({ neck, shoulder }: Body, necklineY: number): Curve[] {
+/** The neckline and shoulder seam of the right half of a bodice. */
+function traceShoulder({ neck, shoulder }: Body): Curve[] {
   const neckPoint: Point = [neck + 7, LEVELS.neck];
   return [
-    [[0, necklineY], [neck * 0.75, necklineY - 8], neckPoint],
+    [[0, 204], [neck * 0.75, 196], neckPoint],
     [neckPoint, [shoulder * 0.62, 191], [shoulder - 10, LEVELS.shoulderSeam]],
   ];
 }
 
 export function createBodice(body: Body, fabric: Fabric, { hemY = 540, ease = 10, isTucked }: TopOptions): Panel {
+  // `chest`, `hem` and `blouse`, the fullness above the hem, are half-widths.
   const chest = body.chest + ease;
   const hem = isTucked ? getTorsoHalfWidth(body, hemY) : Math.max(chest - 4, getTorsoHalfWidth(body, hemY) + 10);
   const blouseY = hemY - 48;
@@ -46,28 +47,25 @@ export function createBodice(body: Body, fabric: Fabric, { hemY = 540, ease = 10
       [chest * 0.42, hemY - 25],
     ],
   ];
+  const sideSeam: Curve = [
+    [chest, LEVELS.chest],
+    [blouse, blouseY],
+    [hem, hemY],
+  ];
+  const hemline: Curve = [
+    [hem, hemY],
+    [hem / 2, hemY + 6],
+    [0, hemY + 8],
+  ];
+  const hemStitches: Curve = [
+    [-hem, hemY - 10],
+    [0, hemY - 2],
+    [hem, hemY - 10],
+  ];
   return {
     fabric,
-    outline: mirrorCurves([
-      ...traceShoulder(body, 204),
-      [
-        [chest, LEVELS.chest],
-        [blouse, blouseY],
-        [hem, hemY],
-      ],
-      [
-        [hem, hemY],
-        [hem / 2, hemY + 6],
-        [0, hemY + 8],
-      ],
-    ]),
+    outline: mirrorCurves([...traceShoulder(body), sideSeam, hemline]),
     folds: isTucked ? gathers : drapes,
-    stitches: [
-      [
-        [-hem, hemY - 10],
-        [0, hemY - 2],
-        [hem, hemY - 10],
-      ],
-    ],
+    stitches: [hemStitches],
   };
 }

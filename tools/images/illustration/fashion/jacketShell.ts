@@ -16,6 +16,8 @@ export interface JacketCut {
 }
 
 const EASE = 17;
+/** A garment whose hem is below this level is a coat. */
+export const COAT_HEM_Y = 760;
 
 function traceSideSeam(body: Body, { hemY, flare = 0, isBelted }: JacketCut): Curve[] {
   const armpit: Point = [body.chest + EASE, LEVELS.chest];
@@ -49,41 +51,35 @@ export function createJacket(
       [MathUtils.lerp(body.hip, hemX, 0.7) * position + gap * 0.25, hemY - 110],
       [hemX * position + gap * 0.2, hemY + 10],
     ]);
+    const shoulderSeam: Curve = [
+      [neck + 6, 166],
+      [shoulder * 0.62, 186],
+      [shoulder - 10, LEVELS.shoulderSeam],
+    ];
+    const hemline: Curve = [
+      [hemX, hemY],
+      [(hemX + edgeX) / 2, hemY + 10],
+      [edgeX, hemY + 13],
+    ];
+    const edgeStitches: Curve = [
+      [gap + 7, breakY],
+      [edgeX + 8, hemY + 12],
+    ];
+    const hemStitches: Curve = [
+      [edgeX, hemY],
+      [(hemX + edgeX) / 2, hemY - 3],
+      [hemX, hemY - 13],
+    ];
+    const chestFold: Curve = [
+      [body.chest - 6, 310],
+      [body.chest - 12, 370],
+      [waist - 12, 430],
+    ];
     const fronts = createPanelPair({
       fabric,
-      outline: [
-        [
-          [neck + 6, 166],
-          [shoulder * 0.62, 186],
-          [shoulder - 10, LEVELS.shoulderSeam],
-        ],
-        ...sideSeam,
-        [
-          [hemX, hemY],
-          [(hemX + edgeX) / 2, hemY + 10],
-          [edgeX, hemY + 13],
-        ],
-        [[gap - 1, breakY]],
-      ],
-      stitches: [
-        [
-          [gap + 7, breakY],
-          [edgeX + 8, hemY + 12],
-        ],
-        [
-          [edgeX, hemY],
-          [(hemX + edgeX) / 2, hemY - 3],
-          [hemX, hemY - 13],
-        ],
-      ],
-      folds: [
-        [
-          [body.chest - 6, 310],
-          [body.chest - 12, 370],
-          [waist - 12, 430],
-        ],
-        ...(hemY > 760 ? skirtFolds : []),
-      ],
+      outline: [shoulderSeam, ...sideSeam, hemline, [[gap - 1, breakY]]],
+      stitches: [edgeStitches, hemStitches],
+      folds: [chestFold, ...(hemY > COAT_HEM_Y ? skirtFolds : [])],
     });
     return {
       back: [

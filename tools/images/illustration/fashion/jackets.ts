@@ -3,8 +3,8 @@ import { shiftLightness } from '../oklch';
 import { parsePoints, type Point } from '../points';
 import type { Body } from './body';
 import { type Fabric, getGroundColor } from './fabric';
-import { createJacket, type JacketCut } from './jacketShell';
-import { createPanelPair, createStraightOutline, type Garment, mirrorCurves, type Panel } from './panel';
+import { COAT_HEM_Y, createJacket, type JacketCut } from './jacketShell';
+import { createPanelPair, createStraightOutline, type Curve, type Garment, mirrorCurves, type Panel } from './panel';
 import { createPatchPocket } from './trims';
 
 function createButtonStand(fabric: Fabric, { gap, hemY }: JacketCut, topY: number, buttonCount: number): Panel {
@@ -13,6 +13,7 @@ function createButtonStand(fabric: Fabric, { gap, hemY }: JacketCut, topY: numbe
     -gap * (1 + fraction * 0.2) - 15,
     topY + index * spacing,
   ]);
+  // An outline of one point has no area, so only the buttons are drawn.
   return { fabric, outline: [[buttons[0]]], buttons };
 }
 
@@ -80,7 +81,7 @@ export function createTailoredCoat(fabric: Fabric, cut: JacketCut): Garment {
     });
     const fastening = cut.isBelted
       ? createTieBelt(body, fabric)
-      : [createButtonStand(fabric, cut, 416, cut.hemY > 760 ? 3 : 2)];
+      : [createButtonStand(fabric, cut, 416, cut.hemY > COAT_HEM_Y ? 3 : 2)];
     return [...(right - left > 30 ? flaps : []), ...createNotchedLapels(body, fabric, cut.gap), ...fastening];
   });
 }
@@ -116,50 +117,21 @@ export function createChoreJacket(fabric: Fabric, cut: JacketCut): Garment {
   });
 }
 
+function createKnotFastening(fabric: Fabric, centerY: number): Panel {
+  const rightHalf = ['0,-7 5,-6 8,-3', '32,-4 36,0 32,4', '8,3 5,6 0,7'].map(parsePoints);
+  return { fabric, outline: mirrorCurves(rightHalf.map((curve) => curve.map(([x, y]) => [x, centerY + y]))) };
+}
+
 /** A Chinese jacket with a stand collar and knotted fastenings (盘扣). */
 export function createKnotButtonJacket(fabric: Fabric, knotColor: string): Garment {
   return createJacket(fabric, { hemY: 600, gap: 0, flare: 4 }, 194, ({ neck, chest }) => {
-    const knots = mapRange(5, (index): Panel => {
-      const y = 216 + index * 68;
-      return {
-        fabric: knotColor,
-        outline: mirrorCurves([
-          [
-            [0, y - 7],
-            [5, y - 6],
-            [8, y - 3],
-          ],
-          [
-            [32, y - 4],
-            [36, y],
-            [32, y + 4],
-          ],
-          [
-            [8, y + 3],
-            [5, y + 6],
-            [0, y + 7],
-          ],
-        ]),
-      };
-    });
+    const throat: Point = [1, 197];
+    const collarTop: Curve = [[neck + 4, 146], [neck * 0.4, 166], throat];
+    const collarSeam: Curve = [throat, [neck * 0.8, 190], [neck + 11, 172]];
     return [
       ...createPanelPair(createPatchPocket(fabric, [chest * 0.72, 492], 62)),
-      ...createPanelPair({
-        fabric,
-        outline: [
-          [
-            [neck + 4, 146],
-            [neck * 0.4, 166],
-            [1, 197],
-          ],
-          [
-            [1, 197],
-            [neck * 0.8, 190],
-            [neck + 11, 172],
-          ],
-        ],
-      }),
-      ...knots,
+      ...createPanelPair({ fabric, outline: [collarTop, collarSeam] }),
+      ...mapRange(5, (index) => createKnotFastening(knotColor, 216 + index * 68)),
     ];
   });
 }

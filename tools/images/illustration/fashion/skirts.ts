@@ -17,14 +17,18 @@ export function createSkirt(fabric: Fabric, { hemY = 940, flare = 70, isPleated 
     const foldCount = isPleated ? 17 : 7;
     const rippleHeight = isPleated ? 3 : flare * 0.045;
     /** `position` runs from -1 at the left side seam to 1 at the right. */
+    const getHemPoint = (position: number): Point => {
+      const sag = (1 - position ** 2) * (8 + flare * 0.2);
+      return [(body.hip + 9 + flare) * position - 8, hemY + sag];
+    };
     const traceGrain = (position: number): Point[] => [
       [(body.waist + 5) * position, LEVELS.waist + 8],
       [(body.hip + 7 + flare * 0.1) * position, LEVELS.hip],
       [(body.hip + 9 + flare * 0.58) * position - 3, (LEVELS.hip + hemY) / 2],
-      [(body.hip + 9 + flare) * position - 8, hemY + (1 - position ** 2) * (8 + flare * 0.2)],
+      getHemPoint(position),
     ];
     const hem = mapRange(foldCount * 2 + 1, (index, fraction): Point => {
-      const [x, y] = traceGrain(1 - fraction * 2)[3];
+      const [x, y] = getHemPoint(1 - fraction * 2);
       return [x, y + (index % 2) * rippleHeight * 2];
     });
     const folds = mapRange(foldCount - 1, (index) =>

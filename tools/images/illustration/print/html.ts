@@ -52,3 +52,8 @@ export function placeMotif(elements: string, { left, top, size, rotation = 0 }: 
 export function drawSvgBox(elements: string | string[], size: ImageSize, style: CSSProperties = {}): string {
   return drawBox({ left: 0, top: 0, width: size[0], height: size[1], ...style }, drawSvg(elements, size));
 }
+
+/** Covers the image with SVG elements whose user units are pixels. */
+export function drawSvgLayer(elements: string | string[], style: CSSProperties = {}): string {
+  return drawBox({ inset: 0, ...style }, `<svg width="100%" height="100%">${[elements].flat().join('')}</svg>`);
+}

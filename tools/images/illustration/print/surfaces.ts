@@ -1,65 +1,84 @@
+import { type ImageSize, LESSON_IMAGE_SIZE } from '../../imageDefinition';
 import { mapRange } from '../../mapRange';
 import { createRandom, pickItem } from '../../random';
-import { drawSvg } from '../svg';
-import { drawBox } from './html';
+import { shiftLightness } from '../oklch';
+import { drawBox, drawSvgLayer } from './html';
 import { INK } from './palette';
 
-function drawSurface(background: string, elements: string[]): string {
-  return drawBox({ inset: 0, background }, drawSvg(elements));
+const [LESSON_WIDTH, LESSON_HEIGHT] = LESSON_IMAGE_SIZE;
+
+/** For each material, the opacity of the noise at each base frequency. */
+const NOISE_LAYERS = {
+  wood: { '.012 .0007': 0.4, '.09 .0016': 0.36 },
+  linen: { '.002 .003': 0.2, '.24 .014': 0.24, '.014 .24': 0.24 },
+  plaster: { '.004 .004': 0.14, '.11 .11': 0.09 },
+};
+
+/** Covers the image with color, at an opacity that follows fractal noise of baseFrequency ("x y"). */
+function drawNoise(baseFrequency: string, color: string, opacity: number): string {
+  const filterId = `noise${baseFrequency.replace(/\D/g, '')}`;
+  return drawSvgLayer(`<filter id="${filterId}" x="0" y="0" width="1" height="1">
+      <feTurbulence type="fractalNoise" baseFrequency="${baseFrequency}" numOctaves="3" seed="4"/>
+      <feComponentTransfer><feFuncA type="linear" slope="3" intercept="-1.15"/></feComponentTransfer>
+      <feComposite in="SourceGraphic" operator="in"/>
+    </filter><rect width="100%" height="100%" fill="${color}" opacity="${opacity}" filter="url(#${filterId})"/>`);
 }
 
-export function drawWoodSurface(color: string): string {
-  const random = createRandom(4);
-  const grain = mapRange(90, () => {
-    const x = random(0, 1080);
-    const curve = `M${x} 0C${x + random(-30, 30)} 400 ${x + random(-30, 30)} 900 ${x + random(-12, 12)} 1350`;
-    const stroke = pickItem(random, ['#2b1503', '#2b1503', '#ffe9c8']);
-    return `<path d="${curve}" fill="none" stroke="${stroke}" stroke-width="${random(2, 12)}" opacity="${random(0.03, 0.08)}"/>`;
-  });
-  const joints = mapRange(5, (index) => `<rect x="${52 + index * 243}" width="4" height="1350" opacity=".28"/>`);
-  return drawSurface(color, [...grain, ...joints]);
-}
-
-/** Draws tiles or bricks in a running bond. */
-export function drawTileSurface(color: string, groutColor: string, width = 230, height = 112): string {
-  const random = createRandom(9);
-  const rows = mapRange(Math.ceil(1350 / height) + 1, (row) =>
-    mapRange(Math.ceil(1080 / width) + 1, (column) => {
-      const x = (column - (row % 2) / 2) * width - 40;
-      const bounds = `x="${x}" y="${row * height - 40}" width="${width - 7}" height="${height - 7}" rx="5"`;
-      const glaze = `fill="${pickItem(random, ['#000', '#fff'])}" opacity="${random(0, 0.1)}"`;
-      return `<rect ${bounds} fill="${color}"/><rect ${bounds} ${glaze}/>`;
-    }),
+export function drawNoiseSurface(material: keyof typeof NOISE_LAYERS, color: string): string {
+  const layers = Object.entries(NOISE_LAYERS[material]).map(([frequency, opacity]) =>
+    drawNoise(frequency, shiftLightness(color, -0.2), opacity),
   );
-  return drawSurface(groutColor, rows.flat());
+  return drawBox({ inset: 0, background: color }, ...layers);
 }
 
-export function drawLinenSurface(color: string): string {
-  const random = createRandom(2);
-  const threads = mapRange(150, (index) => [
-    `<rect y="${index * 9}" width="1080" height="${random(2, 5)}" fill="#fff" opacity="${random(0.02, 0.09)}"/>`,
-    `<rect x="${index * 9}" width="${random(2, 5)}" height="1350" opacity="${random(0.01, 0.07)}"/>`,
-  ]);
-  return drawSurface(color, threads.flat());
+/** Upright boards, for a lesson image. */
+export function drawPlankSurface(color: string): string {
+  const joints = mapRange(5, (index) => `<rect x="${52 + index * 243}" width="4" height="100%" opacity=".34"/>`);
+  return drawNoiseSurface('wood', color) + drawSvgLayer(joints);
 }
 
-export function drawPlasterSurface(color: string): string {
-  const random = createRandom(6);
-  const pits = mapRange(900, () => {
-    const center = `cx="${random(0, 1080)}" cy="${random(0, 1350)}"`;
-    return `<ellipse ${center} rx="${random(1, 5)}" ry="${random(1, 3)}" fill="${pickItem(random, ['#000', '#fff'])}" opacity=".07"/>`;
-  });
-  return drawSurface(color, pits);
+/** CSS box-shadow values. */
+const TILE_FINISHES = {
+  glazed: 'inset 3px 4px 3px #ffffff70, inset 12px 12px 10px #ffffff1e, inset -9px -11px 10px #00000048',
+  brick: 'inset 2px 2px 2px #ffffff28, 2px 3px 2px #00000038',
+};
+
+interface TileOptions {
+  finish: keyof typeof TILE_FINISHES;
+  groutColor: string;
+  /** In pixels, including the grout. */
+  tileSize?: ImageSize;
+  imageSize?: ImageSize;
+}
+
+/** A wall of tiles or bricks in running bond. */
+export function drawTileSurface(color: string, options: TileOptions): string {
+  const { finish, groutColor, tileSize: [width, height] = [256, 128], imageSize = LESSON_IMAGE_SIZE } = options;
+  const random = createRandom(8);
+  const tiles = mapRange(Math.ceil((imageSize[1] + 20) / height), (row) =>
+    mapRange(Math.ceil(imageSize[0] / width) + 1, (column) =>
+      drawBox({
+        left: (column - (row % 2) / 2 - 0.375) * width,
+        top: row * height - 20,
+        width: width - 7,
+        height: height - 7,
+        borderRadius: 7,
+        background: `linear-gradient(${random(110, 170)}deg, #ffffff1c, #0000000e) ${shiftLightness(color, random(-0.025, 0.025))}`,
+        boxShadow: TILE_FINISHES[finish],
+      }),
+    ),
+  );
+  return drawBox({ inset: 0, background: groutColor }, ...tiles.flat());
 }
 
 export function drawTerrazzoSurface(color: string): string {
   const random = createRandom(3);
   const chips = mapRange(520, () => {
-    const transform = `translate(${random(0, 1080)} ${random(0, 1350)}) rotate(${random(0, 360)}) scale(${random(0.5, 1.3) ** 3})`;
+    const transform = `translate(${random(0, LESSON_WIDTH)} ${random(0, LESSON_HEIGHT)}) rotate(${random(0, 360)}) scale(${random(0.5, 1.3) ** 3})`;
     const fill = pickItem(random, [INK.terracotta, INK.white, INK.white, INK.moss, '#8b8378']);
     return `<path d="M0 0l${random(8, 16)} -3 6 ${random(7, 13)}-11 7-10-6z" transform="${transform}" fill="${fill}" opacity=".55"/>`;
   });
-  return drawSurface(color, chips);
+  return drawSvgLayer(chips, { background: color });
 }
 
 /** Draws two brushed-steel doors that meet in the middle. */
@@ -67,8 +86,10 @@ export function drawLiftDoors(): string {
   const random = createRandom(8);
   const streaks = mapRange(
     160,
-    () => `<rect x="${random(0, 1080)}" width="${random(1, 4)}" height="1350" fill="#fff" opacity=".07"/>`,
+    () => `<rect x="${random(0, LESSON_WIDTH)}" width="${random(1, 4)}" height="100%" fill="#fff" opacity=".07"/>`,
   );
-  const gap = '<rect x="534" width="12" height="1350" fill="#31363a"/>';
-  return drawSurface('linear-gradient(90deg,#7c858b,#b4bbbe 30%,#8f989d 55%,#c0c6c8 80%,#848d93)', [...streaks, gap]);
+  const gap = '<rect x="534" width="12" height="100%" fill="#31363a"/>';
+  return drawSvgLayer([...streaks, gap], {
+    background: 'linear-gradient(90deg,#7c858b,#b4bbbe 30%,#8f989d 55%,#c0c6c8 80%,#848d93)',
+  });
 }

@@ -20,8 +20,7 @@ function createCopingPath(x: number, y: number, width: number): string {
 }
 
 function createSteppedGable(
-  x: number,
-  top: number,
+  [x, top]: Point,
   wallColor: string,
   roofColor: string,
   lightnessOffset: number,
@@ -155,8 +154,8 @@ export function createCanalHouses(
     fillBelow(mistColor),
     fillPath('M0 70Q60 0 130 44T260 40T360 56V226H0Z', mistColor, -0.035),
     ...createTiledHall(wallColor, roofColor),
-    ...createSteppedGable(18, 44, wallColor, roofColor, 0),
-    ...createSteppedGable(208, 82, wallColor, roofColor, -0.035),
+    ...createSteppedGable([18, 44], wallColor, roofColor, 0),
+    ...createSteppedGable([208, 82], wallColor, roofColor, -0.035),
     ...WINDOW_POSITIONS.flatMap(([x, y]) => createLatticeWindow(x, y, wallColor, roofColor)),
     shadePath('M18 226v-16q20-12 36-2t44 0t64-4v22ZM208 226v-12q30-8 60 0t84-4v16Z', 0.07),
     ...createDoorWithLanterns(roofColor, lanternColor),

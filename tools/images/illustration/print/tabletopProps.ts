@@ -1,14 +1,24 @@
-import { shiftLightness } from '../../illustration/oklch';
-import { drawBox, drawSvgBox } from '../../illustration/print/html';
-import { BOARD_SHADOW } from './layoutSurfaces';
+import { shiftLightness } from '../oklch';
+import { drawBox, drawSvgBox } from './html';
+import { BOARD_SHADOW } from './lighting';
+import { INK } from './palette';
 
-/** A cup and saucer seen from above, 520 px wide. */
-export function drawCupFromAbove(left: number, top: number, glazeColor: string, drinkColor: string): string {
+interface CupOptions {
+  left: number;
+  top: number;
+  glazeColor: string;
+  drinkColor: string;
+  /** Around the centre. */
+  scale?: number;
+}
+
+/** A cup and saucer seen from above, 520 px wide at a scale of 1. */
+export function drawCupFromAbove({ left, top, glazeColor, drinkColor, scale = 1 }: CupOptions): string {
   const [lightColor, darkColor] = [0.05, -0.13].map((offset) => shiftLightness(glazeColor, offset));
   const concave = { borderRadius: '50%', background: `linear-gradient(135deg, ${darkColor}, ${lightColor} 75%)` };
   const rim = `inset 0 0 0 9px ${lightColor}, inset 10px 12px 14px #0003`;
   return drawBox(
-    { ...concave, left, top, width: 520, height: 520, boxShadow: `${rim}, ${BOARD_SHADOW}` },
+    { ...concave, left, top, width: 520, height: 520, scale: String(scale), boxShadow: `${rim}, ${BOARD_SHADOW}` },
     drawBox({
       left: 390,
       top: 150,
@@ -47,4 +57,17 @@ export function drawReadingGlasses(left: number, top: number, rotation: number):
     [640, 270],
     { left, top, rotate: `${rotation}deg`, filter: 'drop-shadow(12px 18px 6px #0008)' },
   );
+}
+
+const OBJECT_SHADOW = 'style="filter:drop-shadow(2px 2.5px 1.5px #1c100670)"';
+
+export function drawPencilMotif(color: string): string {
+  return `<g ${OBJECT_SHADOW}><path d="M95 0h10v176H95z" fill="${color}"/><path d="M102 0h3v176h-3z" opacity=".2"/>
+    <path d="M95 0h3v176h-3z" fill="#fff" opacity=".25"/><path d="M95 176h10l-5 24z" fill="#ecd3a8"/>
+    <path d="M98.4 192h3.2l-1.6 8z" fill="${INK.black}"/><path d="M95 0h10v14H95z" fill="${INK.black}"/></g>`;
+}
+
+export function drawChopsticksMotif(): string {
+  return `<g ${OBJECT_SHADOW}><path d="M93 0h5l-.5 200H95zM103 0h5l-4.5 200H101z" fill="#2e1d16"/>
+    <path d="M93 0h5v34h-4.7zM103 0h5l-.8 34h-4.5z" fill="${INK.red}"/></g>`;
 }
