@@ -33,5 +33,5 @@ export function HoldButton({ label, isHeld, onChange }: HoldButtonProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter },
+  button: { flexGrow: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
 });

@@ -21,7 +21,7 @@ export interface CanvasProps {
 const PHONE_CANVAS_MARGINS = { marginTop: spacing.md, marginBottom: spacing.gutter };
 const TABLET_CANVAS_MARGINS = { marginTop: spacing.lg, marginBottom: spacing.lg };
 
-/** The introduction, the canvas and the controls (`children`). If they do not fit, the controls scroll under the canvas. */
+/** The introduction, the canvas and the controls (`children`). If the column scrolls, the canvas sticks to the top. */
 export function CanvasColumn(props: PropsWithChildren<CanvasProps & { introduction: ReactNode }>): ReactNode {
   const { introduction, aspectRatio, isDraggable = false, renderCanvas, children } = props;
   const { colors } = useTheme();

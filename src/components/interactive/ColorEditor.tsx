@@ -29,18 +29,17 @@ export function ColorEditor({ lesson, page, editor }: InteractivePageProps<'colo
     return <ColorPicture page={page} values={values} size={size} />;
   }
 
+  function renderCanvas(size: Size): ReactNode {
+    return (
+      <CanvasFrame accessible role="img" aria-label={t('interactive.colorPicture', { parts })}>
+        {renderPicture(size)}
+        {isIsolated && <ColorIsolation page={page} values={values} size={size} />}
+      </CanvasFrame>
+    );
+  }
+
   return (
-    <InteractiveLayout
-      lesson={lesson}
-      page={page}
-      aspectRatio={aspectRatio}
-      renderCanvas={(size) => (
-        <CanvasFrame accessible role="img" aria-label={t('interactive.colorPicture', { parts })}>
-          {renderPicture(size)}
-          {isIsolated && <ColorIsolation page={page} values={values} size={size} />}
-        </CanvasFrame>
-      )}
-    >
+    <InteractiveLayout lesson={lesson} page={page} aspectRatio={aspectRatio} renderCanvas={renderCanvas}>
       <ColorControls page={page} values={values} handlers={handlers} />
       <PageActions pageState={pageState} result={{ lesson, aspectRatio, renderPicture }}>
         <HoldButton label={t('interactive.holdToIsolate')} isHeld={isIsolated} onChange={setIsIsolated} />

@@ -37,17 +37,16 @@ export function TypographyEditor({ lesson, page, editor }: InteractivePageProps<
     return <TypographyPicture page={page} blocks={blocks} size={size} />;
   }
 
+  function renderCanvas(size: Size): ReactNode {
+    return (
+      <CanvasFrame accessible>
+        {isComparing ? <TypographyPicture page={page} blocks={page.blocks} size={size} /> : renderPicture(size)}
+      </CanvasFrame>
+    );
+  }
+
   return (
-    <InteractiveLayout
-      lesson={lesson}
-      page={page}
-      aspectRatio={aspectRatio}
-      renderCanvas={(size) => (
-        <CanvasFrame accessible>
-          {isComparing ? <TypographyPicture page={page} blocks={page.blocks} size={size} /> : renderPicture(size)}
-        </CanvasFrame>
-      )}
-    >
+    <InteractiveLayout lesson={lesson} page={page} aspectRatio={aspectRatio} renderCanvas={renderCanvas}>
       {hasTwoColumns ? <ControlGrid controls={fields} /> : fields}
       <PageActions pageState={pageState} result={{ lesson, aspectRatio, renderPicture }}>
         <HoldButton label={t('interactive.holdToCompare')} isHeld={isComparing} onChange={setIsComparing} />
