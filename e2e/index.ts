@@ -2,5 +2,6 @@
 import './interactivePages.flow';
 import './lesson.flow';
 import './journal.flow';
+import './toast.flow';
 import './workEditor.flow';
 import './workPdf.flow';

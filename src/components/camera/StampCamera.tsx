@@ -11,6 +11,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { useStampCapture } from '@/hooks/useStampCapture';
 import { ColorSchemeContext } from '@/hooks/useTheme';
+import { useToastsAtTop } from '@/hooks/useToastPlacement';
 import type { DesignCase } from '@/lib/catalogue/schemas/designCase';
 import { takePicture } from '@/lib/media/takePicture';
 import type { CameraPreviewHandle } from '@/services/camera';
@@ -35,6 +36,7 @@ export function StampCamera({ origin, sourceCase }: { origin: CameraOrigin; sour
   const { width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useToastsAtTop(isFocused);
   const { draft, earlierDrafts, isPending, error, capturePhoto, dismissError, retryStoring } = useStampCapture();
   const [settings, setSettings] = useState<ViewfinderSettings>({
     format: 'portrait',

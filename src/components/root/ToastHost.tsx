@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { fixedColors, roundCorners, shadows, sizes, spacing } from '@/design/tokens';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useOverlayStore } from '@/lib/state/overlayStore';
+import { useToastPlacement } from '@/hooks/useToastPlacement';
 import { hideToast, useToastStore } from '@/lib/state/toastStore';
 
 import { Reveal } from '../ui/Reveal';
@@ -14,12 +14,11 @@ import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4500;
 
-/** Above the pinned action, the tab bar and the keyboard. A sheet would cover that position, so it is then the top. */
+/** Just below the header, or just above the tab bar or a row of pinned actions, which rises with the keyboard. */
 function useToastPosition(): ViewStyle {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const isOverlayOpen = useOverlayStore(({ overlayCount }) => overlayCount > 0);
-  if (isOverlayOpen) return { top: insets.top + spacing.sm };
+  if (useToastPlacement() === 'top') return { top: insets.top + sizes.headerHeight + spacing.md };
   return { bottom: Math.max(keyboardHeight, insets.bottom, spacing.gutter) + sizes.buttonHeight + spacing.lg };
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/design/tokens';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { AppError } from '@/lib/errors';
 
 import { Button } from './Button';
 import { MessageView } from './MessageView';
@@ -16,10 +16,10 @@ interface ErrorViewProps {
 
 export function ErrorView({ title, error, onRetry }: ErrorViewProps): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const message = t(error instanceof AppError ? error.messageKey : 'common.retryMessage');
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <MessageView icon="alert-circle" title={title} message={getErrorMessage(error)}>
+      <MessageView icon="alert-circle" title={title} message={message}>
         <Button label={t('common.retry')} onPress={onRetry} />
       </MessageView>
     </ScrollView>

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/design/tokens';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastsAtTop } from '@/hooks/useToastPlacement';
 
 interface FooterProps extends PropsWithChildren {
   /** Aligns the actions with the side pane of a StepLayout. */
@@ -16,11 +17,15 @@ interface FooterProps extends PropsWithChildren {
 export function Footer({ isInSidePane = false, children }: FooterProps): ReactNode {
   const { colors } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
+  const [contentHeight, setContentHeight] = useState(0);
+  useToastsAtTop(contentHeight > sizes.buttonHeight + spacing.md);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.sm }} style={isInSidePane && styles.sidePane}>
       <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
       <View style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>
-        <View style={styles.column}>{children}</View>
+        <View onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)} style={styles.column}>
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );

@@ -3,7 +3,7 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { registerOverlay } from '@/lib/state/overlayStore';
+import { useToastsAtTop } from '@/hooks/useToastPlacement';
 
 /**
  * Covers the window while mounted. On iOS it presents no view controller, so it also works above a modal screen, and a
@@ -11,7 +11,7 @@ import { registerOverlay } from '@/lib/state/overlayStore';
  */
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => registerOverlay(), []);
+  useToastsAtTop();
 
   // Fabric would otherwise flatten this view, and VoiceOver's escape gesture would reach no handler.
   const content = (

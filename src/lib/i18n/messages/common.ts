@@ -32,6 +32,10 @@ export const common = {
   },
   leaveAnyway: { en: 'Leave anyway', zh: '仍然离开' },
   loadFailedTitle: { en: 'This didn’t open', zh: '没能打开' },
+  retryMessage: {
+    en: 'Nothing was lost. Try again, and restart Linger if this keeps happening.',
+    zh: '内容都还在。请再试一次，如果仍然不行，重新打开留意。',
+  },
   databaseFailedTitle: { en: 'Linger couldn’t open your notes', zh: '没能打开你的记录' },
   newerDatabase: {
     en: 'They were saved by a newer version of Linger, and are safe. Update the app to open them.',

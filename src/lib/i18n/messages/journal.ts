@@ -40,7 +40,7 @@ export const journal = {
   tooManyTags: { en: 'A stamp can have up to {{limit}} tags.', zh: '一枚邮票最多 {{limit}} 个标签。' },
   tagTooLong: { en: 'A tag can be up to {{limit}} characters.', zh: '每个标签最多 {{limit}} 个字。' },
   save: { en: 'Save', zh: '保存' },
-  saved: { en: 'Saved to your journal', zh: '已存入手账' },
+  saved: { en: 'Saved to your journal.', zh: '已存入手账。' },
   discard: { en: 'Discard', zh: '放弃' },
   discardStamp: { en: 'Discard stamp', zh: '放弃邮票' },
   discardChanges: { en: 'Discard changes', zh: '放弃修改' },
