@@ -11,11 +11,15 @@ import type { DesignCase } from '@/lib/catalogue/schemas/designCase';
 import { TouchableCard } from '../ui/Card';
 import { ContentImage } from '../ui/ContentImage';
 import { Text } from '../ui/Text';
+import { DetailCrop } from './DetailCrop';
+
+const PREVIEW_CROP_COUNT = 3;
+const PREVIEW_CROP_SIZE = { width: Infinity, height: 96 };
 
 export function DailyCaseCard({ designCase }: { designCase: DesignCase }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isTablet, columnWidth } = useLayout();
+  const { isTablet, isWide, columnWidth } = useLayout();
   const title = designCase.title[language];
   return (
     <TouchableCard
@@ -36,6 +40,13 @@ export function DailyCaseCard({ designCase }: { designCase: DesignCase }): React
         )}
         <Text variant="caption">{t(`cases.${designCase.category}`)}</Text>
       </View>
+      {isWide && (
+        <View style={styles.crops}>
+          {designCase.details.slice(0, PREVIEW_CROP_COUNT).map(({ crop }, index) => (
+            <DetailCrop key={index} imageId={designCase.imageId} crop={crop} maxSize={PREVIEW_CROP_SIZE} />
+          ))}
+        </View>
+      )}
     </TouchableCard>
   );
 }
@@ -45,5 +56,6 @@ const styles = StyleSheet.create({
   tabletCard: { minHeight: 270 },
   phoneImage: { width: '36%' },
   text: { flex: 1, justifyContent: 'center', padding: spacing.md, gap: spacing.xs },
+  crops: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.xl },
   tabletText: { padding: spacing.xl, gap: spacing.sm },
 });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { roundCorners, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import type { DesignCase } from '@/lib/catalogue/schemas/designCase';
 
 import { TouchableCard } from '../ui/Card';
-import { ContentImage, useImageAspectRatio } from '../ui/ContentImage';
 import { Text } from '../ui/Text';
+import { DetailCrop } from './DetailCrop';
 
 interface DetailRowProps {
   imageId: string;
@@ -20,13 +20,11 @@ interface DetailRowProps {
 
 const CROP_WIDTHS = { phone: 112, tablet: 148 };
 
-/** A detail's text beside its crop, which is a clipped view of the case's one image. */
+/** A detail's text beside its crop. */
 export function DetailRow({ imageId, detail: { crop, text }, isSelected, onPress }: DetailRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const cropWidth = CROP_WIDTHS[useLayout().isTablet ? 'tablet' : 'phone'];
-  const width = cropWidth / crop.width;
-  const height = width / useImageAspectRatio(imageId);
   return (
     <TouchableCard
       label={text[language]}
@@ -36,13 +34,7 @@ export function DetailRow({ imageId, detail: { crop, text }, isSelected, onPress
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.crop, { width: cropWidth, height: height * crop.height }]}>
-        <ContentImage
-          isDecorative
-          imageId={imageId}
-          style={{ position: 'absolute', width, height, left: -crop.x * width, top: -crop.y * height }}
-        />
-      </View>
+      <DetailCrop imageId={imageId} crop={crop} maxSize={{ width: cropWidth, height: Infinity }} />
       <Text variant="note" style={styles.text}>
         {text[language]}
       </Text>
@@ -52,6 +44,5 @@ export function DetailRow({ imageId, detail: { crop, text }, isSelected, onPress
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  crop: { ...roundCorners('md'), overflow: 'hidden' },
   text: { flex: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

@@ -69,7 +69,7 @@ export function PaywallIntroduction(props: PropsWithChildren<PaywallProps>): Rea
   return (
     <View style={styles.introduction}>
       {height >= MIN_SCREEN_HEIGHT_FOR_PREVIEW && <PreviewStamps items={previewItems} />}
-      <Text variant="overline" align="center">
+      <Text variant="overline" align="center" style={styles.overline}>
         {course
           ? joinDetails(course.title[language], t('courses.dayCount', { count: items.length }))
           : t('courses.courseCount', { count: items.length })}
@@ -87,6 +87,8 @@ export function PaywallIntroduction(props: PropsWithChildren<PaywallProps>): Rea
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingTop: spacing.lg },
+  // Clears the Close button when the overline is the first row.
+  overline: { paddingHorizontal: spacing.xl },
   captions: { flexDirection: 'row', justifyContent: 'center', marginTop: spacing.sm, marginBottom: spacing.md },
   caption: { paddingHorizontal: spacing.xs },
 });

@@ -23,6 +23,7 @@ export default [
     hasVariants: true,
     actions: ['startThreeCourses'],
     async run(app, captureScreen) {
+      await app.page.locator('img').first().waitFor();
       await captureScreen('home');
       await app.page.getByRole('heading').last().scrollIntoViewIfNeeded();
       await captureScreen('catalogue');
@@ -36,6 +37,7 @@ export default [
     name: 'courses-relocked',
     actions: ['completeFreeDays', 'reachSelfCheck'],
     async run(app, captureScreen) {
+      await app.page.locator('img').first().waitFor();
       await captureScreen('home');
       await app.openPath('/course/general');
       await app.page.getByRole('button', { name: app.t('courses.day', { day: 5 }) }).scrollIntoViewIfNeeded();

@@ -1,12 +1,12 @@
 export const paywall = {
   title: { en: 'Keep looking', zh: '继续看下去' },
   message: {
-    en: 'Membership opens all {{courseCount}} courses.\nYour notes and works stay yours either way.',
+    en: 'Membership opens all {{courseCount}} courses.\nWhat you make is yours either way.',
     zh: '会员可以学习全部 {{courseCount}} 门课程。\n无论是否订阅，笔记和作品都归你所有。',
   },
   memberTitle: { en: 'You’re a member', zh: '你已是会员' },
   memberMessage: {
-    en: 'Every course is open to you.\nA course you buy outlasts your membership.',
+    en: 'Every course is open to you.\nA course you buy never expires.',
     zh: '全部课程都已为你开放。\n单独买下的课程，会员到期后仍然归你。',
   },
   ownedTitle: { en: 'This course is yours', zh: '这门课归你了' },
