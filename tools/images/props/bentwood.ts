@@ -13,7 +13,7 @@ export function createBentWood(color: Color, grainColor: Color): Material {
 }
 
 /** Maps the UVs of geometry to a region of the tile, in place. */
-export function setUvRegion(geometry: BufferGeometry, [width, height]: Point2, offset = 0): BufferGeometry {
+export function setUvRegion(geometry: BufferGeometry, [width, height]: Point2, offset: number): BufferGeometry {
   const uvs = geometry.getAttribute('uv');
   for (let index = 0; index < uvs.count; index++) {
     uvs.setXY(index, uvs.getX(index) * width + offset, uvs.getY(index) * height + offset);

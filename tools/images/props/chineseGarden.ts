@@ -75,7 +75,7 @@ export function createPagoda(): GroupNode {
 }
 
 /** A ribbed silk lantern, 0.4 m wide, that hangs below the origin. An emission above 0 makes it glow. */
-export function createSilkLantern(color: Color, emission = 0): GroupNode {
+export function createSilkLantern(color: Color, emission: number): GroupNode {
   const gold = createPaint('#b98a35');
   const globe = createSurfaceGeometry(
     (u, v) => {

@@ -2,13 +2,13 @@ import { MathUtils } from 'three';
 
 import { createGradient, mixColors } from '../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
+import { createUnlitPaint } from '../scene/materials';
 import { createMesh } from '../scene/nodes';
 import { sampleFractalNoise, sampleNoise } from '../scene/noise';
 import { createPlane, createSphere } from '../scene/primitives';
 import { sampleTileNoise } from '../scene/tiles';
-import type { Color, Material, MeshNode, Point2, Point3, TileSample } from '../scene/types';
+import type { Color, MeshNode, Point2, Point3, TileSample } from '../scene/types';
 
-const UNLIT_PAINT: Material = { color: '#ffffff', isUnlit: true, hasVertexColors: true };
 const SKY_DISTANCE = 3000;
 
 function sampleRipples(u: number, v: number): TileSample {
@@ -45,11 +45,11 @@ export function createPaintedSky(colors: Color[], { cloudColor, extent = 0.45, s
     const density = MathUtils.smoothstep(sampleFractalNoise(u * 8 + v * 3, Math.sqrt(v) * 17, seed + 0.4), 0, 0.75);
     return cloudColor ? mixColors(color, cloudColor, density * Math.min(1, v * 12)) : color;
   });
-  return createMesh(geometry, UNLIT_PAINT, { visibility: 'no_shadow' });
+  return createMesh(geometry, createUnlitPaint(), { visibility: 'no_shadow' });
 }
 
 /** The flat outline of a distant range of hills, which fades from color at its peaks to mistColor at z = 0. */
-export function createRidge([width, height]: Point2, color: Color, mistColor: Color, seed = 1): MeshNode {
+export function createRidge([width, height]: Point2, color: Color, mistColor: Color, seed: number): MeshNode {
   const outline = createSurfaceGeometry(
     (u, v) => {
       const peak = Math.sin(Math.PI * u) ** 1.2 * (0.7 + 0.5 * sampleFractalNoise(u * 6, seed + 0.3, 0.6));
@@ -58,7 +58,7 @@ export function createRidge([width, height]: Point2, color: Color, mistColor: Co
     [400, 4],
   );
   const geometry = paintGeometry(outline, ([, , z]) => mixColors(mistColor, color, Math.min(1, (1.5 * z) / height)));
-  return createMesh(geometry, UNLIT_PAINT, { visibility: 'no_shadow' });
+  return createMesh(geometry, createUnlitPaint(), { visibility: 'no_shadow' });
 }
 
 /** The visible disc of the sun or moon. It casts no light. */

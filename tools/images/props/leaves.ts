@@ -1,9 +1,14 @@
+import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
+
 import { mapRange } from '../mapRange';
 import { createRandom } from '../random';
-import { createSurfaceGeometry } from '../scene/geometry';
+import { mixColors } from '../scene/colors';
+import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createFoliage, createMatte } from '../scene/materials';
 import { createGroup, createMesh } from '../scene/nodes';
+import { getRandomDirection } from '../scene/points';
 import { createTube } from '../scene/primitives';
+import { composeMatrix, offsetPoint } from '../scene/transforms';
 import type { Color, GroupNode, Material, MeshNode, Point3 } from '../scene/types';
 
 export const GREEN_LEAF_COLORS = ['#35592a', '#7b9a3c'] as const;
@@ -47,4 +52,27 @@ export function createLeafyStems(length: number, color: Color, seed = 1): GroupN
     return createGroup([createTube(points, [0.003, 0.0012], createMatte('#4f3f2a')), ...leaves]);
   });
   return createGroup(stems);
+}
+
+export type LeafColors = readonly [Color, Color];
+
+/** One mesh of leaves scattered through a sphere. Each leaf takes a colour between the two of colors. */
+export function createLeafCluster(
+  radius: number,
+  colors: LeafColors,
+  { leafCount = 120, leafLength = 0.08, widthRatio = 0.55 } = {},
+): MeshNode {
+  const random = createRandom(leafCount);
+  const blade = createSurfaceGeometry(
+    (u, v) => [(u - 0.5) * widthRatio * Math.sin(Math.PI * v ** 0.8), v, -0.2 * v * v],
+    [1, 5],
+  );
+  const leaves = mapRange(leafCount, () => {
+    const color = mixColors(...colors, random());
+    const position = offsetPoint([0, 0, 0], getRandomDirection(random), radius * Math.cbrt(random()));
+    const rotation: Point3 = [random(-65, 25), random(-55, 55), random(0, 360)];
+    const matrix = composeMatrix({ position, rotation, scale: leafLength * random(0.7, 1.2) });
+    return paintGeometry(blade, () => color).applyMatrix4(matrix);
+  });
+  return createMesh(mergeGeometries(leaves), { ...createMatte(colors[0]), translucency: 0.35, hasVertexColors: true });
 }

@@ -11,7 +11,7 @@ export function createLiquidSurface(radius: number, height: number, color: Color
   return createCylinder(radius, 0.001, { color, roughness: 0.04 }, { position: [0, 0, height - 0.001] });
 }
 
-/** An opaque surface of tea or sauce. It fades to edgeColor where the liquid is shallow, which imitates transparency. */
+/** An opaque surface of tea or sauce. It fades to edgeColor at its rim, which imitates transparency. */
 export function createShallowLiquid(radius: number, height: number, color: Color, edgeColor: Color): MeshNode {
   const getColor = createGradient(color, edgeColor);
   const disc = createLatheGeometry(mapRange(16, (_, fraction): Point2 => [radius * (1 - fraction ** 2), height]));

@@ -6,8 +6,7 @@ import { createFoliage, createMatte, createStone } from '../scene/materials';
 import { createGroup, placeNode, rotateNode, scaleNode } from '../scene/nodes';
 import { createCylinder, createRods } from '../scene/primitives';
 import type { Color, GroupNode, Material } from '../scene/types';
-import { createLeaf, GREEN_LEAF_COLORS } from './leaves';
-import { createLeafCluster } from './trees';
+import { createLeaf, createLeafCluster, GREEN_LEAF_COLORS } from './leaves';
 import { createVessel } from './vessels';
 
 const LEAF_ANGLE_STEP = 137.5;

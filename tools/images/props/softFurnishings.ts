@@ -2,7 +2,7 @@ import { createSurfaceGeometry, smoothProfile } from '../scene/geometry';
 import { createFabric } from '../scene/materials';
 import { createGroup, createMesh, placeNode, repeatRadially } from '../scene/nodes';
 import { sampleNoise } from '../scene/noise';
-import { parsePoints2 } from '../scene/points';
+import { getPointAtFraction, parsePoints2 } from '../scene/points';
 import { createBox } from '../scene/primitives';
 import type { Color, GroupNode, Material, MeshNode, Point2, Point3, Transform } from '../scene/types';
 
@@ -46,7 +46,7 @@ export function createThrow(width: number, profile: string, material: Material):
   const points = smoothProfile(parsePoints2(profile, 'm'), 8);
   const geometry = createSurfaceGeometry(
     (u, v) => {
-      const [y, z] = points[Math.round(v * (points.length - 1))];
+      const [y, z] = getPointAtFraction(points, v);
       const x = (u - 0.5) * width;
       const wrinkleHeight = 0.012 + 0.02 * sampleNoise(x * 13 + v * 2, v * 2.5);
       return [x + 0.025 * sampleNoise(v * 4, u), y - wrinkleHeight, z + wrinkleHeight];

@@ -7,8 +7,7 @@ import { parsePoints2, parsePoints3 } from '../scene/points';
 import { createBox, createLathe, createRods, createSphere } from '../scene/primitives';
 import { offsetPoint } from '../scene/transforms';
 import type { Color, GroupNode } from '../scene/types';
-import { GREEN_LEAF_COLORS } from './leaves';
-import { createLeafCluster } from './trees';
+import { createLeafCluster, GREEN_LEAF_COLORS } from './leaves';
 
 const TRIM = createStone('#efe6d3');
 const IRON = createPaint('#23292a');

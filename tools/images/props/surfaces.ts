@@ -17,7 +17,7 @@ export function createTabletop(material: Material, [width, depth]: Point2 = [2, 
 }
 
 /** Centred boards that run along X and whose top is z = 0. */
-export function createFloorboards(color: Color, [width, depth]: Point2 = [8, 8], boardWidth = 0.16): GroupNode {
+export function createFloorboards(color: Color, [width, depth]: Point2, boardWidth = 0.16): GroupNode {
   const random = createRandom(3);
   const boards = mapRange(4, (index) =>
     createBox([width, boardWidth - 0.002, 0.02], createWood(darkenColor(color, index * 0.03), 0.9)),

@@ -4,7 +4,7 @@ import { createMesh } from '../scene/nodes';
 import { sampleNoise } from '../scene/noise';
 import { parsePoints2 } from '../scene/points';
 import type { Color, Material, MeshNode, Point2 } from '../scene/types';
-import { createDrapedCloth } from './textiles';
+import { createWrinkledCloth } from './textiles';
 
 const CENTER_TOLERANCE = 1e-6;
 
@@ -23,7 +23,7 @@ export function createRectangularDish([width, depth]: Point2, material: Material
 
 /** A wrinkled linen cloth with two stripes near each side. Dishes on it stand at z = 0.004. */
 export function createStripedNapkin(size: Point2, color: Color, stripeColor: Color): MeshNode {
-  const cloth = createDrapedCloth(
+  const cloth = createWrinkledCloth(
     size,
     { ...createFabric(color, 0.14), hasVertexColors: true },
     { wrinkleHeight: 0.0065 },

@@ -14,7 +14,7 @@ interface ClothOptions extends MeshOptions {
 }
 
 /** A centred, wrinkled cloth that lies on z = 0. */
-export function createDrapedCloth(
+export function createWrinkledCloth(
   [width, depth]: Point2,
   material: Material,
   { wrinkleHeight = 0.008, seed = 1, ...options }: ClothOptions = {},

@@ -4,48 +4,25 @@ import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js
 import { mapRange } from '../mapRange';
 import { createRandom, type Random } from '../random';
 import { mixColors } from '../scene/colors';
-import { createSurfaceGeometry, paintGeometry } from '../scene/geometry';
 import { createMatte, createPaint, createStone } from '../scene/materials';
 import { createGroup, createMesh, placeNode } from '../scene/nodes';
 import { sampleNoise } from '../scene/noise';
 import { getPolarPoint, getRandomDirection, GOLDEN_ANGLE } from '../scene/points';
 import { createCylinder, createTube } from '../scene/primitives';
 import { composeMatrix, offsetPoint } from '../scene/transforms';
-import type { Color, GroupNode, MeshNode, Point3 } from '../scene/types';
+import type { GroupNode, MeshNode, Point3 } from '../scene/types';
+import { createLeafCluster, type LeafColors } from './leaves';
 import { createLimbGeometry } from './treeLimbs';
-
-type LeafColors = readonly [Color, Color];
 
 const BARK = createStone('#54463a', 0.3);
 const CLUMP_COUNT = 46;
 const TRUNK_HEIGHT = 1.25;
 
-/** One mesh of leaves scattered through a sphere. Each leaf takes a colour between the two of colors. */
-export function createLeafCluster(
-  radius: number,
-  colors: LeafColors,
-  { leafCount = 120, leafLength = 0.08, widthRatio = 0.55 } = {},
-): MeshNode {
-  const random = createRandom(leafCount);
-  const blade = createSurfaceGeometry(
-    (u, v) => [(u - 0.5) * widthRatio * Math.sin(Math.PI * v ** 0.8), v, -0.2 * v * v],
-    [1, 5],
-  );
-  const leaves = mapRange(leafCount, () => {
-    const color = mixColors(...colors, random());
-    const position = offsetPoint([0, 0, 0], getRandomDirection(random), radius * Math.cbrt(random()));
-    const rotation: Point3 = [random(-65, 25), random(-55, 55), random(0, 360)];
-    const matrix = composeMatrix({ position, rotation, scale: leafLength * random(0.7, 1.2) });
-    return paintGeometry(blade, () => color).applyMatrix4(matrix);
-  });
-  return createMesh(mergeGeometries(leaves), { ...createMatte(colors[0]), translucency: 0.35, hasVertexColors: true });
-}
-
 /** Twig tips in flattened clumps over a dome, so that the crown has layers, gaps and an uneven outline. */
 function scatterTwigTips(random: Random): Point3[] {
   const clumps = mapRange(CLUMP_COUNT, (index, fraction) => {
-    const [reach, rise] = getPolarPoint(random(0.7, 1.05), MathUtils.radToDeg(Math.asin(0.96 - 1.3 * fraction)));
-    const center: Point3 = [...getPolarPoint(1.85 * reach, index * GOLDEN_ANGLE + random(-25, 25)), 2.2 + 1.65 * rise];
+    const [run, rise] = getPolarPoint(random(0.7, 1.05), MathUtils.radToDeg(Math.asin(0.96 - 1.3 * fraction)));
+    const center: Point3 = [...getPolarPoint(1.85 * run, index * GOLDEN_ANGLE + random(-25, 25)), 2.2 + 1.65 * rise];
     const radius = random(0.3, 0.6);
     return mapRange(Math.round(95 * radius ** 2), () => {
       const [x, y, z] = getRandomDirection(random);

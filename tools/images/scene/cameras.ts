@@ -29,7 +29,7 @@ export function createLevelCamera(position: Point3, [x, y, z]: Point3, frameHeig
   return {
     position,
     target: [x, y, eyeHeight],
-    focalLength: (36 * distance) / frameHeight,
+    focalLength: (SENSOR_SIZE * distance) / frameHeight,
     shift: [0, (z - eyeHeight) / frameHeight],
   };
 }

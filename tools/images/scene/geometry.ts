@@ -12,6 +12,13 @@ export function interpolateValues(values: readonly number[], fraction: number): 
   return MathUtils.lerp(values[Math.floor(position)], values[Math.ceil(position)], position % 1);
 }
 
+/** Interpolates linearly through evenly spaced points, for a fraction in [0, 1]. */
+export function interpolatePoints(points: readonly Point2[], fraction: number): Point2 {
+  const xValues = points.map(([x]) => x);
+  const yValues = points.map(([, y]) => y);
+  return [interpolateValues(xValues, fraction), interpolateValues(yValues, fraction)];
+}
+
 /** A smooth curve through points in metres, or through the text "x,y,z …" in millimetres. */
 export function createCurve(points: string | readonly Point3[]): CatmullRomCurve3 {
   return new CatmullRomCurve3((typeof points === 'string' ? parsePoints3(points, 'mm') : points).map(createVector));
@@ -84,7 +91,7 @@ export function createTubeGeometry(
   radii: readonly number[],
   [sideCount, spanCount]: Point2 = [12, getTubeSpanCount(points.length, radii.length)],
 ): BufferGeometry {
-  const curve = new CatmullRomCurve3(points.map(createVector));
+  const curve = createCurve(points);
   const { normals, binormals } = curve.computeFrenetFrames(spanCount);
   return createSurfaceGeometry(
     (u, v) => {

@@ -53,7 +53,7 @@ export function createSoftLight(direction: Point3 = [-1, -0.6, 0.8], strength = 
 }
 
 /** The ambient light of a room whose window is towards brightDirection. */
-export function createIndoorSky(strength = 0.5, brightDirection: Point3 = [-1, -0.5, 0.5]): Sky {
+export function createIndoorSky(strength: number, brightDirection: Point3 = [-1, -0.5, 0.5]): Sky {
   return { color: '#f0f4ff', horizonColor: '#fff8f0', strength, brightDirection };
 }
 

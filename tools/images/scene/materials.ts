@@ -49,7 +49,7 @@ export function createMetal(color: Color, roughness = 0.28): Material {
 }
 
 /** For closed solids. Light crosses two surfaces, so color tints it twice. */
-export function createGlass(color: Color = '#ffffff', ior = 1.45): Material {
+export function createGlass(color: Color, ior = 1.45): Material {
   return { color, roughness: 0, transmission: 1, ior };
 }
 
@@ -58,7 +58,7 @@ export function createFoliage(color: Color, secondColor = darkenColor(color, 0.1
   return { color, secondColor, roughness: 0.45, specular: 0.3, translucency: 0.25, pattern };
 }
 
-export function createGlow(color: Color, emission = 2): Material {
+export function createGlow(color: Color, emission: number): Material {
   return { ...createMatte(color), emission };
 }
 

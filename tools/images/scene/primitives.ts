@@ -43,7 +43,7 @@ export function createLathe(profile: string | readonly Point2[], material: Mater
   return createMesh(createLatheGeometry(smoothProfile(controlPoints)), material, options);
 }
 
-/** Revolves the straight segments of profile, the text "radius,height …" in millimetres, into sideCount flat sides. */
+/** Revolves profile, the text "radius,height …" in millimetres, without smoothing and into sideCount flat sides. */
 export function createFacetedLathe(
   profile: string,
   sideCount: number,

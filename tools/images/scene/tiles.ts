@@ -59,7 +59,7 @@ export function createKnitTile([columnCount, rowCount]: Point2, { slope = 1, fuz
   };
 }
 
-/** Samples bricks in running bond. Joint sizes are fractions of a brick, and `shade` is noise that is constant on each. */
+/** Samples bricks in running bond. Joint sizes are fractions of a brick. `shade` is one noise value per brick. */
 export function sampleRunningBond(
   [u, v]: Point2,
   [columnCount, rowCount]: Point2,

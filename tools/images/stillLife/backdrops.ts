@@ -60,7 +60,7 @@ export function createShelfBackdrop(wallColor: Color, shelf: Material, wallY = 0
   ]);
 }
 
-export function createFloorBackdrop(wallColor: Color, floorColor: Color, wallY = 0.4): GroupNode {
+export function createFloorBackdrop(wallColor: Color, floorColor: Color, wallY: number): GroupNode {
   return createGroup([
     createWall(createPlaster(wallColor, 0), wallY),
     createBox([6, 0.03, 0.08], createMatte(darkenColor(wallColor, 0.05)), { position: [0, wallY, 0] }),

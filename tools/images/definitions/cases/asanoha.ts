@@ -1,6 +1,6 @@
 import { mapRange } from '../../mapRange';
 import { createLatticeBar } from '../../props/architecture';
-import { createPersimmon } from '../../props/fruit';
+import { createPersimmon } from '../../props/fruit/persimmon';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createFramedCamera } from '../../scene/cameras';

@@ -4,7 +4,7 @@ import { mapRange } from '../../mapRange';
 import { createBentBand, createBentWood } from '../../props/bentwood';
 import { createTwillWeave } from '../../props/weaving';
 import { createLatheGeometry, deformGeometry, smoothProfile } from '../../scene/geometry';
-import { WALNUT } from '../../scene/materialPresets';
+import { RED_WALNUT } from '../../scene/materialPresets';
 import { createMatte, createPaint, createWood } from '../../scene/materials';
 import { createGroup, createMesh, placeInstances, placeNode, repeatNode, rotateNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
@@ -76,13 +76,20 @@ function createSteamerScene(): Scene {
   ]);
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#3d5a56', WALNUT, 0.22),
+      createPlasterBackdrop('#3d5a56', RED_WALNUT, 0.22),
       createGroup([lid], { position: [0.036, 0.176, 0.095], rotation: [65, 0, 0] }),
       placeNode(tier, [-0.02, -0.03, 0], 26),
       placeNode(tier, [-0.02, -0.03, TIER_HEIGHT]),
       placeInstances(bun, parsePoints3('-72,-16,72 -26,20,72 -22,-38,72', 'mm'), 70),
     ],
-    { target: [0.006, 0.04, 0.088], frameSize: 0.42, elevation: 36, lightDirection: [-1, -0.6, 0.85], exposure: 0.1 },
+    {
+      target: [0.006, 0.04, 0.088],
+      frameSize: 0.42,
+      elevation: 36,
+      lightDirection: [-1, -0.6, 0.85],
+      exposure: 0.1,
+      preset: 'even',
+    },
   );
 }
 

@@ -47,6 +47,7 @@ function createChairScene(): Scene {
       elevation: 20,
       light: 'sun',
       lightDirection: [-0.62, -1, 0.52],
+      preset: 'even',
     },
   );
 }

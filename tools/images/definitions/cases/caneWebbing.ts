@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { createLemon } from '../../props/fruit';
+import { createLemon } from '../../props/fruit/citrus';
 import { createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createCaneWebbing } from '../../props/weaving';

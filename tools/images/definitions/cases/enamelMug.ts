@@ -1,15 +1,20 @@
-import { CatmullRomCurve3, MathUtils } from 'three';
+import { MathUtils } from 'three';
 
 import { createShallowLiquid } from '../../props/liquids';
 import { mixColors } from '../../scene/colors';
-import { createLatheGeometry, createSurfaceGeometry, paintGeometry, smoothProfile } from '../../scene/geometry';
+import {
+  createCurve,
+  createLatheGeometry,
+  createSurfaceGeometry,
+  paintGeometry,
+  smoothProfile,
+} from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createPaint } from '../../scene/materials';
 import { createGroup, createMesh, placeNode, rotateNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
 import { getPolarPoint, parsePoints2 } from '../../scene/points';
 import { createSphere, createTube } from '../../scene/primitives';
-import { createVector } from '../../scene/transforms';
 import type { Color, GroupNode, Material, Point2, Scene } from '../../scene/types';
 import { createBoardedBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -23,29 +28,29 @@ const PROFILE = smoothProfile(
   ),
   8,
 );
-const PROFILE_CURVE = new CatmullRomCurve3(PROFILE.map((point) => createVector([...point, 0])));
+const PROFILE_CURVE = createCurve(PROFILE.map((point) => [...point, 0]));
 /** Ground coat, steel and rust, as a colour and a fraction of the chip's size. */
-const CHIP_LAYERS: [Color, number][] = [
+const CHIP_LAYERS: [color: Color, scale: number][] = [
   ['#66707c', 1],
   ['#17161a', 0.84],
   ['#4a2a1a', 0.42],
 ];
 
 /** A patch on the mug's surface. arcLength is measured along PROFILE. */
-function createChip(angle: number, arcLength: number, [width, height]: Point2): GroupNode {
+function createChip([width, height]: Point2, { angle, arcLength }: { angle: number; arcLength: number }): GroupNode {
   const layers = CHIP_LAYERS.map(([color, scale], index) => {
     const geometry = createSurfaceGeometry(
       (u, v) => {
         const [x, y] = getPolarPoint(1, u * 360);
-        const reach =
+        const distance =
           v *
           scale *
           (1 + 0.5 * sampleNoise(x * 1.3 + angle, y * 1.3) + 0.22 * sampleNoise(x * 4, y * 4, angle + index * 0.6));
-        const fraction = (arcLength + y * height * reach) / PROFILE_CURVE.getLength();
+        const fraction = (arcLength + y * height * distance) / PROFILE_CURVE.getLength();
         const [point, tangent] = [PROFILE_CURVE.getPointAt(fraction), PROFILE_CURVE.getTangentAt(fraction)];
         const offset = 0.00005 * (index + 1);
         return [
-          ...getPolarPoint(point.x + tangent.y * offset, angle + MathUtils.radToDeg((x * width * reach) / point.x)),
+          ...getPolarPoint(point.x + tangent.y * offset, angle + MathUtils.radToDeg((x * width * distance) / point.x)),
           point.y - tangent.x * offset,
         ];
       },
@@ -75,14 +80,14 @@ function createEnamelMug(color: Color, rimColor: Color): GroupNode {
   ]);
 }
 
-function createMugScene(): Scene {
+function createEnamelMugScene(): Scene {
   const chippedMug = createGroup([
     rotateNode(createEnamelMug('#f1ead8', '#17337d'), -14),
     createShallowLiquid(0.0427, 0.066, '#2e1506', '#63320e'),
-    createChip(-112, 0.1215, [0.006, 0.005]),
-    createChip(-58, 0.1235, [0.004, 0.002]),
-    createChip(-118, 0.051, [0.007, 0.005]),
-    createChip(-101, 0.048, [0.002, 0.0016]),
+    createChip([0.006, 0.005], { angle: -112, arcLength: 0.1215 }),
+    createChip([0.004, 0.002], { angle: -58, arcLength: 0.1235 }),
+    createChip([0.007, 0.005], { angle: -118, arcLength: 0.051 }),
+    createChip([0.002, 0.0016], { angle: -101, arcLength: 0.048 }),
   ]);
   return createStillLifeScene(
     [
@@ -105,4 +110,4 @@ function createMugScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_enamel_mug', createMugScene)];
+export default [defineCaseScene('case_enamel_mug', createEnamelMugScene)];

@@ -114,6 +114,7 @@ function createFanScene(): Scene {
       elevation: 90,
       lightDirection: [-1, 0.15, 0.8],
       exposure: 0.1,
+      preset: 'even',
     },
   );
 }

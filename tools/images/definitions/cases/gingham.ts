@@ -2,12 +2,12 @@ import { MathUtils } from 'three';
 
 import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
-import { createApple } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { darkenColor } from '../../scene/colors';
-import { deformGeometry } from '../../scene/geometry';
+import { deformMesh } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createPrint } from '../../scene/materials';
 import { createGroup, placeNode, scaleNode } from '../../scene/nodes';
@@ -33,17 +33,17 @@ function drawGinghamRepeat(): string {
   return drawSvg(crossings.flat(), [REPEAT_SIZE, REPEAT_SIZE]);
 }
 
-function createTableScene(): Scene {
+function createGinghamScene(): Scene {
   const cotton = createPrint({ markup: drawGinghamRepeat(), size: [REPEAT_SIZE, REPEAT_SIZE], repeat: [8.5, 8.5] });
   const plate = createGroup([
     scaleNode(createVessel('plate', createGlaze('#f3efe4', '#ebe5d6')), 0.8),
     placeNode(createApple(), [-0.026, 0.018, 0.006], 30, 0.9),
     placeNode(createApple(), [0.034, -0.016, 0.006], 140, 0.84),
   ]);
-  const cloth = createDrapedCloth([0.56, 0.56], cotton, { wrinkleHeight: 0.016, seed: 3 });
+  const cloth = createWrinkledCloth([0.56, 0.56], cotton, { wrinkleHeight: 0.016, seed: 3 });
   const plateCenter: Point3 = [0.05, 0.17, 0.0015];
   // The plate presses the cloth flat.
-  const geometry = deformGeometry(cloth.geometry, ([x, y, z]) => [
+  const pressedCloth = deformMesh(cloth, ([x, y, z]) => [
     x,
     y,
     0.001 + z * MathUtils.smoothstep(Math.hypot(x - plateCenter[0], y - plateCenter[1]), 0.06, 0.16),
@@ -51,7 +51,7 @@ function createTableScene(): Scene {
   return createStillLifeScene(
     [
       createTabletop(OAK, [2, 2]),
-      placeNode(createGroup([{ ...cloth, geometry }, placeNode(plate, plateCenter)]), [0.04, -0.09, 0], 14),
+      placeNode(createGroup([pressedCloth, placeNode(plate, plateCenter)]), [0.04, -0.09, 0], 14),
     ],
     {
       target: [0, 0, 0],
@@ -64,4 +64,4 @@ function createTableScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_gingham', createTableScene, DENSE_PATTERN_QUALITY)];
+export default [defineCaseScene('case_gingham', createGinghamScene, DENSE_PATTERN_QUALITY)];

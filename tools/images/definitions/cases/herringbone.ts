@@ -1,7 +1,6 @@
 import { mapRange } from '../../mapRange';
-import { createLeaf, GREEN_LEAF_COLORS } from '../../props/leaves';
+import { createLeaf, createLeafCluster, GREEN_LEAF_COLORS } from '../../props/leaves';
 import { createPottedGeranium } from '../../props/pottedPlants';
-import { createLeafCluster } from '../../props/trees';
 import { createRandom, pickItem } from '../../random';
 import { createFoliage, createMatte, createStone } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
@@ -67,6 +66,7 @@ function createHerringboneScene(): Scene {
       light: 'sun',
       lightDirection: [-1, 0.35, 1.2],
       exposure: -0.1,
+      preset: 'even',
     },
   );
 }

@@ -1,13 +1,11 @@
-import { CatmullRomCurve3 } from 'three';
-
 import { mapRange } from '../../mapRange';
 import { createFilledTeacup } from '../../props/teaware';
+import { createCurve } from '../../scene/geometry';
 import { LIMESTONE } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createStone } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode, repeatRadially, rotateNode } from '../../scene/nodes';
 import { parsePoints2 } from '../../scene/points';
 import { createHoop, createLathe, createSphere, createTube } from '../../scene/primitives';
-import { createVector } from '../../scene/transforms';
 import type { GroupNode, Material, Scene } from '../../scene/types';
 import { createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
@@ -24,7 +22,7 @@ const SHOULDER_PROFILE = '88,36 89,52 84,74 71,95 50,109';
 
 /** Staggered rows with a fixed number of studs, so that studs and rows shrink with the radius of profile. */
 function createStudRows(profile: string, studCount: number): GroupNode {
-  const curve = new CatmullRomCurve3(parsePoints2(profile, 'mm').map(([radius, z]) => createVector([radius, 0, z])));
+  const curve = createCurve(parsePoints2(profile, 'mm').map(([radius, z]) => [radius, 0, z]));
   const stud = createSphere(0.001, { color: '#4a433d', metallic: 0.6, roughness: 0.38 });
   const rows: GroupNode[] = [];
   for (let distance = 0.004; distance < curve.getLength();) {
@@ -59,7 +57,7 @@ function createIronKettle(): GroupNode {
   ]);
 }
 
-function createKettleScene(): Scene {
+function createIronKettleScene(): Scene {
   const trivet = mapRange(9, (index) =>
     createHoop(0.012 + index * 0.0095, 0.005, createFabric('#c9a564', 0.1), { position: [0, 0, 0.005] }),
   );
@@ -81,4 +79,4 @@ function createKettleScene(): Scene {
   );
 }
 
-export default [defineCaseScene('case_iron_kettle', createKettleScene)];
+export default [defineCaseScene('case_iron_kettle', createIronKettleScene)];

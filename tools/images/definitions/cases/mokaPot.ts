@@ -1,10 +1,10 @@
 import { createMug } from '../../props/teaware';
-import { createLatheGeometry, deformGeometry } from '../../scene/geometry';
+import { deformMesh } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createGlaze, createMetal, createPaint } from '../../scene/materials';
-import { createGroup, createMesh, placeNode, rotateNode } from '../../scene/nodes';
+import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
 import { parsePoints2 } from '../../scene/points';
-import { createBox, createCylinder, createExtrusion } from '../../scene/primitives';
+import { createBox, createCylinder, createExtrusion, createFacetedLathe } from '../../scene/primitives';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode, Material, MeshNode, Scene } from '../../scene/types';
 import { createTiledBackdrop } from '../../stillLife/backdrops';
@@ -21,7 +21,7 @@ const ALUMINIUM: Material = {
 const BAKELITE = createPaint('#141313', 0.3);
 
 function createOctagonalSection(profile: string, material = ALUMINIUM): MeshNode {
-  return createMesh(createLatheGeometry(parsePoints2(profile, 'mm'), 8), material, {
+  return createFacetedLathe(profile, 8, material, {
     bevelRadius: 0.0008,
     smoothAngle: 20,
   });
@@ -30,15 +30,12 @@ function createOctagonalSection(profile: string, material = ALUMINIUM): MeshNode
 /** The corner that faces -X is drawn out into the spout. */
 function createUpperChamber(): MeshNode {
   const chamber = createOctagonalSection('0,79 38,79 48,125 54,152 52,152 46,125 0,120');
-  const geometry = deformGeometry(chamber.geometry, ([x, y, z]) => [x < -0.05 && z > 0.15 ? x - 0.016 : x, y, z]);
-  return { ...chamber, geometry };
+  return deformMesh(chamber, ([x, y, z]) => [x < -0.05 && z > 0.15 ? x - 0.016 : x, y, z]);
 }
 
 function createSafetyValve(): GroupNode {
   const brass = createMetal('#e0b45c', 0.35);
-  const nut = createMesh(createLatheGeometry(parsePoints2('6.5,0 6.5,4 3,4 3,2 0,2', 'mm'), 6), brass, {
-    bevelRadius: 0.0004,
-  });
+  const nut = createFacetedLathe('6.5,0 6.5,4 3,4 3,2 0,2', 6, brass, { bevelRadius: 0.0004 });
   return createGroup([nut, createCylinder(0.0014, 0.006, brass)], {
     position: [0, -0.0395, 0.044],
     rotation: [79, 0, 0],

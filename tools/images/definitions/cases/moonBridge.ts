@@ -1,15 +1,16 @@
 import { mapRange } from '../../mapRange';
 import { createRowingBoat } from '../../props/boats';
-import { createPaintedSky, createRidge, createWater } from '../../props/landscape';
+import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
 import { createTree } from '../../props/trees';
 import { createRandom } from '../../random';
 import { mixColors } from '../../scene/colors';
 import { createSun } from '../../scene/lights';
 import { createMatte, createStone } from '../../scene/materials';
 import { createGroup, placeNode, repeatNode } from '../../scene/nodes';
+import { createSemicircleOutline } from '../../scene/outlines';
 import { getPolarPoint } from '../../scene/points';
 import { createBox, createExtrusion, createTube } from '../../scene/primitives';
-import { sampleTileNoise, TILES } from '../../scene/tiles';
+import { sampleRunningBond, TILES } from '../../scene/tiles';
 import type { GroupNode, Point2, Point3, Scene, TileSample } from '../../scene/types';
 import { defineCaseScene } from './defineCaseImage';
 
@@ -42,10 +43,9 @@ function createArchRing(): GroupNode {
 }
 
 function sampleMasonry(u: number, v: number): TileSample {
-  const row = Math.floor(v * 12);
-  const column = u * 5 + (row % 2) / 2;
-  const isJoint = (v * 12) % 1 < 0.08 || column % 1 < 0.035;
-  return [isJoint ? 1 : 0.4 * sampleTileNoise(Math.floor(column) / 5, row / 12, 5, 12) + 0.3 * TILES.stone(u, v)[0], 0];
+  const { isJoint, shade } = sampleRunningBond([u, v], [5, 12], [0.035, 0.08]);
+  const [stoneMix] = TILES.stone(u, v);
+  return [isJoint ? 1 : 0.4 * shade + 0.3 * stoneMix, 0];
 }
 
 function createArchBridge(): GroupNode {
@@ -54,7 +54,7 @@ function createArchBridge(): GroupNode {
     const x = HALF_LENGTH * (2 * fraction - 1);
     return [x, getDeckHeight(x)];
   });
-  const arch = mapRange(49, (_, fraction) => getPolarPoint(ARCH_RADIUS, fraction * 180));
+  const arch = createSemicircleOutline(ARCH_RADIUS, 49);
   const railing = createGroup([
     ...[0, 0.3, 0.58].map((height) =>
       createTube(
@@ -76,10 +76,9 @@ function createArchBridge(): GroupNode {
 }
 
 function createBridgeScene(): Scene {
-  const water = createWater('#a9b9b4', 0.003);
   return {
     nodes: [
-      { ...water, material: { ...water.material, metallic: 1, roughness: 0.02 } },
+      createStillWater('#a9b9b4', 0.003),
       createPaintedSky([MIST_COLOR, '#f3cfae', '#c9d3d3', '#8fb2cc'], { cloudColor: '#fbe6cf', extent: 0.36 }),
       placeNode(createRidge([1700, 190], '#bcc4c4', MIST_COLOR, 3), [130, 800, 0]),
       placeNode(createRidge([1100, 100], '#9fb0ae', MIST_COLOR, 6), [-140, 500, 0]),

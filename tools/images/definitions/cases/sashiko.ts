@@ -2,8 +2,8 @@ import { mapRange } from '../../mapRange';
 import { createBentBand, createBentWood } from '../../props/bentwood';
 import { createYarnBall } from '../../props/haberdashery';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
-import { OAK } from '../../scene/materialPresets';
+import { createWrinkledCloth } from '../../props/textiles';
+import { HONEY_OAK } from '../../scene/materialPresets';
 import { createFabric, createMatte, createMetal } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
@@ -71,12 +71,23 @@ function createEmbroidery(): GroupNode {
 function createSewingScene(): Scene {
   return createStillLifeScene(
     [
-      createTabletop(OAK, [2, 2]),
-      createDrapedCloth([0.3, 0.3], CLOTH, { wrinkleHeight: 0.005, position: [0.004, -0.03, 0], rotation: [0, 0, -9] }),
+      createTabletop(HONEY_OAK, [2, 2]),
+      createWrinkledCloth([0.3, 0.3], CLOTH, {
+        wrinkleHeight: 0.005,
+        position: [0.004, -0.03, 0],
+        rotation: [0, 0, -9],
+      }),
       placeNode(createEmbroidery(), [0, -0.026, 0], -9),
       createGroup([createYarnBall('#f1e9d6', 2)], { position: [-0.085, 0.158, 0], scale: 0.48 }),
     ],
-    { target: [0, 0.004, 0.01], frameSize: 0.37, elevation: 90, lightDirection: [-1, 0.5, 0.8], exposure: 0.2 },
+    {
+      target: [0, 0.004, 0.01],
+      frameSize: 0.37,
+      elevation: 90,
+      lightDirection: [-1, 0.5, 0.8],
+      exposure: 0.2,
+      preset: 'even',
+    },
   );
 }
 

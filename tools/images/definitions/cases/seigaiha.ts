@@ -18,7 +18,7 @@ const [PANEL_WIDTH, PANEL_HEIGHT] = [0.3, 0.9];
 const WAVE_RADIUS = 150;
 
 /** Rows are half a radius apart and shifted by one radius. Each row covers the lower part of the row above. */
-function drawWaves(accentRow?: number): string {
+function drawSeigaiha(accentRow?: number): string {
   const rows = mapRange(22, (row) =>
     mapRange(3, (column) => {
       const center = `cx="${(2 * column + (row % 2)) * WAVE_RADIUS}" cy="${420 + (row * WAVE_RADIUS) / 2}"`;
@@ -45,7 +45,7 @@ function createNorenPanel(swing: number, accentRow?: number): MeshNode {
     },
     [48, 64],
   );
-  const texture = { markup: drawWaves(accentRow), size: PANEL_TEXTURE_SIZE };
+  const texture = { markup: drawSeigaiha(accentRow), size: PANEL_TEXTURE_SIZE };
   return createMesh(geometry, { ...createFabric('#ffffff', 0.3), sheen: 0, texture }, { smoothAngle: 180 });
 }
 
@@ -76,6 +76,7 @@ function createNorenScene(): Scene {
       light: 'sun',
       lightDirection: [-1, -0.75, 0.6],
       exposure: 0.15,
+      preset: 'even',
     },
   );
 }

@@ -1,7 +1,7 @@
 import { Vector2 } from 'three';
 
 import { mapRange } from '../../mapRange';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createTabletop, createWall } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createRandom, pickItem } from '../../random';

@@ -1,6 +1,6 @@
+import { createLeafCluster } from '../../props/leaves';
 import { createTiling, createWall } from '../../props/surfaces';
 import { createTorii } from '../../props/torii';
-import { createLeafCluster } from '../../props/trees';
 import { createSun } from '../../scene/lights';
 import { createMatte, createStone } from '../../scene/materials';
 import { createGroup, placeInstances, placeNode, repeatNode } from '../../scene/nodes';

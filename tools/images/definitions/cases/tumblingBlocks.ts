@@ -1,5 +1,5 @@
 import { mapRange } from '../../mapRange';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createWall } from '../../props/surfaces';
 import { mixColors } from '../../scene/colors';

@@ -29,6 +29,7 @@ function createPencilWheelScene(): Scene {
     frameSize: 0.22,
     elevation: 89.9,
     lightDirection: [-1, 0.7, 1.2],
+    preset: 'even',
   });
 }
 
@@ -40,6 +41,7 @@ function createRedSpoolsScene(): Scene {
     target: [0, -0.01, 0.028],
     frameSize: 0.225,
     elevation: 20,
+    preset: 'even',
   });
 }
 

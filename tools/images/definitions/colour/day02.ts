@@ -6,7 +6,7 @@ import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createKarstRiver } from '../../illustration/settings/karstRiver';
 import { mapRange } from '../../mapRange';
 import { createSpindleChair } from '../../props/chairs';
-import { createLemon } from '../../props/fruit';
+import { createLemon } from '../../props/fruit/citrus';
 import { createMug } from '../../props/teaware';
 import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
@@ -33,7 +33,13 @@ function createGreenChairScene(): Scene {
     rotateNode(createSpindleChair(createPaint('#5f9178', 0.6)), -18),
     placeNode(createJug(createGlaze('#f7f3e8', '#f0ebdd')), [0, -0.04, 0.46], 0, 1.15),
   ];
-  return createStillLifeScene(nodes, { target: [0, 0, 0.52], frameSize: 1.4, elevation: 9, exposure: 0.3 });
+  return createStillLifeScene(nodes, {
+    target: [0, 0, 0.52],
+    frameSize: 1.4,
+    elevation: 9,
+    exposure: 0.3,
+    preset: 'even',
+  });
 }
 
 function createValuePlate(topLightness: number): FilledShape[] {

@@ -35,6 +35,7 @@ function createDyedClothsScene(): Scene {
     light: 'sun',
     lightDirection: [-0.6, -1, 0.7],
     exposure: -0.25,
+    preset: 'even',
   });
 }
 
@@ -45,7 +46,13 @@ function createYellowBicycleScene(): Scene {
     placeNode(createShutteredWindow('#74868c'), [0.1, 0, 1.4]),
     placeNode(createBicycle('#ffbe00'), [0, -0.32, 0]),
   ];
-  return createStillLifeScene(nodes, { target: [0, -0.3, 1.25], frameSize: 2.9, elevation: 5, exposure: 0.35 });
+  return createStillLifeScene(nodes, {
+    target: [0, -0.3, 1.25],
+    frameSize: 2.9,
+    elevation: 5,
+    exposure: 0.35,
+    preset: 'even',
+  });
 }
 
 function createSaturationPlate(chromaScale: number): FilledShape[] {

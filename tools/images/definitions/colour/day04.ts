@@ -36,6 +36,7 @@ function createTwoWallsScene(): Scene {
     light: 'sun',
     lightDirection: [-0.35, -0.8, 1],
     exposure: -0.15,
+    preset: 'even',
   });
 }
 
@@ -52,6 +53,7 @@ function createYellowBowlsScene(): Scene {
     frameSize: 0.48,
     elevation: 18,
     exposure: 0.2,
+    preset: 'even',
   });
 }
 

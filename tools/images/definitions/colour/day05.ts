@@ -24,7 +24,13 @@ function createGreyBottlesScene(): Scene {
     placeNode(createVessel('pearVase', createPlaster('#b79f9a', 0.001)), [0.088, 0.02, 0], 0, 0.88),
     placeNode(createVessel('bowl', createPlaster('#9ba593', 0.001)), [-0.012, -0.09, 0], 0, 0.82),
   ];
-  return createStillLifeScene(nodes, { target: [0, 0, 0.135], frameSize: 0.47, elevation: 11, exposure: 0.35 });
+  return createStillLifeScene(nodes, {
+    target: [0, 0, 0.135],
+    frameSize: 0.47,
+    elevation: 11,
+    exposure: 0.35,
+    preset: 'even',
+  });
 }
 
 function createPebbleRowsScene(): Scene {
@@ -40,6 +46,7 @@ function createPebbleRowsScene(): Scene {
     frameSize: 0.42,
     elevation: 89.9,
     lightDirection: [-1, 0.7, 1],
+    preset: 'even',
   });
 }
 

@@ -17,7 +17,7 @@ import { definePlate, fillPlate } from '../../illustration/plates/definePlate';
 import { createBands, createCenteredSquare } from '../../illustration/plates/motifs';
 import { drawSvg } from '../../illustration/svg';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { createFramedCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
@@ -43,7 +43,7 @@ function createTwoClothsScene(): Scene {
   const nodes = ['#f1ece0', '#2c3a38'].flatMap((color, index) => {
     const y = 0.5 - index;
     return [
-      createDrapedCloth([0.6, 0.32], createFabric(color), {
+      createWrinkledCloth([0.6, 0.32], createFabric(color), {
         position: [0, y * 0.31, index * 0.005],
         wrinkleHeight: 0.003,
         seed: index + 2,

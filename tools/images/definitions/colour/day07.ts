@@ -17,7 +17,7 @@ import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createTramStreet } from '../../illustration/settings/tramStreet';
 import { createPaintTin } from '../../props/artSupplies';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { defineScene } from '../../scene/defineScene';
 import { OAK } from '../../scene/materialPresets';
 import { createFabric } from '../../scene/materials';
@@ -36,7 +36,7 @@ function createPaintTinsScene(): Scene {
   );
   const nodes = [
     createTabletop(OAK),
-    createDrapedCloth([0.6, 0.7], createFabric('#e2d9c5'), { wrinkleHeight: 0.004 }),
+    createWrinkledCloth([0.6, 0.7], createFabric('#e2d9c5'), { wrinkleHeight: 0.004 }),
     ...tins,
   ];
   return createStillLifeScene(nodes, {

@@ -5,7 +5,9 @@ import { createWaves } from '../../illustration/plates/motifs';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createHillFields } from '../../illustration/settings/hillFields';
 import { mapRange } from '../../mapRange';
-import { createApple, createLemon, createOrange, createPear, createPersimmon } from '../../props/fruit';
+import { createApple, createPear } from '../../props/fruit/appleAndPear';
+import { createLemon, createOrange } from '../../props/fruit/citrus';
+import { createPersimmon } from '../../props/fruit/persimmon';
 import { createYarnBall } from '../../props/haberdashery';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
@@ -52,6 +54,7 @@ function createYarnRowScene(): Scene {
     target: [0, 0, 0.1],
     frameSize: 0.45,
     elevation: 12,
+    preset: 'even',
   });
 }
 

@@ -4,7 +4,7 @@ import { definePlate } from '../../illustration/plates/definePlate';
 import { createStaggeredDots } from '../../illustration/plates/tilings';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createKoiPond } from '../../illustration/settings/koiPond';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createKettle } from '../../props/kettles';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';

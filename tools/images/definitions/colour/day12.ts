@@ -3,7 +3,7 @@ import { formatOklch } from '../../illustration/oklch';
 import { definePlate } from '../../illustration/plates/definePlate';
 import { createBands } from '../../illustration/plates/motifs';
 import { createSilkLantern, createTiledCoping } from '../../props/chineseGarden';
-import { createLemon } from '../../props/fruit';
+import { createLemon } from '../../props/fruit/citrus';
 import { createPaving, createWall } from '../../props/surfaces';
 import { createBamboo } from '../../props/trees';
 import { createJug, createVessel } from '../../props/vessels';
@@ -16,7 +16,7 @@ import { createRods } from '../../scene/primitives';
 import type { Color, Scene, SceneNode, Sky } from '../../scene/types';
 import { createPaintedBackdrop } from '../../stillLife/backdrops';
 
-function createWhiteJug(light: SceneNode, sky: Sky): Scene {
+function createWhiteJugScene(light: SceneNode, sky: Sky): Scene {
   const whiteGlaze = createPaint('#f1efea', 0.35);
   return {
     nodes: [
@@ -31,12 +31,12 @@ function createWhiteJug(light: SceneNode, sky: Sky): Scene {
   };
 }
 
-function createLamplitJug(bulbColor: Color, ambientColor: Color): Scene {
+function createLamplitJugScene(bulbColor: Color, ambientColor: Color): Scene {
   const lamp = createPointLight({ position: [0.3, -0.2, 0.36], strength: 0.3, color: bulbColor, radius: 0.05 });
-  return createWhiteJug(lamp, { color: ambientColor, strength: 0.08 });
+  return createWhiteJugScene(lamp, { color: ambientColor, strength: 0.08 });
 }
 
-function createLanternWall(): Scene {
+function createLanternWallScene(): Scene {
   const nodes = [
     createWall(createPlaster('#eceae4'), 0, [8, 2.5]),
     placeNode(createTiledCoping(8), [0, 0.05, 2.5]),
@@ -72,26 +72,26 @@ function createCubePlate(chromaScale: number): FilledShape[] {
 
 export default [
   defineScene('colour_12_dawn', () =>
-    createWhiteJug(createSun({ direction: [-1, -0.6, 0.5], strength: 0.62, color: '#c4dcff', angularSize: 45 }), {
+    createWhiteJugScene(createSun({ direction: [-1, -0.6, 0.5], strength: 0.62, color: '#c4dcff', angularSize: 45 }), {
       color: '#b0c8f0',
       strength: 0.42,
     }),
   ),
   defineScene('colour_12_noon', () =>
-    createWhiteJug(createSun({ direction: [-0.6, -0.6, 1.2], strength: 1, color: '#ffffff' }), {
+    createWhiteJugScene(createSun({ direction: [-0.6, -0.6, 1.2], strength: 1, color: '#ffffff' }), {
       color: '#f4f6ff',
       strength: 0.5,
     }),
   ),
   defineScene('colour_12_sunset', () =>
-    createWhiteJug(createSun({ direction: [-1, -0.85, 0.34], strength: 1.7, color: '#ffcb78' }), {
+    createWhiteJugScene(createSun({ direction: [-1, -0.85, 0.34], strength: 1.7, color: '#ffcb78' }), {
       color: '#98b8f5',
       strength: 0.42,
     }),
   ),
-  defineScene('colour_12_lamp', () => createLamplitJug('#ffbb70', '#ffc890')),
-  defineScene('colour_12_cool_lamp', () => createLamplitJug('#aaccff', '#b8d4ff')),
+  defineScene('colour_12_lamp', () => createLamplitJugScene('#ffbb70', '#ffc890')),
+  defineScene('colour_12_cool_lamp', () => createLamplitJugScene('#aaccff', '#b8d4ff')),
   definePlate('colour_12_plate_neutral', createCubePlate(0)),
   definePlate('colour_12_plate_tinted', createCubePlate(1)),
-  defineScene('colour_12_lantern', createLanternWall),
+  defineScene('colour_12_lantern', createLanternWallScene),
 ];

@@ -15,11 +15,11 @@ import { definePlate, fillPlate } from '../../illustration/plates/definePlate';
 import { defineSetting } from '../../illustration/settings/defineSetting';
 import { createReadingCorner } from '../../illustration/settings/readingCorner';
 import { createColoredPencil } from '../../props/artSupplies';
-import { createPersimmon } from '../../props/fruit';
+import { createPersimmon } from '../../props/fruit/persimmon';
 import { createYarnBall } from '../../props/haberdashery';
 import { createPebble } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { OAK } from '../../scene/materialPresets';
@@ -35,7 +35,7 @@ const PERSIMMON = '#e5731f';
 function createPaletteObjectsScene(): Scene {
   const nodes = [
     createTabletop(OAK),
-    createDrapedCloth([0.6, 0.7], createFabric(OATMEAL), { wrinkleHeight: 0.002, seed: 4 }),
+    createWrinkledCloth([0.6, 0.7], createFabric(OATMEAL), { wrinkleHeight: 0.002, seed: 4 }),
     placeNode(createVessel('plate', createGlaze(MOSS)), [-0.03, 0.07, 0.003], 0, 0.92),
     placeNode(createPersimmon(), [-0.04, 0.075, 0.01], 20),
     placeNode(createYarnBall('#6d7c52', 3), [0.085, -0.085, 0.002], 0, 0.85),

@@ -6,7 +6,7 @@ import { createRoundTable } from '../../props/tables';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
-import { OAK } from '../../scene/materialPresets';
+import { HONEY_OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createPaint } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { parsePoints3 } from '../../scene/points';
@@ -23,7 +23,7 @@ const TWIGS: Twig[] = [
   { points: parsePoints3('15,0,210 -10,0,280 -5,0,340', 'mm'), radius: 0.002 },
 ];
 
-function createSofaCorner(): Scene {
+function createSofaCornerScene(): Scene {
   const vase = createGroup([createVessel('budVase', createGlaze('#2b2826')), createPlumBranch(TWIGS, '#f08a78')]);
   return {
     nodes: [
@@ -32,7 +32,7 @@ function createSofaCorner(): Scene {
       placeNode(createSofa(createFabric('#68804f', 0.4)), [0.66, 0, 0.006]),
       createCushion(0.44, createFabric('#e29a48', 0.4), { position: [0.24, -0.06, 0.43], rotation: [-18, 0, 12] }),
       placeNode(createFramedPrint([0.56, 0.72], ARTWORK), [0.3, 0.46, 1.42]),
-      placeNode(createRoundTable(0.24, 0.5, createPaint('#f1ebdf'), OAK), [-0.48, 0, 0]),
+      placeNode(createRoundTable(0.24, 0.5, createPaint('#f1ebdf'), HONEY_OAK), [-0.48, 0, 0]),
       placeNode(vase, [-0.5, 0.02, 0.5], 0, 1.7),
       createWindowLight({
         direction: [-1, -0.9, 0.5],
@@ -49,4 +49,4 @@ function createSofaCorner(): Scene {
   };
 }
 
-export default [defineScene('general_cover', createSofaCorner)];
+export default [defineScene('general_cover', createSofaCornerScene)];

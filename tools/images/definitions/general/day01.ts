@@ -1,32 +1,24 @@
 import { MathUtils } from 'three';
 
-import { mapRange } from '../../mapRange';
-import { createChopsticks, createSpoon } from '../../props/cutlery';
-import { type Blade, createBlade, createWhorl } from '../../props/flowers/blade';
-import { createLemon, createPersimmon } from '../../props/fruit';
-import { createTabletop, createTiling } from '../../props/surfaces';
+import { createChopsticks } from '../../props/cutlery';
+import { type Blade, createWhorl } from '../../props/flowers/blade';
+import { createPersimmon } from '../../props/fruit/persimmon';
+import { createTabletop } from '../../props/surfaces';
 import { createFilledTeacup } from '../../props/teaware';
-import { createDrapedCloth } from '../../props/textiles';
-import { createJug, createVessel } from '../../props/vessels';
+import { createWrinkledCloth } from '../../props/textiles';
+import { createVessel } from '../../props/vessels';
 import type { Framing } from '../../scene/cameras';
-import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
-import { createSurfaceGeometry, interpolateValues } from '../../scene/geometry';
-import { ASH, OAK } from '../../scene/materialPresets';
-import {
-  createFabric,
-  createGlaze,
-  createMatte,
-  createMetal,
-  createStoneware,
-  createWood,
-} from '../../scene/materials';
+import { createSurfaceGeometry, interpolatePoints } from '../../scene/geometry';
+import { OAK } from '../../scene/materialPresets';
+import { createFabric, createGlaze, createMatte, createMetal, createStoneware } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
 import { getPolarPoint, parsePoints2, parsePoints3 } from '../../scene/points';
 import { TILES } from '../../scene/tiles';
 import type { GroupNode, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createKitchenCounterScene } from './kitchenCounter';
 
 const OSMANTHUS_PETAL: Blade = {
   length: 0.0052,
@@ -55,15 +47,9 @@ function createMendedPlate(): GroupNode {
   const seam = createSurfaceGeometry(
     (u, v) => {
       const halfWidth = 0.001 * (1 + 0.9 * sampleNoise(v * 9) + 0.4 * sampleNoise(v * 47));
-      const offset = getPolarPoint(halfWidth * (2 * u - 1), 90 - 70 * MathUtils.smoothstep(v, 0.35, 0.55));
-      const [x, y] = offset.map(
-        (length, axis) =>
-          length +
-          interpolateValues(
-            CRACK.map((corner) => corner[axis]),
-            v,
-          ),
-      );
+      const [offsetX, offsetY] = getPolarPoint(halfWidth * (2 * u - 1), 90 - 70 * MathUtils.smoothstep(v, 0.35, 0.55));
+      const [crackX, crackY] = interpolatePoints(CRACK, v);
+      const [x, y] = [crackX + offsetX, crackY + offsetY];
       // Approximates the upper surface of the plate's profile.
       const plateHeight = 0.0072 + 0.019 * (Math.hypot(x, y) / 0.109) ** 3.5;
       return [x, y, plateHeight + 0.0004 * Math.sin(Math.PI * u)];
@@ -76,12 +62,12 @@ function createMendedPlate(): GroupNode {
   ]);
 }
 
-function createTeaTable(framing: Framing): Scene {
+function createTeaTableScene(framing: Framing): Scene {
   const persimmon = createPersimmon();
   const flower = createWhorl(OSMANTHUS_PETAL, 4);
   const nodes = [
     createTabletop(createMatte('#2c4468')),
-    createDrapedCloth([0.8, 0.9], createFabric('#344c70', 0.17), { wrinkleHeight: 0.003, position: [0, 0, -0.001] }),
+    createWrinkledCloth([0.8, 0.9], createFabric('#344c70', 0.17), { wrinkleHeight: 0.003, position: [0, 0, -0.001] }),
     createGroup(
       [
         placeNode(createMendedPlate(), [-0.035, -0.015, 0], 0, 1.12),
@@ -99,64 +85,13 @@ function createTeaTable(framing: Framing): Scene {
   return createStillLifeScene(nodes, { ...framing, light: 'sun', lightDirection: [-1, 0.6, 0.85], sampleCount: 5 });
 }
 
-const LEMON_LEAF: Blade = {
-  length: 0.078,
-  width: 0.034,
-  widestFraction: 0.45,
-  tipSharpness: 1,
-  angles: [78, 92, 96, 80],
-  cupAngle: 20,
-  colors: ['#3f6428', '#2c4e22'],
-  veinColor: '#9cb45c',
-  roughness: 0.35,
-};
-
-/** Handmade tiles, whose glaze is uneven and differs from one to the next. */
-function createSplashback(): GroupNode {
-  const glazes = ['#f1efe6', '#e9eae0', '#eeeadd', '#e4e7de'].map((color) => ({
-    ...createGlaze(color, darkenColor(color, 0.02)),
-    pattern: { tile: TILES.clouds, size: 0.5, bumpDepth: 0.003 },
-  }));
-  const tiling = createTiling(glazes, [0.1, 0.1], [13, 7], { gap: 0.0022, groutColor: '#cfc8b8' });
-  return createGroup([tiling], { position: [0.02, 0.2, 0.35], rotation: [90, 0, 0] });
-}
-
-function createKitchenCounter(): Scene {
-  const lemon = createLemon();
-  const clothLayer = createDrapedCloth([0.22, 0.19], createFabric('#b4664c', 0.13), {
-    wrinkleHeight: 0.011,
-    thickness: 0.0012,
-  });
-  const glaze = { ...createGlaze('#2c5088', '#1c3462'), pattern: { tile: TILES.wood, size: 0.3, bumpDepth: 0.00003 } };
-  const nodes = [
-    createSplashback(),
-    createTabletop(createWood('#d2ae80', 0.5), [3, 1.6]),
-    ...mapRange(2, (index) => placeNode(clothLayer, [0.085, -0.095, index * 0.002], 20 + index * 4)),
-    placeNode(createJug(glaze), [-0.065, 0.07, 0]),
-    createGroup([createSpoon('carved', ASH)], { position: [-0.05, 0.07, 0.16], rotation: [90, 9, 0], scale: 1.3 }),
-    placeNode(lemon, [0.05, -0.06, 0.005], 25),
-    placeNode(lemon, [0.115, -0.125, 0.005], -40, 0.94),
-    placeNode(createBlade(LEMON_LEAF), [-0.045, -0.165, 0.002], 62),
-  ];
-  return createStillLifeScene(nodes, {
-    target: [0.01, 0, 0.11],
-    frameSize: 0.52,
-    elevation: 20,
-    light: 'window',
-    lightDirection: [-1, -0.78, 0.5],
-    skyStrength: 0.46,
-    exposure: 0.08,
-    sampleCount: 6,
-  });
-}
-
 export default [
-  defineScene('general_01_table', () => createTeaTable({ target: [0, 0, 0.03], frameSize: 0.47, elevation: 90 }), {
+  defineScene('general_01_table', () => createTeaTableScene({ target: [0, 0, 0.03], frameSize: 0.47, elevation: 90 }), {
     size: [1440, 1800],
   }),
   defineScene('general_01_close', () => {
-    const scene = createTeaTable({ target: [-0.05, -0.03, 0.04], frameSize: 0.21, elevation: 90 });
+    const scene = createTeaTableScene({ target: [-0.05, -0.03, 0.04], frameSize: 0.21, elevation: 90 });
     return { ...scene, camera: { ...scene.camera, fStop: undefined } };
   }),
-  defineScene('general_01_kitchen', createKitchenCounter),
+  defineScene('general_01_kitchen', createKitchenCounterScene),
 ];

@@ -1,8 +1,7 @@
-import { mapRange } from '../../mapRange';
 import { createHandrail, createStaircase } from '../../props/architecture';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createTabletop, createWall } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
 import { createFramedCamera } from '../../scene/cameras';
@@ -11,9 +10,10 @@ import { createClearSky, createIndoorSky, createWindowLight } from '../../scene/
 import { createAreaLight, createSun } from '../../scene/lights';
 import { createFabric, createGlaze, createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
+import { getGridPoints } from '../../scene/points';
 import type { Material, Scene } from '../../scene/types';
 
-function createCourtyard(jarMaterial?: Material): Scene {
+function createCourtyardStairScene(jarMaterial?: Material): Scene {
   const whitewash = createMatte('#f1e9dc');
   const stairs = createGroup([createStaircase(20, 0.9, whitewash), createHandrail(20, createPaint('#5b4a48'))]);
   return {
@@ -29,20 +29,20 @@ function createCourtyard(jarMaterial?: Material): Scene {
   };
 }
 
-function createPearRows(): Scene {
+function createPearRowsScene(): Scene {
   const random = createRandom(3);
   const pear = createPear('#aab250', '#929238');
-  const pears = mapRange(12, (index) => {
-    const girth = random(0.94, 1.08);
+  const pears = getGridPoints([3, 4], [0.125, 0.17]).map(([x, y]) => {
+    const widthScale = random(0.94, 1.08);
     return createGroup([pear], {
-      position: [((index % 3) - 1) * 0.125, (Math.floor(index / 3) - 1.5) * 0.17, 0.001],
+      position: [x, y, 0.001],
       rotation: [random(2, 10), 0, random(0, 360)],
-      scale: [girth, girth, random(0.92, 1.06)],
+      scale: [widthScale, widthScale, random(0.92, 1.06)],
     });
   });
   return {
     nodes: [
-      createDrapedCloth([1, 1.4], createFabric('#8c9ca6', 0.22), { wrinkleHeight: 0.006 }),
+      createWrinkledCloth([1, 1.4], createFabric('#8c9ca6', 0.22), { wrinkleHeight: 0.006 }),
       ...pears,
       createAreaLight({ position: [0.9, 0.1, 0.8], target: [0, 0, 0], size: 1, strength: 0.5, color: '#e4eeff' }),
       createWindowLight({
@@ -62,8 +62,8 @@ function createPearRows(): Scene {
 }
 
 export default [
-  defineScene('general_02_blue_jar', () => createCourtyard(createGlaze('#0f52b5'))),
-  defineScene('general_02_pale_jar', () => createCourtyard(createGlaze('#cdd0d2'))),
-  defineScene('general_02_courtyard', () => createCourtyard(), { size: [1000, 1000] }),
-  defineScene('general_02_pears', createPearRows),
+  defineScene('general_02_blue_jar', () => createCourtyardStairScene(createGlaze('#0f52b5'))),
+  defineScene('general_02_pale_jar', () => createCourtyardStairScene(createGlaze('#cdd0d2'))),
+  defineScene('general_02_courtyard', () => createCourtyardStairScene(), { size: [1000, 1000] }),
+  defineScene('general_02_pears', createPearRowsScene),
 ];

@@ -1,6 +1,6 @@
 import { createSpindleChair } from '../../props/chairs';
 import { createPlumBranch, type Twig } from '../../props/flowers/plumBranch';
-import { createPersimmon } from '../../props/fruit';
+import { createPersimmon } from '../../props/fruit/persimmon';
 import { createPaving, createTabletop, createWall } from '../../props/surfaces';
 import { createBamboo } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
@@ -59,7 +59,7 @@ function createSunPatch(color: Color, strength: number, angularSize = 0.45): Sce
   });
 }
 
-function createGardenWall(): Scene {
+function createGardenWallScene(): Scene {
   return {
     nodes: [
       createPaving('#b9b2a2', [8, 8]),
@@ -80,5 +80,5 @@ export default [
   defineScene('general_03_dusk', () =>
     createVaseScene(createSunPatch('#ffb866', 2), { color: '#cfcbe6', strength: 0.22 }),
   ),
-  defineScene('general_03_garden_wall', createGardenWall),
+  defineScene('general_03_garden_wall', createGardenWallScene),
 ];

@@ -9,9 +9,9 @@ import { createGlaze, createWood } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
 import type { Color, Scene } from '../../scene/types';
 import { createBoardedBackdrop } from '../../stillLife/backdrops';
-import { createSnowyCabin } from './snowyCabin';
+import { createSnowyCabinScene } from './snowyCabin';
 
-function createBreakfastScene(lightColor: Color, skyColor: Color): Scene {
+function createWhiteTeaSetScene(lightColor: Color, skyColor: Color): Scene {
   const china = createGlaze('#ece9e2', '#e4e1da');
   const nodes = [
     createBoardedBackdrop('#b9b8b4', createWood('#bfae98')),
@@ -36,7 +36,7 @@ function createBreakfastScene(lightColor: Color, skyColor: Color): Scene {
   };
 }
 
-function createHarbour(): Scene {
+function createHarbourScene(): Scene {
   return {
     nodes: [
       createStillWater('#9fbccb', 0.006),
@@ -52,8 +52,8 @@ function createHarbour(): Scene {
 }
 
 export default [
-  defineScene('general_04_cabin', createSnowyCabin),
-  defineScene('general_04_warm', () => createBreakfastScene('#ffd39c', '#ffe4c8')),
-  defineScene('general_04_cool', () => createBreakfastScene('#d4e8ff', '#b4d0f5')),
-  defineScene('general_04_sails', createHarbour),
+  defineScene('general_04_cabin', createSnowyCabinScene),
+  defineScene('general_04_warm', () => createWhiteTeaSetScene('#ffd39c', '#ffe4c8')),
+  defineScene('general_04_cool', () => createWhiteTeaSetScene('#d4e8ff', '#b4d0f5')),
+  defineScene('general_04_sails', createHarbourScene),
 ];

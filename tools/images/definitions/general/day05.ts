@@ -1,9 +1,9 @@
 import { MathUtils } from 'three';
 
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createBoulder } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
@@ -47,7 +47,7 @@ function getSandHeight(x: number, y: number): number {
   return height * (1 + 0.2 * sampleNoise(x * 7, y * 12)) + 0.0013 * sampleNoise(x * 90, y * 90);
 }
 
-function createRakedSand(sunElevation: number): Scene {
+function createRakedSandScene(sunElevation: number): Scene {
   const sand = createSurfaceGeometry(
     (u, v) => {
       const [x, y] = [(u - 0.5) * 1.9, (v - 0.48) * 2.5];
@@ -78,7 +78,7 @@ function createRakedSand(sunElevation: number): Scene {
   };
 }
 
-function createJarScene(isCarved: boolean): Scene {
+function createClayJarScene(isCarved: boolean): Scene {
   const color = '#b9683f';
   const profile = smoothProfile(parsePoints2('0,0 46,1 82,42 102,100 86,158 52,188 49,204 44,200 44,180', 'mm'), 26);
   const geometry = deformGeometry(createLatheGeometry(profile, 240), ([x, y, z]) => {
@@ -94,13 +94,14 @@ function createJarScene(isCarved: boolean): Scene {
     frameSize: 0.38,
     lightDirection: [-1, -0.45, 0.5],
     skyStrength: 0.45,
+    preset: 'even',
   });
 }
 
-function createThreeSurfaces(): Scene {
+function createThreeSurfacesScene(): Scene {
   const nodes = [
     createTabletop(createWood('#6f4c34')),
-    createDrapedCloth([0.3, 0.42], createFabric('#d9ccb2', 0.22), {
+    createWrinkledCloth([0.3, 0.42], createFabric('#d9ccb2', 0.22), {
       position: [-0.06, 0, 0],
       rotation: [0, 0, -14],
       wrinkleHeight: 0.011,
@@ -121,10 +122,10 @@ function createThreeSurfaces(): Scene {
 }
 
 export default [
-  defineScene('general_05_low_sun', () => createRakedSand(19), SAND_IMAGE_OPTIONS),
-  defineScene('general_05_middle_sun', () => createRakedSand(38), SAND_IMAGE_OPTIONS),
-  defineScene('general_05_high_sun', () => createRakedSand(68), SAND_IMAGE_OPTIONS),
-  defineScene('general_05_smooth', () => createJarScene(false)),
-  defineScene('general_05_carved', () => createJarScene(true)),
-  defineScene('general_05_surfaces', createThreeSurfaces),
+  defineScene('general_05_low_sun', () => createRakedSandScene(19), SAND_IMAGE_OPTIONS),
+  defineScene('general_05_middle_sun', () => createRakedSandScene(38), SAND_IMAGE_OPTIONS),
+  defineScene('general_05_high_sun', () => createRakedSandScene(68), SAND_IMAGE_OPTIONS),
+  defineScene('general_05_smooth', () => createClayJarScene(false)),
+  defineScene('general_05_carved', () => createClayJarScene(true)),
+  defineScene('general_05_surfaces', createThreeSurfacesScene),
 ];

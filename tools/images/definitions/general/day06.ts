@@ -86,6 +86,7 @@ function createNicheScene(isRounded: boolean): Scene {
     light: 'sun',
     lightDirection: [-0.45, -1, 0.45],
     exposure: -0.15,
+    preset: 'even',
   });
 }
 

@@ -1,5 +1,5 @@
 import { createSilkLantern, createTiledCoping } from '../../props/chineseGarden';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createKettle } from '../../props/kettles';
 import { createPottedPlant } from '../../props/pottedPlants';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
@@ -11,7 +11,7 @@ import { createFramedCamera, createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createWindowLight } from '../../scene/lightRigs';
 import { createPointLight, createSun } from '../../scene/lights';
-import { ASH, WALNUT } from '../../scene/materialPresets';
+import { ASH, RED_WALNUT } from '../../scene/materialPresets';
 import { createFabric, createPaint, createPlaster, createStoneware } from '../../scene/materials';
 import { placeInstances, placeNode, scaleNode } from '../../scene/nodes';
 import { parsePoints3 } from '../../scene/points';
@@ -25,7 +25,7 @@ function createBlindShadowScene(): Scene {
       createPlasterBackdrop('#9dbbc4', createFabric('#e8e0cf', 0.2)),
       placeNode(createKettle(createPaint('#efe9dc', 0.2)), [0.075, 0.07, 0], 15),
       placeNode(createMug(createStoneware('#35597a'), '#3a2010'), [0.11, -0.16, 0], -25),
-      placeNode(createVessel('plate', WALNUT), [-0.115, -0.1, 0]),
+      placeNode(createVessel('plate', RED_WALNUT), [-0.115, -0.1, 0]),
       placeInstances(createOrange(), parsePoints3('-155,-85,8 -82,-72,8 -108,-142,8', 'mm'), 70),
       createWindowLight({
         direction: [-1, -0.75, 0.6],

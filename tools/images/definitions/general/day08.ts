@@ -1,4 +1,5 @@
-import { createApple, createLemon, createPear } from '../../props/fruit';
+import { createApple, createPear } from '../../props/fruit/appleAndPear';
+import { createLemon } from '../../props/fruit/citrus';
 import { createCelestialDisc, createRidge } from '../../props/landscape';
 import { createJug, createVessel } from '../../props/vessels';
 import { createFramedCamera } from '../../scene/cameras';
@@ -44,7 +45,7 @@ function createJarAndPearScene(wallColor: Color, tableColor: Color, vesselColor:
     placeNode(pear, [-0.085, -0.06, 0]),
     placeNode(pear, [-0.005, -0.11, 0], 140, 0.88),
   ];
-  return createStillLifeScene(nodes, { target: [0, 0, 0.125], frameSize: 0.46, skyStrength: 0.58 });
+  return createStillLifeScene(nodes, { target: [0, 0, 0.125], frameSize: 0.46, skyStrength: 0.58, preset: 'even' });
 }
 
 function createMistyHillsScene(): Scene {

@@ -5,7 +5,7 @@ import type { Language } from '../../imageDefinition';
 import { mapRange } from '../../mapRange';
 import { createRowingBoat } from '../../props/boats';
 import { createBookRow, createBookStack } from '../../props/books';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createKettle } from '../../props/kettles';
 import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
 import { createWall } from '../../props/surfaces';
@@ -15,7 +15,7 @@ import { createFrontalCamera } from '../../scene/cameras';
 import { darkenColor } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
-import { OAK } from '../../scene/materialPresets';
+import { HONEY_OAK } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createPlaster, createStoneware } from '../../scene/materials';
 import { placeNode, repeatNode } from '../../scene/nodes';
 import { createBox } from '../../scene/primitives';
@@ -65,7 +65,7 @@ function createShelfCollection(): SceneNode[] {
 function createShelvesScene(collection: SceneNode[]): Scene {
   const nodes = [
     createWall(createPlaster('#ebe4d5', 0), 0.115),
-    repeatNode(createBox([2, 0.23, 0.022], OAK, { position: [0, 0, -0.352] }), 3, [0, 0, 0.33]),
+    repeatNode(createBox([2, 0.23, 0.022], HONEY_OAK, { position: [0, 0, -0.352] }), 3, [0, 0, 0.33]),
     placeNode(createVessel('moonJar', createPaint('#bd6238', 0.5)), [0.2, 0, 0]),
     ...collection,
   ];
@@ -75,6 +75,7 @@ function createShelvesScene(collection: SceneNode[]): Scene {
     elevation: 3,
     lightDirection: [-0.8, -1, 0.35],
     skyStrength: 0.5,
+    preset: 'even',
   });
 }
 

@@ -1,17 +1,18 @@
 import type { ImageDefinition, ImageSize } from '../../imageDefinition';
 import { mapRange } from '../../mapRange';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createCelestialDisc, createRidge } from '../../props/landscape';
+import { createLeafCluster } from '../../props/leaves';
 import { createFramedPrint } from '../../props/pictureFrames';
 import { createWall } from '../../props/surfaces';
-import { createLeafCluster, createTree } from '../../props/trees';
+import { createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
 import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createSurfaceGeometry } from '../../scene/geometry';
 import { createSun } from '../../scene/lights';
-import { OAK } from '../../scene/materialPresets';
+import { HONEY_OAK } from '../../scene/materialPresets';
 import { createMatte, createMetal, createPlaster, createStoneware } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
@@ -28,7 +29,7 @@ function createHangingDisc(radius: number, color: Color, [x, z]: Point2): MeshNo
   return createCylinder(radius, 0.004, createMatte(color), { position: [x, 0, z - radius], rotation: [90, 0, 0] });
 }
 
-function createMobile(): Scene {
+function createMobileScene(): Scene {
   const wire = createMatte('#2a2826');
   const nodes = [
     createWall(createPlaster('#efe8da', 0), 0.16),
@@ -52,6 +53,7 @@ function createMobile(): Scene {
     frameSize: 1.08,
     elevation: 0,
     lightDirection: LIGHT_DIRECTION,
+    preset: 'even',
   });
 }
 
@@ -67,17 +69,26 @@ function createWhiteJar(): MeshNode {
   return createVessel('moonJar', createStoneware('#efe8d8'));
 }
 
-function createMantel(ornaments: SceneNode[], frameSize = 0.92): Scene {
-  const nodes = [createShelfBackdrop(WALL_COLOR, OAK, 0.14), ...ornaments];
+function createMantelScene(ornaments: SceneNode[], frameSize = 0.92): Scene {
+  const nodes = [createShelfBackdrop(WALL_COLOR, HONEY_OAK, 0.14), ...ornaments];
   return createStillLifeScene(nodes, {
     target: [0, 0, frameSize * 0.34],
     frameSize,
     elevation: 4,
     lightDirection: LIGHT_DIRECTION,
+    preset: 'even',
   });
 }
 
-function arrangeOrnaments(jarX: number, printX: number, candleXs: number[]): SceneNode[] {
+function arrangeOrnaments({
+  jarX,
+  printX,
+  candleXs,
+}: {
+  jarX: number;
+  printX: number;
+  candleXs: number[];
+}): SceneNode[] {
   const artwork =
     '<circle cx="300" cy="370" r="150" fill="#d9662f"/><rect x="90" y="400" width="420" height="220" fill="#2f4a63"/>';
   return [
@@ -106,7 +117,7 @@ function createGrassyHill(): GroupNode {
   return createGroup([createMesh(ground, createMatte('#3a4028')), ...tufts]);
 }
 
-function createTreeAndMoon(): Scene {
+function createTreeAndMoonScene(): Scene {
   return {
     nodes: [
       createGrassyHill(),
@@ -135,15 +146,20 @@ function defineOrnament(name: string, createNode: () => SceneNode, size: ImageSi
     frameSize: height * 1.08,
     elevation: 4,
     lightDirection: LIGHT_DIRECTION,
+    preset: 'even',
   });
 }
 
 export default [
-  defineScene('general_10_mobile', createMobile),
-  defineScene('general_10_mirrored', () => createMantel(arrangeOrnaments(0, 0, [-0.24, 0.24]))),
-  defineScene('general_10_offset', () => createMantel(arrangeOrnaments(-0.19, -0.07, [0.18, 0.27]))),
-  defineScene('general_10_tree', createTreeAndMoon),
-  defineScene('general_10_shelf', () => createMantel([], 0.72), { size: [720, 720] }),
+  defineScene('general_10_mobile', createMobileScene),
+  defineScene('general_10_mirrored', () =>
+    createMantelScene(arrangeOrnaments({ jarX: 0, printX: 0, candleXs: [-0.24, 0.24] })),
+  ),
+  defineScene('general_10_offset', () =>
+    createMantelScene(arrangeOrnaments({ jarX: -0.19, printX: -0.07, candleXs: [0.18, 0.27] })),
+  ),
+  defineScene('general_10_tree', createTreeAndMoonScene),
+  defineScene('general_10_shelf', () => createMantelScene([], 0.72), { size: [720, 720] }),
   defineOrnament('jar', createWhiteJar, [440, 440], 0.204),
   defineOrnament('candle', createCandlestick, [180, 580], 0.27),
   defineOrnament('pear', createPear, [180, 256], 0.118),

@@ -54,6 +54,7 @@ function createCupRowsScene(hasAccent: boolean): Scene {
     elevation: 90,
     light: 'sun',
     lightDirection: [-0.7, 0.7, 1.4],
+    preset: 'even',
   });
 }
 

@@ -2,7 +2,7 @@ import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createSpindleChair } from '../../props/chairs';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createBoulder } from '../../props/stones';
 import { createTabletop } from '../../props/surfaces';
 import { createFilledTeacup } from '../../props/teaware';

@@ -1,9 +1,8 @@
-import { mapRange } from '../../mapRange';
 import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createTiledCoping } from '../../props/chineseGarden';
-import { createLemon } from '../../props/fruit';
+import { createLemon } from '../../props/fruit/citrus';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createBeachHut, createDeckchair, createParasol } from '../../props/seaside';
 import { createBoulder } from '../../props/stones';
@@ -15,19 +14,16 @@ import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPlaster, createStone } from '../../scene/materials';
-import { placeNode, rotateNode } from '../../scene/nodes';
-import { createArchOutline } from '../../scene/outlines';
-import { getPolarPoint, parsePoints3 } from '../../scene/points';
+import { placeInstances, placeNode, rotateNode } from '../../scene/nodes';
+import { createArchOutline, createPolygonOutline } from '../../scene/outlines';
+import { parsePoints3 } from '../../scene/points';
 import { createBox, createExtrusion, createPlane, createSphere } from '../../scene/primitives';
-import type { Camera, Point2, Point3, Scene } from '../../scene/types';
+import type { Point2, Point3, Scene } from '../../scene/types';
 
 /** The opening is a regular polygon, which reads as a circle when sideCount is high. */
-function createGardenGate(sideCount: number, radius: number): Scene {
+function createGardenGateScene(sideCount: number, radius: number): Scene {
   function createOutline(outlineRadius: number): Point2[] {
-    return mapRange(sideCount, (index) => {
-      const [x, z] = getPolarPoint(outlineRadius, (index * 360) / sideCount);
-      return [x, z + 1.1];
-    });
+    return createPolygonOutline(sideCount, outlineRadius, { centerHeight: 1.1 });
   }
   return {
     nodes: [
@@ -55,7 +51,7 @@ function createGardenGate(sideCount: number, radius: number): Scene {
   };
 }
 
-function createBeach(camera: Camera): Scene {
+function createDeckchairBeachScene(focalLength: number, target: Point3): Scene {
   const huts = ['#4f86a0', '#e6b84c', '#7fa58a', '#d9785a'].map((color, index) =>
     placeNode(createBeachHut(color), [-3.6 - index * 2.4, 3, 0]),
   );
@@ -73,22 +69,18 @@ function createBeach(camera: Camera): Scene {
       createSun({ direction: [0.8, -0.8, 1], strength: 1.35 }),
     ],
     sky: createClearSky(),
-    camera,
+    camera: { position: [0, -20, 4], target, focalLength },
   };
 }
 
-function createBeachView(focalLength: number, target: Point3): Scene {
-  return createBeach({ position: [0, -20, 4], target, focalLength });
-}
-
-function createHouseFront(): Scene {
+function createYellowHouseScene(): Scene {
   const shutteredWindow = createShutteredWindow('#4f8578');
   return {
     nodes: [
       createPaving('#cfc4ae', [10, 10]),
       createWall(createPlaster('#efd3a0', 0.004), 0, [10, 7]),
       placeNode(createStreetDoor('#2f5a80'), [-1.1, 0, 0]),
-      ...parsePoints3('-1.1,0,3.5 1.2,0,3.5 1.2,0,1.4', 'm').map((position) => placeNode(shutteredWindow, position)),
+      placeInstances(shutteredWindow, parsePoints3('-1.1,0,3.5 1.2,0,3.5 1.2,0,1.4', 'm')),
       placeNode(createBicycle('#b8382a'), [1.25, -0.4, 0]),
       placeNode(createPottedGeranium('#e0402e'), [-0.08, -0.4, 0]),
       createClimber('-2.1,-0.1,0 -2.05,-0.05,1.2 -2.1,-0.05,2 -1.9,-0.05,2.6 -1.3,-0.05,2.85 -0.7,-0.05,2.85', [
@@ -102,7 +94,7 @@ function createHouseFront(): Scene {
   };
 }
 
-function createSeaWindow(): Scene {
+function createSeaWindowScene(): Scene {
   const opening = createArchOutline(0.95, 1.45).map(([x, z]): Point2 => [x, z + 0.85]);
   return {
     nodes: [
@@ -119,10 +111,10 @@ function createSeaWindow(): Scene {
 }
 
 export default [
-  defineScene('general_13_moon_gate', () => createGardenGate(72, 1.2)),
-  defineScene('general_13_hexagonal_gate', () => createGardenGate(6, 1.33)),
-  defineScene('general_13_wide_beach', () => createBeachView(78, [-2.6, 0, 1.2])),
-  defineScene('general_13_one_chair', () => createBeachView(170, [0.1, 0, 1.1])),
-  defineScene('general_13_house', createHouseFront, { size: [1440, 1800] }),
-  defineScene('general_13_window', createSeaWindow),
+  defineScene('general_13_moon_gate', () => createGardenGateScene(72, 1.2)),
+  defineScene('general_13_hexagonal_gate', () => createGardenGateScene(6, 1.33)),
+  defineScene('general_13_wide_beach', () => createDeckchairBeachScene(78, [-2.6, 0, 1.2])),
+  defineScene('general_13_one_chair', () => createDeckchairBeachScene(170, [0.1, 0, 1.1])),
+  defineScene('general_13_house', createYellowHouseScene, { size: [1440, 1800] }),
+  defineScene('general_13_window', createSeaWindowScene),
 ];

@@ -1,7 +1,8 @@
 import { defineIllustration } from '../../illustration/defineIllustration';
 import { drawSvg } from '../../illustration/svg';
 import { mapRange } from '../../mapRange';
-import { createApple, createLemon, createOrange } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
+import { createLemon, createOrange } from '../../props/fruit/citrus';
 import { createTabletop } from '../../props/surfaces';
 import { createVessel } from '../../props/vessels';
 import { createRandom, type Random } from '../../random';

@@ -21,7 +21,7 @@ import { createFloorBackdrop } from '../../stillLife/backdrops';
 const LAMP_POSITION: Point3 = [0.58, 0.12, 0.52];
 const LOW_SUN_HEIGHT = 0.16;
 
-function createReadingCorner(light: SceneNode, sky: Sky, lampEmission = 0): Scene {
+function createReadingCornerScene(light: SceneNode, sky: Sky, lampEmission = 0): Scene {
   const lamp = createGroup([
     scaleNode(createVessel('budVase', createGlaze('#35597a')), 1.9),
     createLathe('170,250 100,470', createGlow(lampEmission ? '#ffc878' : '#f3ead6', lampEmission)),
@@ -40,7 +40,7 @@ function createReadingCorner(light: SceneNode, sky: Sky, lampEmission = 0): Scen
   };
 }
 
-function createSunlitCorner(height: number, color: Color, sky: Sky): Scene {
+function createSunlitCornerScene(height: number, color: Color, sky: Sky): Scene {
   const light = createWindowLight({
     direction: [-1, -0.85, height],
     target: [0, 0.2, 0.9],
@@ -50,19 +50,19 @@ function createSunlitCorner(height: number, color: Color, sky: Sky): Scene {
     strength: 1.8,
     color,
   });
-  return createReadingCorner(light, sky);
+  return createReadingCornerScene(light, sky);
 }
 
-function createNightCorner(): Scene {
+function createNightCornerScene(): Scene {
   const light = createPointLight({
     position: offsetPoint(LAMP_POSITION, [0, 0, 0.335]),
     strength: 0.75,
     color: '#ffb765',
   });
-  return createReadingCorner(light, { color: '#c4b8c0', strength: 0.2, brightDirection: [1, -0.3, 0.3] }, 1.3);
+  return createReadingCornerScene(light, { color: '#c4b8c0', strength: 0.2, brightDirection: [1, -0.3, 0.3] }, 1.3);
 }
 
-function createFoggyPavilion(fogColor: Color): Scene {
+function createFoggyPavilionScene(fogColor: Color): Scene {
   return {
     nodes: [
       createStillWater('#d5dedb', 0.003),
@@ -78,20 +78,23 @@ function createFoggyPavilion(fogColor: Color): Scene {
 }
 
 export default [
-  defineScene('general_18_morning', () => createSunlitCorner(0.7, '#fff6e6', createIndoorSky(0.66))),
+  defineScene('general_18_morning', () => createSunlitCornerScene(0.7, '#fff6e6', createIndoorSky(0.66))),
   defineScene('general_18_overcast', () =>
-    createReadingCorner(createSun({ direction: [-1, -0.6, 0.5], strength: 1.15, angularSize: 35, color: '#c9e0ff' }), {
-      color: '#b9d2f0',
-      strength: 0.62,
-    }),
+    createReadingCornerScene(
+      createSun({ direction: [-1, -0.6, 0.5], strength: 1.15, angularSize: 35, color: '#c9e0ff' }),
+      {
+        color: '#b9d2f0',
+        strength: 0.62,
+      },
+    ),
   ),
   defineScene('general_18_winter', () =>
-    createSunlitCorner(LOW_SUN_HEIGHT, '#aec8e6', { color: '#bfe0ff', strength: 0.68 }),
+    createSunlitCornerScene(LOW_SUN_HEIGHT, '#aec8e6', { color: '#bfe0ff', strength: 0.68 }),
   ),
   defineScene('general_18_sunset', () =>
-    createSunlitCorner(LOW_SUN_HEIGHT, '#ffb45e', { color: '#f0d8c8', strength: 0.68 }),
+    createSunlitCornerScene(LOW_SUN_HEIGHT, '#ffb45e', { color: '#f0d8c8', strength: 0.68 }),
   ),
-  defineScene('general_18_night', createNightCorner),
-  defineScene('general_18_pavilion', () => createFoggyPavilion('#ccd6d6')),
-  defineScene('general_18_golden_pavilion', () => createFoggyPavilion('#f7cf9f')),
+  defineScene('general_18_night', createNightCornerScene),
+  defineScene('general_18_pavilion', () => createFoggyPavilionScene('#ccd6d6')),
+  defineScene('general_18_golden_pavilion', () => createFoggyPavilionScene('#f7cf9f')),
 ];

@@ -1,16 +1,10 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-
 import { defineIllustration } from '../../illustration/defineIllustration';
-import { FINAL_DIRECTORY } from '../../output/writeImage';
+import { drawImageGrid } from '../../illustration/imageGrid';
 
-/** A three-by-three sheet of this course's images, which must be rendered first. names omit the course prefix. */
+/** A three-by-three sheet of this course's images. names omit the course prefix. */
 function drawImageSheet(names: string[]): string {
-  const cells = names.map((name) => {
-    const imageUrl = pathToFileURL(path.join(FINAL_DIRECTORY, `general_${name}.webp`));
-    return `<img src="${imageUrl}" width="328" height="418" style="object-fit:cover">`;
-  });
-  return `<div style="display:grid;grid-template-columns:repeat(3,1fr);gap:16px;padding:32px;background:#f4f0e6">${cells.join('')}</div>`;
+  const imageIds = names.map((name) => `general_${name}`);
+  return drawImageGrid(imageIds, { columnCount: 3, gap: 16, padding: 32, background: '#f4f0e6' });
 }
 
 export default [

@@ -5,10 +5,10 @@ import { createRandom } from '../../random';
 import { createGradient, darkenColor } from '../../scene/colors';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createSpotLight } from '../../scene/lights';
-import { createMatte, createPlaster, createStone, createWood } from '../../scene/materials';
+import { createMatte, createPlaster, createStone, createUnlitPaint, createWood } from '../../scene/materials';
 import { createGroup, createMesh, mirrorNodes, placeNode, repeatNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { parsePoints2, parsePoints3 } from '../../scene/points';
+import { parsePoints2 } from '../../scene/points';
 import { createBox, createExtrusion, createRods, createSphere } from '../../scene/primitives';
 import type { GroupNode, Material, MeshNode, Point3, Scene } from '../../scene/types';
 
@@ -16,8 +16,15 @@ const SNOW: Material = { ...createPlaster('#f2f4f8', 0.03), secondColor: '#eceff
 const TARRED_WOOD = { ...createWood('#4a4f58', 1.6), specular: 0.1 };
 const TRIM = createMatte('#b9b6b0');
 const WINDOW_POSITION: Point3 = [0.55, -0.05, 1.3];
-/** The spruces around the cabin, as "x,y,scale". */
-const NEAR_SPRUCES = '-3.1,4.2,0.86 -1.2,8.5,1.02 3.7,4.6,1.12 5.6,9,0.92 -4.7,10,1.1 2.2,11,0.8 3.3,0.8,0.26';
+const NEAR_SPRUCES = [
+  { x: -3.1, y: 4.2, scale: 0.86 },
+  { x: -1.2, y: 8.5, scale: 1.02 },
+  { x: 3.7, y: 4.6, scale: 1.12 },
+  { x: 5.6, y: 9, scale: 0.92 },
+  { x: -4.7, y: 10, scale: 1.1 },
+  { x: 2.2, y: 11, scale: 0.8 },
+  { x: 3.3, y: 0.8, scale: 0.26 },
+];
 
 /** The depth of a trail of footprints from the foreground to the door. */
 function getFootprintDepth(x: number, y: number): number {
@@ -62,7 +69,7 @@ function createGlowingWindow(): GroupNode {
   );
   const jamb = createBox([0.07, 0.07, 0.94], TRIM, { position: [0.4, 0, -0.47] });
   return createGroup([
-    createMesh(panes, { color: '#ffffff', hasVertexColors: true, isUnlit: true, emission: 1.7 }),
+    createMesh(panes, createUnlitPaint(1.7)),
     createRods('0,0,-0.42 0,0,0.42; -0.38,0,0 0.38,0,0', 0.017, createMatte('#4a3420')),
     mirrorNodes([jamb]),
     repeatNode(createBox([0.95, 0.13, 0.07], TRIM, { position: [0, 0, -0.48] }), 2, [0, 0, 0.89]),
@@ -101,14 +108,14 @@ function createCabin(): GroupNode {
   ]);
 }
 
-export function createSnowyCabin(): Scene {
+export function createSnowyCabinScene(): Scene {
   const random = createRandom(6);
   const spruce = createSnowySpruce();
   return {
     nodes: [
       createSnowfield(),
       createCabin(),
-      ...parsePoints3(NEAR_SPRUCES, 'm').map(([x, y, scale]) => placeNode(spruce, [x, y, 0], random(0, 360), scale)),
+      ...NEAR_SPRUCES.map(({ x, y, scale }) => placeNode(spruce, [x, y, 0], random(0, 360), scale)),
       ...mapRange(46, () => placeNode(spruce, [random(-14, 30), random(20, 62), 0], random(0, 360), random(0.7, 1.3))),
       createCelestialDisc([1.5, 60, 20.5], 0.55, '#dfe6f5'),
     ],

@@ -1,7 +1,8 @@
 import { createWickerBasket } from '../../props/baskets';
 import { createBookStack } from '../../props/books';
 import { createCabinet, createWallShelf } from '../../props/cabinets';
-import { createApple, createLemon, createOrange } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
+import { createLemon, createOrange } from '../../props/fruit/citrus';
 import { createLaptop, createPacket, createToteBag } from '../../props/household';
 import { createKettle } from '../../props/kettles';
 import { createPottedPlant } from '../../props/pottedPlants';

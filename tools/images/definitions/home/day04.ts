@@ -1,5 +1,5 @@
 import { createSpindleChair } from '../../props/chairs';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createRoom } from '../../props/room';
 import { createBedsideLamp, createFloorLamp, createPaperLamp, createPendantLamp } from '../../props/roomLamps';
 import { createSofa } from '../../props/sofa';

@@ -6,7 +6,7 @@ import { createRoom } from '../../props/room';
 import { createCushion, createFoldedCloth, createThrow } from '../../props/softFurnishings';
 import { createStool, STOOL_HEIGHT } from '../../props/stools';
 import { createTabletop, createTiling, createWall } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createJug, createVessel } from '../../props/vessels';
 import { createLevelCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
@@ -49,7 +49,7 @@ function createBasketAndJugScene(): Scene {
       scale: [0.85, 1.6, 1],
     }),
     placeNode(createJug(createGlaze('#27485c')), [0.15, 0.02, 0], 10, 1.1),
-    createDrapedCloth([0.3, 0.2], createFabric('#ece4d2'), { position: [0.03, -0.2, 0], rotation: [0, 0, -12] }),
+    createWrinkledCloth([0.3, 0.2], createFabric('#ece4d2'), { position: [0.03, -0.2, 0], rotation: [0, 0, -12] }),
     placeNode(createVessel('bowl', createMetal('#e0b86a', 0.3)), [0.02, -0.18, 0.004], 0, 0.85),
   ];
   return createSunlitScene(

@@ -18,7 +18,7 @@ export function createVaseOfLeaves(color: Color): GroupNode {
   ]);
 }
 
-export function createFloorPlant(scale = 2.5): GroupNode {
+export function createFloorPlant(scale: number): GroupNode {
   return scaleNode(createPottedPlant(), scale);
 }
 

@@ -5,7 +5,7 @@ import { createDomeLamp } from '../../props/tableLamps';
 import { createMug, createTeapot } from '../../props/teaware';
 import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { interpolateValues, smoothProfile } from '../../scene/geometry';
+import { interpolatePoints, interpolateValues, smoothProfile } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMetal, createPaint, createWood } from '../../scene/materials';
 import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
@@ -31,12 +31,8 @@ const ORANGE_ENAMEL = createPaint('#c2623a', 0.25);
 /** A gold seam through the given angles about Z and the matching fractions of BOWL_PROFILE. */
 function createSeam(angles: number[], profileFractions: number[]): MeshNode {
   const profile = smoothProfile(BOWL_PROFILE);
-  const radii = profile.map(([radius]) => radius);
-  const heights = profile.map(([, height]) => height);
   const points = mapRange(70, (_, fraction) => {
-    const position = interpolateValues(profileFractions, fraction);
-    const radius = interpolateValues(radii, position);
-    const height = interpolateValues(heights, position);
+    const [radius, height] = interpolatePoints(profile, interpolateValues(profileFractions, fraction));
     const angle = interpolateValues(angles, fraction) + 4 * sampleNoise(height * 90, angles[0] + 0.5);
     return [...getPolarPoint(radius, angle), height] as const;
   });

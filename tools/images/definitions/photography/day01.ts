@@ -1,10 +1,11 @@
 import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
-import { createApple, createLemon, createOrange } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
+import { createLemon, createOrange } from '../../props/fruit/citrus';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createParasol } from '../../props/seaside';
 import { createMug, createTeapot } from '../../props/teaware';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky } from '../../scene/lightRigs';
@@ -41,7 +42,7 @@ function createLemonTableScene(camera: Camera): Scene {
   return {
     nodes: [
       createTableAgainstWall(createWood('#b58a5a'), '#e6dccb', 0.5),
-      createDrapedCloth([0.54, 0.68], createFabric('#efe9dc'), { rotation: [0, 0, 8], wrinkleHeight: 0.004 }),
+      createWrinkledCloth([0.54, 0.68], createFabric('#efe9dc'), { rotation: [0, 0, 8], wrinkleHeight: 0.004 }),
       placeNode(createLemonBowl(), [0, 0, 0.003]),
       placeNode(createTeapot(createGlaze('#b8452c')), [-0.27, 0.33, 0], 200, 1.3),
       placeNode(createVessel('bottle', createGlaze('#2f5236')), [0.33, 0.4, 0]),

@@ -1,9 +1,9 @@
 import { createSpindleChair } from '../../props/chairs';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createLeaf } from '../../props/leaves';
 import { createBeachHut } from '../../props/seaside';
 import { createMug } from '../../props/teaware';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
@@ -49,7 +49,7 @@ function createOrangePlateScene(): Scene {
   const plate = createGroup([scaleNode(createVessel('plate', createStoneware('#efe8d8')), 1.45), ...oranges]);
   return {
     nodes: [
-      createDrapedCloth([1.2, 1.2], createFabric('#35566b', 0.3), { wrinkleHeight: 0.004 }),
+      createWrinkledCloth([1.2, 1.2], createFabric('#35566b', 0.3), { wrinkleHeight: 0.004 }),
       placeNode(plate, [0.16, 0.17, 0.003]),
       placeNode(createOrange(), [-0.03, -0.09, 0.003]),
       placeNode(createLeaf(0.075, 0.032, createFoliage('#4d7a30')), [-0.03, -0.09, 0.068], 55),

@@ -1,4 +1,4 @@
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createLighthouse } from '../../props/seaside';
 import { createBoulder } from '../../props/stones';
@@ -68,7 +68,7 @@ function createMergerScene(): Scene {
   });
 }
 
-function createFruitCutout(): Scene {
+function createFruitCutoutScene(): Scene {
   return {
     nodes: [createHeapedBowl(createOrange(), createGlaze('#efe8d8')), createSoftLight()],
     sky: createIndoorSky(0.45),
@@ -81,5 +81,5 @@ export default [
   defineScene('photography_04_busy', () => createGeraniumScene(32)),
   defineScene('photography_04_plain', () => createGeraniumScene(-32)),
   defineScene('photography_04_merger', createMergerScene),
-  defineScene('photography_04_bowl', createFruitCutout, { size: [900, 750], transparent: true }),
+  defineScene('photography_04_bowl', createFruitCutoutScene, { size: [900, 750], transparent: true }),
 ];

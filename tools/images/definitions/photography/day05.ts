@@ -1,6 +1,6 @@
 import { mapRange } from '../../mapRange';
 import { createPaperBoat } from '../../props/boats';
-import { createPersimmon } from '../../props/fruit';
+import { createPersimmon } from '../../props/fruit/persimmon';
 import { createPaintedSky, createWater } from '../../props/landscape';
 import { createLeaf } from '../../props/leaves';
 import { createFilledTeacup, createTeapot } from '../../props/teaware';

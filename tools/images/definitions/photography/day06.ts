@@ -1,6 +1,6 @@
 import { mapRange } from '../../mapRange';
 import { createPagoda } from '../../props/chineseGarden';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createCelestialDisc, createPaintedSky, createRidge } from '../../props/landscape';
 import { createDeckchair, createLighthouse } from '../../props/seaside';
 import { createBoulder } from '../../props/stones';

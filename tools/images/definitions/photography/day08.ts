@@ -1,6 +1,6 @@
 import { mapRange } from '../../mapRange';
 import { createPavilion } from '../../props/chineseGarden';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createCelestialDisc } from '../../props/landscape';
 import { createLeaf } from '../../props/leaves';
 import { createBoulder } from '../../props/stones';

@@ -1,6 +1,6 @@
 import { createBicycle } from '../../props/bicycle';
 import { createSpindleChair } from '../../props/chairs';
-import { createApple } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
 import { createRoom } from '../../props/room';
 import { createTiling, createWall } from '../../props/surfaces';
 import { createJug, createVessel } from '../../props/vessels';

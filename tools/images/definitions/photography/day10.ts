@@ -1,10 +1,11 @@
 import { mapRange } from '../../mapRange';
 import { createSailingBoat } from '../../props/boats';
 import { createPaintedSky, createRidge } from '../../props/landscape';
+import { createLeafCluster } from '../../props/leaves';
 import { createJetty } from '../../props/seaside';
 import { createPaving, createWall } from '../../props/surfaces';
 import { createTorii } from '../../props/torii';
-import { createCypress, createLeafCluster } from '../../props/trees';
+import { createCypress } from '../../props/trees';
 import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
 import { createMatte, createStone } from '../../scene/materials';

@@ -1,22 +1,23 @@
 import { mapRange } from '../../mapRange';
 import { createHandrail, createPiercedWall, createStaircase } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
-import { createApple } from '../../props/fruit';
+import { createApple } from '../../props/fruit/appleAndPear';
 import { createPaving } from '../../props/surfaces';
-import { createDrapedCloth } from '../../props/textiles';
+import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
 import { defineScene } from '../../scene/defineScene';
 import { createFabric, createGlaze, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { createArchOutline } from '../../scene/outlines';
+import { getGridPoints } from '../../scene/points';
 import { createBox } from '../../scene/primitives';
 import type { Camera, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 import { createSunnyScene } from './outdoorScenes';
 import { createStreet } from './settings';
 
-function createArcadeScene(): Scene {
+function createMonochromeArcadeScene(): Scene {
   const plaster = createPlaster('#e6e0d4', 0.0012);
   const arches = mapRange(9, (index) => createArchOutline(1.4, 2.9, (index - 4) * 2));
   const nodes = [
@@ -41,8 +42,7 @@ function createAppleScene(saturation: number): Scene {
   const random = createRandom(4);
   const greenApples = mapRange(4, (index) => createApple('#66862a', '#94a03c', index + 1));
   const redApple = createApple('#dc3c2c', '#dc8c44');
-  const apples = mapRange(12, (index) => {
-    const [x, y] = [((index % 3) - 1) * 0.094, (Math.floor(index / 3) - 1.5) * 0.098];
+  const apples = getGridPoints([3, 4], [0.094, 0.098]).map(([x, y], index) => {
     // Each apple tilts about its centre.
     return createGroup([placeNode(index === 7 ? redApple : greenApples[index % 4], [0, 0, -0.035])], {
       position: [x + random(-0.004, 0.004), y + random(-0.004, 0.004), 0.037],
@@ -50,7 +50,7 @@ function createAppleScene(saturation: number): Scene {
       scale: random(0.93, 1.06),
     });
   });
-  const cloth = createDrapedCloth([0.7, 0.8], createFabric('#ece6d8', 0.2), { wrinkleHeight: 0.007 });
+  const cloth = createWrinkledCloth([0.7, 0.8], createFabric('#ece6d8', 0.2), { wrinkleHeight: 0.007 });
   const framing = { target: [0.004, 0, 0.03], frameSize: 0.47, elevation: 68 } as const;
   return {
     ...createStillLifeScene([cloth, ...apples], {
@@ -63,7 +63,7 @@ function createAppleScene(saturation: number): Scene {
   };
 }
 
-function createStairScene(): Scene {
+function createMonochromeStairScene(): Scene {
   const nodes = [
     createStreet('#bdb8ae'),
     placeNode(createStaircase(18, 1, createPlaster('#f4f0e8', 0.0012)), [-2, -1, 0]),
@@ -75,8 +75,8 @@ function createStairScene(): Scene {
 }
 
 export default [
-  defineScene('photography_13_arcade', createArcadeScene),
+  defineScene('photography_13_arcade', createMonochromeArcadeScene),
   defineScene('photography_13_colour', () => createAppleScene(1)),
   defineScene('photography_13_grey', () => createAppleScene(0)),
-  defineScene('photography_13_stairs', createStairScene),
+  defineScene('photography_13_stairs', createMonochromeStairScene),
 ];

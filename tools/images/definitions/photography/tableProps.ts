@@ -7,7 +7,7 @@ import { getPolarPoint } from '../../scene/points';
 import type { Color, GroupNode, Material, SceneNode } from '../../scene/types';
 
 /** A table top at z = 0 that reaches a wall at y = wallDistance. */
-export function createTableAgainstWall(top: Material, wallColor: Color, wallDistance = 0.35): GroupNode {
+export function createTableAgainstWall(top: Material, wallColor: Color, wallDistance: number): GroupNode {
   return createGroup([
     createTabletop(top, [4, 2 * wallDistance + 1.6]),
     createWall(createPlaster(wallColor), wallDistance),

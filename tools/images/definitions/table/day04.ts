@@ -5,7 +5,7 @@ import { createPancake } from '../../props/food/doughs';
 import { createPakChoi } from '../../props/food/garnishes';
 import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
-import { createPear } from '../../props/fruit';
+import { createPear } from '../../props/fruit/appleAndPear';
 import { createShallowLiquid } from '../../props/liquids';
 import { createVessel } from '../../props/vessels';
 import { createRandom } from '../../random';
@@ -25,7 +25,7 @@ const PANCAKE_POSITIONS = {
   stacked: '0,0,6 4,-2,19 -3,2,32 1,0,45',
 };
 
-function createPearScene(): Scene {
+function createPearStandScene(): Scene {
   const pear = createPear();
   return createStillLifeScene(
     [
@@ -91,7 +91,7 @@ function createPorkScene(): Scene {
 }
 
 export default [
-  defineScene('table_04_pears', createPearScene),
+  defineScene('table_04_pears', createPearStandScene),
   ...Object.entries(PANCAKE_POSITIONS).map(([name, positions]) =>
     defineScene(`table_04_${name}`, () => createPancakeScene(positions)),
   ),

@@ -3,7 +3,7 @@ import { createNoodleBowl } from '../../props/food/dishes';
 import { createBreadSlice } from '../../props/food/doughs';
 import { createFriedEgg } from '../../props/food/eggs';
 import { createSlicedRings, SPRING_ONION_COLORS } from '../../props/food/garnishes';
-import { createOrange } from '../../props/fruit';
+import { createOrange } from '../../props/fruit/citrus';
 import { createTabletop } from '../../props/surfaces';
 import { createFilledTeacup, createTeapot } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';

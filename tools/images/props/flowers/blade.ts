@@ -6,7 +6,7 @@ import { createGradient, mixColors } from '../../scene/colors';
 import { createSurfaceGeometry, interpolateValues, paintGeometry } from '../../scene/geometry';
 import { createGroup, createMesh } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
-import { getPolarPoint } from '../../scene/points';
+import { getPointAtFraction, getPolarPoint } from '../../scene/points';
 import type { Color, GroupNode, Material, MeshNode, Point2, Point3 } from '../../scene/types';
 
 /** A petal or a leaf. */
@@ -78,7 +78,7 @@ export function createBlade(blade: Blade, seed = 0): MeshNode {
 
   function getPoint(u: number, v: number): Point3 {
     const fraction = getLengthFraction(v);
-    const [y, z] = midrib[Math.round(v * SEGMENT_COUNTS[1])];
+    const [y, z] = getPointAtFraction(midrib, v);
     const arcAngle = ((2 * u - 1) * getHalfWidth(blade, fraction)) / cupRadius;
     const across = (arcAngle * cupRadius) / width;
     const waves = ruffle * sampleNoise(across * 3.5, fraction * 2.5, seed + 0.4);

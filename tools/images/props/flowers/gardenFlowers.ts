@@ -92,7 +92,7 @@ export function createCosmos(pose: StemPose, color: Color): GroupNode {
   ]);
 }
 
-export function createChrysanthemum(pose: StemPose, color: Color, leafFractions = [0.6, 0.72]): GroupNode {
+export function createChrysanthemum(pose: StemPose, color: Color, leafFractions: number[]): GroupNode {
   const random = createRandom(6);
   const colors = [darkenColor(color, 0.1), color, mixColors(color, '#fff0c8', 0.3)];
   const petal = createBlade({ ...CHRYSANTHEMUM_PETAL, angles: [30, 18, 0, -38], colors });

@@ -48,18 +48,18 @@ export function createBraisedPork(seed: number): MeshNode {
     '#5c1705',
   );
   const getLeanColor = createGradient('#240d05', '#4a1f0c', '#74391a');
-  const getFibre = ([x, y, z]: Point3): number => sampleNoise(x * 520 + z * 260, y * 520, z * 170 + seed);
+  const sampleFibers = ([x, y, z]: Point3): number => sampleNoise(x * 520 + z * 260, y * 520, z * 170 + seed);
   const block = createBlockGeometry([0.031, 0.028, 0.03], 0.0042, 0.0007, 64);
   const pork = paintFood(block, 'wet', (vertex) => {
     const layer = getPorkLayer(vertex, seed);
-    const color = mixColors(getFatColor(layer), getLeanColor(0.5 + 0.8 * getFibre(vertex)), getLeanWeight(layer));
+    const color = mixColors(getFatColor(layer), getLeanColor(0.5 + 0.8 * sampleFibers(vertex)), getLeanWeight(layer));
     const sauce =
       sampleNoise(vertex[0] * 110 + seed, vertex[1] * 110, vertex[2] * 35) + 0.3 * sampleNoiseAt(vertex, 0.0018);
     return mixColors(color, '#340e03', 0.7 * MathUtils.smoothstep(sauce, -0.05, 0.6));
   });
   const geometry = deformGeometry(pork.geometry, (vertex) => {
     const [x, y, z] = vertex;
-    const widthScale = 1 + getLeanWeight(getPorkLayer(vertex, seed)) * (0.025 + 0.06 * getFibre(vertex));
+    const widthScale = 1 + getLeanWeight(getPorkLayer(vertex, seed)) * (0.025 + 0.06 * sampleFibers(vertex));
     const [slumpX, slumpY, slumpZ] = mapRange(3, (axis) =>
       sampleNoise(x * 30 + seed * 1.7, y * 30 + axis * 5.3, z * 30),
     );
