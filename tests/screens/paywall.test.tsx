@@ -149,8 +149,12 @@ test('a restore shows its progress on Restore purchases, not on Subscribe', asyn
   expect(screen.getByRole('button', { busy: true })).toHaveAccessibleName('Restore purchases');
 });
 
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
 test('the paywall has no string outside a Text, which a phone reports as an error', async () => {
   await renderApp('/paywall', environment);
-  const viewChildren = screen.root.findAllByType('View').flatMap((view) => view.children);
-  expect(viewChildren.filter((child) => typeof child === 'string')).toEqual([]);
+  expect([screen.toJSON()].flat().flatMap(listStringsOutsideText)).toEqual([]);
 });
