@@ -53,9 +53,9 @@ function findThickestChild({ children }: LimbNode): LimbNode | undefined {
 }
 
 /** Follows the thickest child at each fork, from node to a tip. */
-function traceLimb(node: LimbNode): LimbNode[] {
+function traceThickestPath(node: LimbNode): LimbNode[] {
   const child = findThickestChild(node);
-  return child ? [node, ...traceLimb(child)] : [node];
+  return child ? [node, ...traceThickestPath(child)] : [node];
 }
 
 /** A limb's cross-section is proportional to its tipCount, and the trunk flares at the ground. */
@@ -74,7 +74,7 @@ export function createLimbGeometry(
   );
   return mergeGeometries(
     limbStarts.map((start) => {
-      const limb = traceLimb(start);
+      const limb = traceThickestPath(start);
       const path = start.parent ? [start.parent, ...limb] : limb;
       const points = path.map(({ position }) => bendPoint(position.toArray()));
       return createTubeGeometry(points, limb.map(getLimbRadius), [start.tipCount > 20 ? 12 : 4, 2 * limb.length]);

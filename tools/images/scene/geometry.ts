@@ -13,7 +13,7 @@ export function interpolateValues(values: readonly number[], fraction: number): 
 }
 
 /** Interpolates linearly through evenly spaced points, for a fraction in [0, 1]. */
-export function interpolatePoints(points: readonly Point2[], fraction: number): Point2 {
+export function interpolatePolyline(points: readonly Point2[], fraction: number): Point2 {
   const xValues = points.map(([x]) => x);
   const yValues = points.map(([, y]) => y);
   return [interpolateValues(xValues, fraction), interpolateValues(yValues, fraction)];

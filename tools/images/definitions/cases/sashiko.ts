@@ -3,7 +3,7 @@ import { createBentBand, createBentWood } from '../../props/bentwood';
 import { createYarnBall } from '../../props/haberdashery';
 import { createTabletop } from '../../props/surfaces';
 import { createWrinkledCloth } from '../../props/textiles';
-import { HONEY_OAK } from '../../scene/materialPresets';
+import { OAK } from '../../scene/materialPresets';
 import { createFabric, createMatte, createMetal } from '../../scene/materials';
 import { createGroup, mirrorNodes, placeNode } from '../../scene/nodes';
 import { sampleNoise } from '../../scene/noise';
@@ -71,7 +71,7 @@ function createEmbroidery(): GroupNode {
 function createSewingScene(): Scene {
   return createStillLifeScene(
     [
-      createTabletop(HONEY_OAK, [2, 2]),
+      createTabletop(OAK, [2, 2]),
       createWrinkledCloth([0.3, 0.3], CLOTH, {
         wrinkleHeight: 0.005,
         position: [0.004, -0.03, 0],
@@ -86,7 +86,6 @@ function createSewingScene(): Scene {
       elevation: 90,
       lightDirection: [-1, 0.5, 0.8],
       exposure: 0.2,
-      preset: 'even',
     },
   );
 }

@@ -76,7 +76,6 @@ function createNorenScene(): Scene {
       light: 'sun',
       lightDirection: [-1, -0.75, 0.6],
       exposure: 0.15,
-      preset: 'even',
     },
   );
 }

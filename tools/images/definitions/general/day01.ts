@@ -9,7 +9,7 @@ import { createWrinkledCloth } from '../../props/textiles';
 import { createVessel } from '../../props/vessels';
 import type { Framing } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
-import { createSurfaceGeometry, interpolatePoints } from '../../scene/geometry';
+import { createSurfaceGeometry, interpolatePolyline } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMatte, createMetal, createStoneware } from '../../scene/materials';
 import { createGroup, createMesh, placeNode } from '../../scene/nodes';
@@ -48,7 +48,7 @@ function createMendedPlate(): GroupNode {
     (u, v) => {
       const halfWidth = 0.001 * (1 + 0.9 * sampleNoise(v * 9) + 0.4 * sampleNoise(v * 47));
       const [offsetX, offsetY] = getPolarPoint(halfWidth * (2 * u - 1), 90 - 70 * MathUtils.smoothstep(v, 0.35, 0.55));
-      const [crackX, crackY] = interpolatePoints(CRACK, v);
+      const [crackX, crackY] = interpolatePolyline(CRACK, v);
       const [x, y] = [crackX + offsetX, crackY + offsetY];
       // Approximates the upper surface of the plate's profile.
       const plateHeight = 0.0072 + 0.019 * (Math.hypot(x, y) / 0.109) ** 3.5;

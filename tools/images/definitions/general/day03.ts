@@ -46,7 +46,7 @@ function createVaseScene(light: SceneNode, sky: Sky): Scene {
   };
 }
 
-function createSunPatch(color: Color, strength: number, angularSize = 0.45): SceneNode {
+function createVaseSunlight(color: Color, strength: number, angularSize = 0.45): SceneNode {
   return createWindowLight({
     direction: SUN_DIRECTION,
     target: [0.04, -0.03, 0.27],
@@ -74,11 +74,11 @@ function createGardenWallScene(): Scene {
 }
 
 export default [
-  defineScene('general_03_hard', () => createVaseScene(createSunPatch('#fff1da', 1.9), createIndoorSky(0.42))),
-  defineScene('general_03_hazy', () => createVaseScene(createSunPatch('#fff5e6', 1.5, 7), createIndoorSky(0.5))),
+  defineScene('general_03_hard', () => createVaseScene(createVaseSunlight('#fff1da', 1.9), createIndoorSky(0.42))),
+  defineScene('general_03_hazy', () => createVaseScene(createVaseSunlight('#fff5e6', 1.5, 7), createIndoorSky(0.5))),
   defineScene('general_03_soft', () => createVaseScene(createSoftLight(SUN_DIRECTION, 1), createIndoorSky(0.5))),
   defineScene('general_03_dusk', () =>
-    createVaseScene(createSunPatch('#ffb866', 2), { color: '#cfcbe6', strength: 0.22 }),
+    createVaseScene(createVaseSunlight('#ffb866', 2), { color: '#cfcbe6', strength: 0.22 }),
   ),
   defineScene('general_03_garden_wall', createGardenWallScene),
 ];

@@ -5,7 +5,7 @@ import { createDomeLamp } from '../../props/tableLamps';
 import { createMug, createTeapot } from '../../props/teaware';
 import { createJug, createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
-import { interpolatePoints, interpolateValues, smoothProfile } from '../../scene/geometry';
+import { interpolatePolyline, interpolateValues, smoothProfile } from '../../scene/geometry';
 import { OAK } from '../../scene/materialPresets';
 import { createFabric, createGlaze, createMetal, createPaint, createWood } from '../../scene/materials';
 import { createGroup, placeNode, rotateNode } from '../../scene/nodes';
@@ -32,7 +32,7 @@ const ORANGE_ENAMEL = createPaint('#c2623a', 0.25);
 function createSeam(angles: number[], profileFractions: number[]): MeshNode {
   const profile = smoothProfile(BOWL_PROFILE);
   const points = mapRange(70, (_, fraction) => {
-    const [radius, height] = interpolatePoints(profile, interpolateValues(profileFractions, fraction));
+    const [radius, height] = interpolatePolyline(profile, interpolateValues(profileFractions, fraction));
     const angle = interpolateValues(angles, fraction) + 4 * sampleNoise(height * 90, angles[0] + 0.5);
     return [...getPolarPoint(radius, angle), height] as const;
   });
