@@ -19,7 +19,7 @@ export default function CreditsScreen(): ReactNode {
     .filter((imageId) => catalogue.getImage(imageId).sourceKind === 'photograph');
   return (
     <Screen topInset="none">
-      <Stack.Screen options={{ title: t('settings.credits') }} />
+      <Stack.Screen options={{ title: t('settings.creditsTitle') }} />
       <ScrollContent hasBottomInset columnStyle={{ gap: spacing.lg, paddingTop: spacing.md }}>
         <Section title={t('settings.ownImages')}>
           <Text variant="note">{t('settings.ownImagesBody')}</Text>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { fitSize } from '@/lib/geometry';
@@ -9,18 +9,17 @@ interface FlexibleMediaProps {
   maxWidth: number;
   /** If the column does not fit with media of this height, it scrolls. */
   minHeight: number;
-  style?: StyleProp<ViewStyle>;
   renderMedia(size: Size): ReactNode;
 }
 
-/** An image or canvas that takes the height that its siblings in a ScrollContent leave. */
-export function FlexibleMedia({ aspectRatio, maxWidth, minHeight, style, renderMedia }: FlexibleMediaProps): ReactNode {
+/** An image that takes the height that its siblings in a ScrollContent leave. */
+export function FlexibleMedia({ aspectRatio, maxWidth, minHeight, renderMedia }: FlexibleMediaProps): ReactNode {
   const [height, setHeight] = useState(minHeight);
   const maxHeight = maxWidth / aspectRatio;
   return (
     <View
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.area, { width: maxWidth, minHeight: Math.min(minHeight, maxHeight), maxHeight }, style]}
+      style={[styles.area, { width: maxWidth, minHeight: Math.min(minHeight, maxHeight), maxHeight }]}
     >
       <View style={[StyleSheet.absoluteFill, styles.media]}>
         {renderMedia(fitSize(aspectRatio, { width: maxWidth, height }))}

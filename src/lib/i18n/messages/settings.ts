@@ -11,6 +11,7 @@ export const settings = {
   about: { en: 'About', zh: '关于' },
   privacy: { en: 'Privacy statement', zh: '隐私声明' },
   credits: { en: 'Image and font credits', zh: '图片与字体来源' },
+  creditsTitle: { en: 'Credits', zh: '素材来源' },
   version: { en: 'Linger, version {{version}}', zh: '留意 版本 {{version}}' },
   ownImages: { en: 'Renders and illustrations', zh: '渲染图与插图' },
   ownImagesBody: {
