@@ -68,6 +68,13 @@ module.exports = defineConfig([
           message: 'src/ must not depend on the browser or the build mode.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map((literal) => ({
+          selector: `:matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > ${literal}`,
+          message: 'React Native rejects a string outside <Text>, although a browser accepts it.',
+        })),
+      ],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({
