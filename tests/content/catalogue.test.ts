@@ -56,7 +56,7 @@ describe.each(PREFERENCE_AXES)('the %s axis', (axis) => {
   });
 
   test.each(POLES_BY_AXIS[axis])('has %s as option A at least once', (pole) => {
-    expect(questions.map(({ options }) => options[0].preference?.pole)).toContain(pole);
+    expect(questions.map(({ options }) => options[0].pole)).toContain(pole);
   });
 });
 

@@ -1,6 +1,6 @@
 import { lessonFileSchema } from '@/lib/catalogue/schemas/lesson';
 import { LANGUAGES } from '@/lib/catalogue/schemas/primitives';
-import { POLES_BY_AXIS } from '@/lib/catalogue/schemas/question';
+import { PAIR_LETTERS, POLES_BY_AXIS } from '@/lib/catalogue/schemas/question';
 import { parseTermLinks } from '@/lib/catalogue/termLinks';
 
 import { collectImageIds, collectValues, countWords, findDuplicates, findMissing, lessonFiles } from './contentFiles';
@@ -54,10 +54,18 @@ describe.each(lessonFiles)('lesson %s', (lessonPath, lesson) => {
     }
   });
 
-  test('shows the image of each preference option', () => {
-    expect(
-      lesson.questions.flatMap((question) => findMissing(collectImageIds(question.options), question.imageRefs)),
-    ).toEqual([]);
+  test('gives an image to each option that has a pole', () => {
+    const options = lesson.questions.flatMap((question) => question.options);
+    expect(options.filter(({ pole, imageId }) => pole && !imageId)).toEqual([]);
+  });
+
+  test('labels each option that chooses an image with the letter of that image', () => {
+    const mislabelledOptions = lesson.questions.flatMap(({ options, imageRefs }) =>
+      options.filter(
+        ({ imageId, label }) => imageId && !label.en.startsWith(`${PAIR_LETTERS[imageRefs.indexOf(imageId)]},`),
+      ),
+    );
+    expect(mislabelledOptions).toEqual([]);
   });
 });
 

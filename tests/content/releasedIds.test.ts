@@ -6,7 +6,7 @@ function listStoredIds({ pages, questions, reflection, exercise }) {
   return [
     ...pages.map(({ id, kind }) => `${id}:${kind}`),
     ...questions.flatMap(({ id, options }) =>
-      options.map((option) => [`${id}/${option.id}`, option.preference?.pole].filter(Boolean).join(':')),
+      options.map((option) => [`${id}/${option.id}`, option.pole].filter(Boolean).join(':')),
     ),
     ...(reflection ? ['reflection'] : []),
     `exercise:${exercise.kind}`,

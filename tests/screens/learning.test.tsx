@@ -33,8 +33,7 @@ test.each([
 
 describe('Taste after choosing hard, hard and soft light', () => {
   const findLightQuestion = (lesson) => lesson.questions.find(({ preferenceAxis }) => preferenceAxis === 'light');
-  const findPoleOption = (lesson, pole) =>
-    findLightQuestion(lesson).options.find(({ preference }) => preference?.pole === pole);
+  const findPoleOption = (lesson, pole) => findLightQuestion(lesson).options.find((option) => option.pole === pole);
   const lessons = catalogue.listCourses().flatMap(catalogue.listLessons).filter(findLightQuestion);
 
   beforeEach(async () => {

@@ -1,13 +1,10 @@
-import { PAIR_LETTERS, type Question } from '../catalogue/schemas/question';
+import type { Question } from '../catalogue/schemas/question';
 import { getSelectedOptionIds, type Answers } from '../progress/lessonRecord';
 import type { RecordedLesson } from './recordedLessons';
 
 function listPreferredImageIds(question: Question, answers: Answers): string[] {
   const selectedIds = getSelectedOptionIds(answers, question);
-  return question.imageRefs.filter((_imageId, index) => {
-    const option = question.options.find(({ label }) => label.en.startsWith(`${PAIR_LETTERS[index]},`));
-    return option !== undefined && selectedIds.includes(option.id);
-  });
+  return question.options.flatMap(({ id, imageId }) => (imageId && selectedIds.includes(id) ? imageId : []));
 }
 
 /** Returns each image that the learner chose from a pair, in the order of recordedLessons. */

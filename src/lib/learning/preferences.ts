@@ -30,8 +30,8 @@ function listAnswers(recordedLessons: readonly RecordedLesson[], axis: Preferenc
   for (const source of recordedLessons) {
     for (const question of source.lesson.questions.filter(({ preferenceAxis }) => preferenceAxis === axis)) {
       const selectedIds = getSelectedOptionIds(source.record.answers, question);
-      const choices = question.options.flatMap(({ id, preference }) =>
-        preference && selectedIds.includes(id) ? { ...preference, source } : [],
+      const choices = question.options.flatMap(({ id, pole, imageId }) =>
+        pole && imageId && selectedIds.includes(id) ? { pole, imageId, source } : [],
       );
       if (choices.length > 0) answers.push(choices);
     }

@@ -25,7 +25,7 @@ export const POLES_BY_AXIS = {
   surface: ['smooth', 'textured'],
 } as const satisfies Record<PreferenceAxis, readonly [string, string]>;
 
-/** The names of the images of a pair. The label of the option that chooses one starts with its letter: "A, …". */
+/** The names of the images of a pair. */
 export const PAIR_LETTERS = ['A', 'B'];
 
 const optionSchema = z.strictObject({
@@ -33,8 +33,10 @@ const optionSchema = z.strictObject({
   label: localizedTextSchema,
   /** Shown under "Others often notice…" when the option is selected. */
   note: localizedTextSchema,
-  /** Set on the options that stand for a pole of the question's `preferenceAxis`. */
-  preference: z.strictObject({ pole: z.enum(Object.values(POLES_BY_AXIS).flat()), imageId: imageIdSchema }).optional(),
+  /** The image of the pair that the option chooses. My learning collects the chosen images. */
+  imageId: imageIdSchema.optional(),
+  /** The pole of the question's `preferenceAxis` that imageId shows. */
+  pole: z.enum(Object.values(POLES_BY_AXIS).flat()).optional(),
 });
 
 export const questionSchema = z.strictObject({

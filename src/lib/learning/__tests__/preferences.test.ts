@@ -5,7 +5,8 @@ function createRecordedLessons(optionIds) {
   return optionIds.map((optionId, index) => {
     const poleOptions = ['hard', 'soft'].map((pole) => ({
       id: pole,
-      preference: { pole, imageId: `${pole}_${index}` },
+      pole,
+      imageId: `${pole}_${index}`,
     }));
     return {
       lesson: {
