@@ -45,7 +45,7 @@ function createGaiwanScene(): Scene {
   const cup = createFilledTeacup(PORCELAIN);
   return createStillLifeScene(
     [
-      createPlasterBackdrop('#a4b4a2', createFabric('#b3a184', 0.11), 0.125),
+      createPlasterBackdrop('#d9d2c0', createFabric('#4a5a72', 0.11), 0.125),
       createGaiwan(),
       placeNode(cup, [0.036, -0.09, 0], 0, 0.54),
     ],
@@ -53,10 +53,9 @@ function createGaiwanScene(): Scene {
       target: [-0.001, -0.01, 0.035],
       frameSize: 0.205,
       elevation: 27,
-      light: 'sun',
       lightDirection: [-1, -0.6, 0.75],
-      skyStrength: 0.44,
-      exposure: -0.1,
+      skyStrength: 0.4,
+      exposure: 0.05,
       sampleCount: 4,
     },
   );
