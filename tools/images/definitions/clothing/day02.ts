@@ -7,7 +7,7 @@ import type { Figure } from '../../illustration/fashion/figure';
 import { createPaperCup } from '../../illustration/fashion/heldItems';
 import { createChoreJacket, createTailoredCoat } from '../../illustration/fashion/jackets';
 import { PEOPLE } from '../../illustration/fashion/people';
-import { mirrorPose } from '../../illustration/fashion/pose';
+import { mirrorPose, type Pose } from '../../illustration/fashion/pose';
 import { POSES } from '../../illustration/fashion/poses';
 import { createBoots, createLoafers, createSocks } from '../../illustration/fashion/shoes';
 import { createSkirt } from '../../illustration/fashion/skirts';
@@ -59,6 +59,9 @@ function createShirtOutfit(isTucked: boolean): Figure {
   };
 }
 
+/** The hem swings forwards, so that the leading trouser leg stays inside the side seam of a long jacket. */
+const JACKET_POSE: Pose = { ...POSES.walking, torso: { ...POSES.walking.torso, hemX: 6, hemSpread: 78 } };
+
 const JACKET_PLATES = Object.entries({ waist: 455, hip: 610, thigh: 750, calf: 930 }).map(([name, hemY]) => {
   const outfit = [
     createLoafers(CLOTH.charcoal),
@@ -66,7 +69,7 @@ const JACKET_PLATES = Object.entries({ waist: 455, hip: 610, thigh: 750, calf: 9
     createTrousers(CLOTH.charcoal),
     createChoreJacket(CLOTH.mustard, { hemY, gap: 22, flare: (hemY - 455) * 0.06 }),
   ];
-  return defineFashionPlate(`clothing_02_${name}`, [{ person: PEOPLE.slimWoman, pose: POSES.walking, outfit }], {
+  return defineFashionPlate(`clothing_02_${name}`, [{ person: PEOPLE.slimWoman, pose: JACKET_POSE, outfit }], {
     color: WALLS.blue,
     motif: 'arch',
   });
@@ -80,7 +83,7 @@ const LONG_COAT_OUTFIT: Figure = {
     createLoafers(CLOTH.brown),
     createTrousers(CLOTH.cream, { length: 0.88, hasTurnUps: true }),
     createShirt(CLOTH.sky),
-    createTailoredCoat(CLOTH.moss, { hemY: 800, gap: 0, flare: 16 }),
+    createTailoredCoat(CLOTH.moss, { hemY: 800, gap: 0, flare: 16, hasPocketFlaps: false }),
   ],
 };
 

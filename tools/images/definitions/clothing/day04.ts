@@ -36,7 +36,7 @@ function createBeretOutfit(beretColor: string, bagColor: string, sockColor: stri
       createLoafers(CLOTH.charcoal),
       createTrousers(CLOTH.charcoal, { length: 0.84 }),
       createJumper(CLOTH.white, { hasRollNeck: true }),
-      createTailoredCoat(CLOTH.grey, { hemY: 800, gap: 0, flare: 26 }),
+      createTailoredCoat(CLOTH.grey, { hemY: 800, gap: 0, flare: 42 }),
       createBeret(beretColor),
       createHandbag(bagColor),
     ],

@@ -29,7 +29,7 @@ import { CLOTH, WALLS } from './palette';
 
 const LAYERED_OUTFIT: Figure = {
   person: PEOPLE.tallMan,
-  pose: { ...POSES.relaxed, leftArm: ARM_POSES.inPocket, rightArm: ARM_POSES.inPocket },
+  pose: { ...POSES.relaxed, rightArm: ARM_POSES.onHip },
   outfit: [
     createTrousers(CLOTH.sand, { waistY: 470 }),
     createTShirt(createStripes(CLOTH.white, CLOTH.navy, 13)),

@@ -44,7 +44,7 @@ function dressSlimWoman(pose: Pose, ...garments: Garment[]): Figure {
 const THREE_OUTFITS = [
   dressSlimWoman({ ...POSES.turned, head: POSES.walking.head }, createShirt(CLOTH.white, TUCKED), TROUSERS),
   dressSlimWoman({ ...POSES.approaching, leftArm: ARM_POSES.hanging }, SKIRT, JUMPER),
-  dressSlimWoman(mirrorPose({ ...POSES.contrapposto, rightArm: ARM_POSES.inPocket }), TROUSERS, STRIPED_TOP, JACKET),
+  dressSlimWoman(mirrorPose({ ...POSES.contrapposto, rightArm: ARM_POSES.behindBack }), TROUSERS, STRIPED_TOP, JACKET),
 ];
 
 function createOuterLayerOutfit(outerLayer: Garment): Figure {

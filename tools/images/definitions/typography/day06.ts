@@ -91,7 +91,7 @@ function drawGrocerFlyer(t: Translate): string {
       { height: 410, padding: '6px 14px', background: INK.white },
       drawText(name, 50),
       placeMotif(motif, { left: 40, top: 72, size: 196 }),
-      drawText(price, 120, { right: 16, bottom: 4, color: INK.red }),
+      drawText(price, 120, { right: 16, bottom: t(16, 4), color: INK.red }),
     ),
   );
   return drawLitLayers(

@@ -12,10 +12,10 @@ function drawCharacters(): string[] {
     drawMeadow(PAPER.sky),
     placeFigure(cutDisc(), { x: 196, y: 78, scale: 0.9 }),
     placeFigure(cutCloud(), { x: 150, y: 106, scale: 0.9 }),
-    placeFigure(cutHeron({ gazeAngle: 24 }), { x: 292, y: 362, scale: 1.2, isFlipped: true }),
+    placeFigure(cutHeron({ gazeAngle: 24 }), { x: 296, y: 360, scale: 1.2, isFlipped: true }),
     placeFigure(cutBear({ mood: 'happy', armAngles: [112, -48] }), { x: 88, y: 380, scale: 1.12 }),
-    placeFigure(cutFox({ gazeAngle: 20 }), { x: 274, y: 428, isFlipped: true }),
-    placeFigure(cutBird({ gazeAngle: -20 }), { x: 142, y: 436, scale: 0.85 }),
+    placeFigure(cutFox({ gazeAngle: 20 }), { x: 266, y: 440, isFlipped: true }),
+    placeFigure(cutBird({ gazeAngle: -20 }), { x: 136, y: 440, scale: 0.85 }),
     placeFigure(cutDaisy(), { x: 28, y: 436, scale: 0.8 }),
   ];
 }

@@ -66,7 +66,7 @@ function drawFoxLeavingFrame(): string[] {
     ),
     placeFigure(cutBowl(), { x: 120, y: 398, scale: 1.7 }),
     placeFigure(cutPearCore(), { x: 196, y: 392, scale: 0.9, rotation: 84 }),
-    placeFigure(cutFox({ pose: 'leaping' }), { x: 384, y: 400, scale: 1.6 }),
+    placeFigure(cutFox({ pose: 'leaping' }), { x: 384, y: 366, scale: 1.6 }),
   ];
 }
 

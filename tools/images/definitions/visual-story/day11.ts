@@ -54,7 +54,7 @@ function drawSwimmingFox(): string[] {
     drawPond(),
     drawRipple(),
     clipBelow(fox, 354),
-    placeFigure(cutLooseLeaf(), { x: 250, y: 303, scale: 0.9, color: PAPER.moss, rotation: -10 }),
+    placeFigure(cutLooseLeaf(), { x: 250, y: 297, scale: 0.9, color: PAPER.moss, rotation: -10 }),
   ];
 }
 

@@ -65,8 +65,12 @@ function createTieBelt({ waist }: Body, fabric: Fabric): Panel[] {
   }));
 }
 
+interface TailoredCoatCut extends JacketCut {
+  hasPocketFlaps?: boolean;
+}
+
 /** A blazer or, with a low hem, an overcoat. */
-export function createTailoredCoat(fabric: Fabric, cut: JacketCut): Garment {
+export function createTailoredCoat(fabric: Fabric, { hasPocketFlaps = true, ...cut }: TailoredCoatCut): Garment {
   return createJacket(fabric, cut, 400, (body) => {
     const right = Math.max(body.hip, body.chest) + 4;
     const left = Math.max(right - 62, cut.gap + 30);
@@ -82,7 +86,11 @@ export function createTailoredCoat(fabric: Fabric, cut: JacketCut): Garment {
     const fastening = cut.isBelted
       ? createTieBelt(body, fabric)
       : [createButtonStand(fabric, cut, 416, cut.hemY > COAT_HEM_Y ? 3 : 2)];
-    return [...(right - left > 30 ? flaps : []), ...createNotchedLapels(body, fabric, cut.gap), ...fastening];
+    return [
+      ...(hasPocketFlaps && right - left > 30 ? flaps : []),
+      ...createNotchedLapels(body, fabric, cut.gap),
+      ...fastening,
+    ];
   });
 }
 
