@@ -44,6 +44,24 @@ test('cancelling the warning before the 51st version changes nothing', async () 
   expect(await listWorkVersions(environment.services.database, LESSON_ID)).toEqual(expectedVersions);
 });
 
+describe('removing an image that no version holds', () => {
+  beforeEach(async () => {
+    await renderApp(`/work/${LESSON_ID}`, environment);
+    for (const name of ['Add photos', 'Photo library']) await pressButton(name);
+    await performAccessibilityAction('Image 1 of 1', 'remove');
+  });
+
+  test('keeps it after Cancel', async () => {
+    await pressButton('Cancel');
+    expect(screen.getByLabelText('Image 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('removes it after confirmation', async () => {
+    await pressButton('Remove from work');
+    expect((await getWork(environment.services.database, LESSON_ID)).draft.images).toEqual([]);
+  });
+});
+
 describe('the editor of a work with two versions', () => {
   beforeEach(() => openWork(2));
 

@@ -9,14 +9,15 @@ import { useMoveDraftImage, useRemoveDraftImage } from '@/hooks/useWorks';
 import type { Lesson } from '@/lib/catalogue/schemas/lesson';
 import type { Size } from '@/lib/catalogue/schemas/primitives';
 import { fitSize } from '@/lib/geometry';
-import type { ImageSource, PickedPhoto } from '@/lib/media/storedPhoto';
+import type { ImageSource } from '@/lib/media/storedPhoto';
 import { joinDetails } from '@/lib/text/joinDetails';
-import { WORK_LIMITS } from '@/lib/works/work';
+import { isImageInCurrentVersion, WORK_LIMITS, type Work } from '@/lib/works/work';
 
 import { AddPhotoTile } from '../media/AddPhotoTile';
 import { ImageSourcePicker } from '../media/ImageSourcePicker';
 import { PhotoViewer } from '../media/PhotoViewer';
 import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Text } from '../ui/Text';
 import { DraftImageTile } from './DraftImageTile';
 
@@ -25,26 +26,22 @@ const TILE_ASPECT_RATIO = 4 / 5;
 
 interface DraftImageGridProps {
   lesson: Lesson;
-  images: PickedPhoto[];
+  work: Work;
   /** A full grid fits in this size. */
   maxSize: Size;
   isAddingImages: boolean;
   onAddImages(sources: ImageSource[]): void;
 }
 
-export function DraftImageGrid({
-  lesson,
-  images,
-  maxSize,
-  isAddingImages,
-  onAddImages,
-}: DraftImageGridProps): ReactNode {
+export function DraftImageGrid({ lesson, work, maxSize, isAddingImages, onAddImages }: DraftImageGridProps): ReactNode {
   const { t } = useTranslation();
   const { mutate: removeImage } = useRemoveDraftImage(lesson);
   const { mutate: saveMove } = useMoveDraftImage(lesson);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const [viewedPath, setViewedPath] = useState<string | null>(null);
+  const [pendingRemovalPath, setPendingRemovalPath] = useState<string | null>(null);
+  const { images } = work.draft;
   const viewedIndex = images.findIndex(({ path }) => path === viewedPath);
 
   const gridWidth = fitSize(TILE_ASPECT_RATIO, maxSize).width;
@@ -60,6 +57,13 @@ export function DraftImageGrid({
   /** A failure remounts the grid, which otherwise keeps showing the dragged order. */
   function moveImage(path: string, targetIndex: number): void {
     saveMove({ path, targetIndex }, { onError: () => setFailedMoveCount((count) => count + 1) });
+  }
+
+  /** Asks first if the draft may hold the only copy of the image. */
+  function requestRemoval(path: string): void {
+    setViewedPath(null);
+    if (isImageInCurrentVersion(work, path)) removeImage(path);
+    else setPendingRemovalPath(path);
   }
 
   return (
@@ -83,7 +87,7 @@ export function DraftImageGrid({
               height={size.height}
               onOpen={() => setViewedPath(item.path)}
               onMove={(targetIndex) => moveImage(item.path, targetIndex)}
-              onRemove={() => removeImage(item.path)}
+              onRemove={() => requestRemoval(item.path)}
             />
           )}
         />
@@ -114,9 +118,19 @@ export function DraftImageGrid({
               variant="tonal"
               icon="trash-2"
               label={t('works.removeImage')}
-              onPress={() => removeImage(images[viewedIndex].path, { onSettled: () => setViewedPath(null) })}
+              onPress={() => requestRemoval(images[viewedIndex].path)}
             />
           }
+        />
+      )}
+      {pendingRemovalPath !== null && (
+        <ConfirmSheet
+          isDestructive
+          title={t('works.removeImageTitle')}
+          message={t('works.removeImageMessage')}
+          confirmLabel={t('works.removeImage')}
+          onConfirm={() => removeImage(pendingRemovalPath)}
+          onClose={() => setPendingRemovalPath(null)}
         />
       )}
     </View>

@@ -46,7 +46,7 @@ export function WorkDraftForm({ lesson, work, isSaving, onSave, onExport }: Work
   const imageGrid = (
     <DraftImageGrid
       lesson={lesson}
-      images={work.draft.images}
+      work={work}
       maxSize={maxGridSize}
       isAddingImages={isAddingImages}
       onAddImages={addImages}

@@ -48,6 +48,10 @@ export function hasUnsavedChanges({ draft, currentVersion }: Work): boolean {
   return !isSameContent(draft, currentVersion ?? { caption: '', images: [] });
 }
 
+export function isImageInCurrentVersion({ currentVersion }: Work, path: string): boolean {
+  return currentVersion?.images.some((image) => image.path === path) ?? false;
+}
+
 export function willPruneOldestVersion(work: Work): boolean {
   return work.versionCount >= WORK_LIMITS.versionCount;
 }

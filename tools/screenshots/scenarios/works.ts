@@ -26,6 +26,17 @@ export default [
     },
   },
   {
+    name: 'work-remove-image',
+    path: WORK_PATH,
+    async run(app, captureScreen) {
+      await app.pressButton(app.t('media.addPhotos'));
+      await app.pressButton(app.t('media.fromLibrary'));
+      await app.pressButton(app.t('works.image', { number: 1, total: 3 }));
+      await app.pressButton(app.t('works.removeImage'));
+      await captureScreen('confirmation');
+    },
+  },
+  {
     name: 'work-new',
     path: WORK_PATH,
     async run(app, captureScreen) {

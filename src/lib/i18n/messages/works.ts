@@ -17,6 +17,11 @@ export const works = {
   moveEarlier: { en: 'Move earlier', zh: '前移' },
   moveLater: { en: 'Move later', zh: '后移' },
   removeImage: { en: 'Remove from work', zh: '从作品中移除' },
+  removeImageTitle: { en: 'Remove this image?', zh: '移除这张图片？' },
+  removeImageMessage: {
+    en: 'It hasn’t been saved in the latest version, so you may not be able to get it back.',
+    zh: '它还没有存进最新的版本，移除后可能找不回来。',
+  },
   saveVersion: { en: 'Save version', zh: '保存版本' },
   versionSaved: { en: 'Saved as version {{number}}.', zh: '已存为第 {{number}} 版。' },
   noChanges: { en: 'Nothing has changed since the current version.', zh: '和当前版本相比没有变化。' },
