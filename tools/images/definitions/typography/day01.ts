@@ -77,8 +77,8 @@ function drawLostCatPoster(t: Translate): string {
 
 function drawLemons(): string {
   return (
-    placeMotif(drawLemonMotif(), { left: 790, top: 790, size: 290 }) +
-    placeMotif(drawLemonMotif(), { left: 600, top: 880, size: 200, rotation: -40 })
+    placeMotif(drawLemonMotif(), { left: 755, top: 765, size: 290 }) +
+    placeMotif(drawLemonMotif(), { left: 565, top: 840, size: 200, rotation: -40 })
   );
 }
 
