@@ -45,9 +45,10 @@ function createTulipBunchScene(colors: Color[]): Scene {
     stemCount: 9,
     mouthRadius: 0.03,
     mouthHeight: 0.16,
-    lengthRange: [0.11, 0.19],
+    lengthRange: [0.1, 0.21],
     spreadAngle: 40,
-    seed: 4,
+    // With this seed, no two flower heads intersect.
+    seed: 2763,
   });
   return createStillLifeScene(
     [

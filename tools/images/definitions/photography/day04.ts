@@ -1,3 +1,4 @@
+import { createPlumBranch, type Twig } from '../../props/flowers/plumBranch';
 import { createOrange } from '../../props/fruit/citrus';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createLighthouse } from '../../props/seaside';
@@ -6,29 +7,52 @@ import { createClimber } from '../../props/street';
 import { createPaving } from '../../props/surfaces';
 import { createRoundTable } from '../../props/tables';
 import { createMug } from '../../props/teaware';
-import { createTree } from '../../props/trees';
 import { createVessel } from '../../props/vessels';
 import { defineScene } from '../../scene/defineScene';
 import { createIndoorSky, createSoftLight } from '../../scene/lightRigs';
 import { createGlaze, createMatte, createPaint, createPlaster, createStone, createWood } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
-import { getPolarPoint, parsePoints2 } from '../../scene/points';
+import { getPolarPoint, parsePoints2, parsePoints3 } from '../../scene/points';
 import { createBox, createExtrusion } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
 import { createSunnyScene } from './outdoorScenes';
 import { createSea, createStreet } from './settings';
 import { createHeapedBowl } from './tableProps';
 
+const PLUM_BOUGHS: Twig[] = [
+  '10,0,0 -10,0,130 -70,-10,240 -160,-20,290 -230,-20,380 -370,-30,430',
+  '-5,5,0 10,10,160 -20,20,300 30,20,420 0,20,560 50,20,700',
+  '-10,-5,0 25,-10,120 90,-20,210 110,-30,310 180,-30,420',
+].map((path) => ({ points: parsePoints3(path, 'mm'), radius: 0.008, bareFraction: 0.35 }));
+
+const PLUM_SHOOTS: Twig[] = [
+  '-70,-10,240 -90,-30,360 -140,-40,470 -150,-40,590',
+  '-90,-30,360 -55,-50,430 -60,-60,500',
+  '-140,-40,470 -200,-30,520 -220,-30,570',
+  '-160,-20,290 -250,-40,280 -350,-50,310',
+  '-230,-20,380 -235,0,470',
+  '-40,-5,185 -120,-50,180 -190,-60,205',
+  '30,20,420 100,30,490 130,30,610',
+  '100,30,490 170,10,530',
+  '0,20,560 -60,10,620 -75,10,690',
+  '-20,20,300 40,-20,330 70,-40,400',
+  '90,-20,210 150,-40,225 200,-50,280',
+  '30,20,420 -15,-30,470 -35,-40,550',
+  '-250,-40,280 -290,-50,345 -335,-50,375',
+  '-230,-20,380 -285,-30,460 -320,-30,520',
+  '110,-30,310 165,-20,325 205,-20,365',
+  '-160,-20,290 -150,-50,350 -175,-60,425',
+].map((path) => ({ points: parsePoints3(path, 'mm'), radius: 0.0034 }));
+
 function createDoorwayScene(): Scene {
   const doorway = parsePoints2('-6,0 -0.62,0 -0.62,2.2 0.62,2.2 0.62,0 6,0 6,5 -6,5', 'm');
-  const blossom = createTree(['#fffaf4', '#fad4d8'], { seed: 7, leafCount: 4, leafLength: 0.08 });
   const nodes = [
     createExtrusion(doorway, 0.25, createPlaster('#efe6d6', 0.0012)),
     createBox([1.4, 0.02, 2.4], createMatte('#14171a'), { position: [0, 0.3, 0] }),
-    createBox([1.7, 0.1, 0.16], createWood('#6a4a30'), { position: [0, 0, 2.19] }),
+    createBox([1.7, 0.3, 0.16], createWood('#6a4a30'), { position: [0, 0.11, 2.19] }),
     createPaving('#c9c0b0', [8, 8]),
-    placeNode(createVessel('storageJar', createGlaze('#2f5f7a')), [-0.1, -0.75, 0]),
-    placeNode(blossom, [-0.1, -0.75, 0.36], 20, [0.245, 0.245, 0.36]),
+    placeNode(createVessel('storageJar', createGlaze('#2f5f7a')), [0.06, -0.75, 0]),
+    placeNode(createPlumBranch([...PLUM_BOUGHS, ...PLUM_SHOOTS], '#fbe6e0'), [0.06, -0.75, 0.36], 0, 2.2),
   ];
   return createSunnyScene(nodes, { position: [0, -6, 1.1], target: [0, 0, 1.15], focalLength: 72 }, [-1, -0.5, 0.8]);
 }

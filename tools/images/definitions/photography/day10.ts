@@ -24,12 +24,17 @@ const CYPRESSES = [
 
 function createGateScene(): Scene {
   const shrub = createLeafCluster(1.5, ['#4f7a2c', '#b5c850'], { leafCount: 2200, leafLength: 0.2 });
+  const hedgeShrub = createLeafCluster(1, ['#2f5424', '#8aa840'], { leafCount: 3600, leafLength: 0.13 });
+  const hedge = createGroup(
+    mapRange(24, (index) => placeNode(hedgeShrub, [0, 6 + Math.floor(index / 6), 0.4 + (index % 6)], index * 70)),
+  );
   const nodes = [
-    createPlane([80, 80], createMatte('#77704f'), { position: [0, 0, -0.02] }),
-    placeNode(createPaving('#c5bdb0', [1.5, 22], 0.5), [-0.12, 7, 0]),
+    createPlane([80, 80], createStone('#4c5a2c', 0.3), { position: [0, 0, -0.02] }),
+    placeNode(createPaving('#c5bdb0', [4, 22], 0.5), [-0.12, 7, 0]),
     repeatNode(scaleNode(createTorii(), 1.12), 17, [0, 0.8, 0]),
     ...parsePoints2('-1,0.8 1,0.9 0,2.6 -2.5,2 2.5,2', 'm').map(([x, z]) => placeNode(shrub, [x, 18.5, z], x * 70)),
-    createWall(createMatte('#5f7a34'), 20, [14, 5]),
+    ...[-3.3, 3.3].map((x) => placeNode(hedge, [x, 0, 0])),
+    createWall(createMatte('#5f7a34'), 20, [24, 5]),
   ];
   const camera: Camera = { position: [0, -1.4, 1.3], target: [0, 12, 1.35], focalLength: 34 };
   return { ...createSunnyScene(nodes, camera, [-1, -0.55, 0.9]), sky: { color: '#f4f0e6', strength: 0.95 } };

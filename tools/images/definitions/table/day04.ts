@@ -2,7 +2,7 @@ import { mapRange } from '../../mapRange';
 import { createButter } from '../../props/food/blocks';
 import { createPorkHeap } from '../../props/food/dishes';
 import { createPancake } from '../../props/food/doughs';
-import { createPakChoi } from '../../props/food/garnishes';
+import { createPakChoi } from '../../props/food/pakChoi';
 import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createPear } from '../../props/fruit/appleAndPear';
@@ -60,11 +60,11 @@ function createPancakeScene(positionText: string): Scene {
 
 function createPorkScene(): Scene {
   const random = createRandom(2);
-  const pakChoi = createPakChoi();
+  const heads = mapRange(4, createPakChoi);
   // Each head points inwards, so that its leaves lie under the pork.
   const greens = mapRange(13, (index) => {
     const angle = (index * 360) / 13;
-    return createGroup([pakChoi], {
+    return createGroup([heads[index % heads.length]], {
       position: [...getPolarPoint(random(0.098, 0.105), angle), 0.006],
       rotation: [0, 0, angle + 90 + random(-14, 2)],
       scale: [0.74, random(0.6, 0.68), 0.7],

@@ -10,7 +10,7 @@ import {
   createSoySauceDish,
   createTofuDish,
 } from '../../props/food/dishes';
-import { createRiceMound } from '../../props/food/rice';
+import { createRiceServing } from '../../props/food/rice';
 import { scatterPieces } from '../../props/food/scattering';
 import { createBlueberry } from '../../props/food/smallFruit';
 import { createShallowLiquid } from '../../props/liquids';
@@ -62,7 +62,7 @@ function createPorkPortion(): GroupNode {
 function createSinglePlate(): SceneNode[] {
   return [
     { ...createVessel('flatPlate', CELADON), scale: [1.12, 1.12, 1] },
-    placeNode(createRiceMound([0.046, 0.046, 0.028], 1300), [-0.046, -0.036, 0.016]),
+    placeNode(createRiceServing([0.047, 0.046, 0.032]), [-0.046, -0.04, 0.009]),
     placeNode(createPorkPortion(), [0.058, 0.012, 0.006]),
     placeNode(createPakChoiRow(2), [-0.024, 0.058, 0.006], 105),
     placeNode(createCucumberRow(4), [0.046, -0.06, 0.006], 30),
@@ -74,8 +74,8 @@ function createSmallDishes(): SceneNode[] {
     placeNode(createRiceBowl(CELADON), [-0.066, -0.085, 0]),
     placeNode(createVessel('shallowBowl', CELADON), [0.066, 0.008, 0], 0, 0.62),
     placeNode(createPorkPortion(), [0.066, 0.008, 0.007]),
-    placeNode(createRectangularDish([0.145, 0.115], CELADON), [-0.052, 0.118, 0]),
-    placeNode(createPakChoiRow(2), [-0.048, 0.118, 0.007], 90),
+    placeNode(createRectangularDish([0.145, 0.136], CELADON), [-0.052, 0.128, 0]),
+    placeNode(createPakChoiRow(2), [-0.048, 0.131, 0.008], 90),
     placeNode(createVessel('sauceDish', CELADON), [0.062, -0.115, 0]),
     placeNode(createCucumberRow(4), [0.062, -0.115, 0.008], 30),
   ];

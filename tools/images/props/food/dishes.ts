@@ -11,8 +11,9 @@ import { createBraisedPork, createTofu } from './blocks';
 import { createCucumberSlice } from './cutFruit';
 import { createDumpling } from './doughs';
 import { createEggHalf } from './eggs';
-import { CHILLI_COLORS, createPakChoi, createSlicedRings, SPRING_ONION_COLORS } from './garnishes';
-import { createRiceMound } from './rice';
+import { CHILLI_COLORS, createSlicedRings, SPRING_ONION_COLORS } from './garnishes';
+import { createPakChoi } from './pakChoi';
+import { createRiceServing } from './rice';
 import { createHeap } from './scattering';
 
 // Each function that takes a material returns food in a vessel of that material, standing on z = 0.
@@ -43,14 +44,14 @@ function createNoodles(): GroupNode {
 }
 
 export function createNoodleBowl(material: Material): GroupNode {
-  const [egg, pakChoi] = [createEggHalf(), createPakChoi()];
+  const egg = createEggHalf();
   return createGroup([
     createVessel('noodleBowl', material),
     createRefractingLiquid(0.0848, 0.064, '#dcac62', '#f0d498'),
     placeNode(createNoodles(), [0, 0, 0.046], 110, [1.05, 1.4, 0.8]),
     placeNode(createNoodles(), [-0.006, 0, 0.064], 35),
-    placeNode(pakChoi, [-0.066, -0.012, 0.066], -26, 0.86),
-    placeNode(pakChoi, [-0.052, 0.036, 0.068], -72, 0.86),
+    placeNode(createPakChoi(), [-0.066, -0.012, 0.066], -26, 0.86),
+    placeNode(createPakChoi(1), [-0.052, 0.036, 0.069], -72, 0.86),
     createGroup([egg], { position: [0.05, -0.012, 0.06], rotation: [8, 6, 20] }),
     createGroup([egg], { position: [0.018, -0.048, 0.06], rotation: [6, 8, -35] }),
     createSlicedRings(SPRING_ONION_COLORS, [-0.006, 0, 0.0835], { count: 30, radius: 0.019 }),
@@ -62,7 +63,7 @@ export function createNoodleBowl(material: Material): GroupNode {
 export function createRiceBowl(material: Material): GroupNode {
   return createGroup([
     createVessel('riceBowl', material),
-    placeNode(createRiceMound([0.048, 0.048, 0.022], 1300), [0, 0, 0.05]),
+    placeNode(createRiceServing([0.047, 0.047, 0.022]), [0, 0, 0.05]),
   ]);
 }
 
@@ -102,11 +103,10 @@ export function createPorkHeap(count: number, heapRadius: number, { maxTilt = 16
 }
 
 export function createPakChoiRow(count: number): GroupNode {
-  const pakChoi = createPakChoi();
   return createGroup(
     mapRange(count, (index, fraction) =>
       placeNode(
-        pakChoi,
+        createPakChoi(index),
         [(index - (count - 1) / 2) * 0.024, -0.05 + (index % 2) * 0.008, (index % 2) * 0.006],
         6 - 12 * fraction,
       ),

@@ -1,5 +1,4 @@
 import { createPaint } from '../../scene/materials';
-import { createGroup } from '../../scene/nodes';
 import { createLathe } from '../../scene/primitives';
 import type { Color, GroupNode, MeshNode, Point3 } from '../../scene/types';
 import { type Blade, createBlade } from '../flowers/blade';
@@ -40,44 +39,4 @@ export function createSlicedRings(
 /** Lies along +Y from the origin. */
 export function createBasilLeaf(): MeshNode {
   return createBlade(BASIL_LEAF);
-}
-
-/** A blanched head, 10 cm long, that lies along +Y from the origin. */
-export function createPakChoi(): GroupNode {
-  const stalk = {
-    ...BASIL_LEAF,
-    length: 0.068,
-    width: 0.026,
-    widestFraction: 0.2,
-    tipSharpness: 1.3,
-    angles: [35, 92, 98, 92, 88],
-    cupAngle: -70,
-    colors: ['#dcdca0', '#b0c470', '#7c9c3c'],
-    veinColor: undefined,
-    ruffle: 0,
-    crease: 0.05,
-    roughness: 0.2,
-  };
-  const leaf = {
-    ...BASIL_LEAF,
-    length: 0.062,
-    width: 0.038,
-    widestFraction: 0.55,
-    tipSharpness: 0.5,
-    angles: [80, 86, 112],
-    colors: ['#5c8428', '#35581a', '#284814'],
-    veinColor: '#94ac5c',
-    ruffle: 0.22,
-    crease: 0.02,
-    roughness: 0.2,
-  };
-  return createGroup(
-    [-13, 14, 0].map((angle, index) =>
-      createGroup([createBlade(stalk), { ...createBlade(leaf, index), position: [0, 0.042, 0.003] }], {
-        position: [0, 0, angle ? 0.004 : 0.009],
-        rotation: [0, -angle * 1.4, angle],
-        scale: angle ? 1 : 0.94,
-      }),
-    ),
-  );
 }
