@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 import type { FilledShape } from '../../illustration/filledShape';
 import { definePlate } from '../../illustration/plates/definePlate';
 import { createBands } from '../../illustration/plates/motifs';
@@ -13,7 +15,8 @@ import { defineScene } from '../../scene/defineScene';
 import { ASH } from '../../scene/materialPresets';
 import { createFabric, createPaint } from '../../scene/materials';
 import { placeNode } from '../../scene/nodes';
-import type { Point3, Scene } from '../../scene/types';
+import { sampleTileNoise } from '../../scene/tiles';
+import type { MeshNode, Point3, Scene, TileSample } from '../../scene/types';
 import { createFloorBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -37,6 +40,20 @@ function createArmchairRoomScene(): Scene {
   });
 }
 
+function sampleRippleCrests(u: number, v: number): TileSample {
+  const breeze = sampleTileNoise(u, v, 3, 6);
+  const warpedV = v + 0.012 * sampleTileNoise(u, v, 21, 17);
+  const height = 0.65 * sampleTileNoise(u, warpedV, 19, 90) + 0.35 * sampleTileNoise(u + v, warpedV, 47, 170);
+  return [MathUtils.smoothstep(height, 0.45, 0.85) * (0.25 + 0.75 * breeze), height];
+}
+
+/** Green water whose ripple crests are lighter and run across the frame. */
+function createRippledLake(): MeshNode {
+  const water = createWater('#1f5c45', 0.012);
+  const pattern = { tile: sampleRippleCrests, size: 13, bumpDepth: 0.012 };
+  return { ...water, material: { ...water.material, secondColor: '#478566', pattern }, rotation: [0, 0, 90] };
+}
+
 function createRedBoatScene(): Scene {
   const tree = createTree(['#3f6b35', '#86a548'], { leafCount: 40, leafLength: 0.09 });
   const treePositions: Point3[] = [
@@ -46,7 +63,7 @@ function createRedBoatScene(): Scene {
     [6, -11, -2],
   ];
   const nodes = [
-    createWater('#2f6b52', 0.03),
+    createRippledLake(),
     placeNode(createSailingBoat('#efe8d8', '#d8301f'), [1, -1.6, 0], 12, 0.8),
     ...treePositions.map((position, index) => placeNode(tree, position, index * 80, 1.9)),
   ];

@@ -1,4 +1,3 @@
-import { mapRange } from '../../mapRange';
 import { createPiercedWall } from '../../props/architecture';
 import { createBicycle } from '../../props/bicycle';
 import { createPaintedSky, createRidge, createStillWater } from '../../props/landscape';
@@ -8,56 +7,30 @@ import { createFrontalCamera } from '../../scene/cameras';
 import { defineScene } from '../../scene/defineScene';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
-import { createMatte, createPaint, createPlaster, createStone } from '../../scene/materials';
+import { createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, placeNode } from '../../scene/nodes';
 import { createArchOutline } from '../../scene/outlines';
 import { parsePoints2 } from '../../scene/points';
-import {
-  createBox,
-  createExtrusion,
-  createFacetedLathe,
-  createLathe,
-  createSphere,
-  createTube,
-} from '../../scene/primitives';
-import type { Point2, Scene } from '../../scene/types';
+import { createBox, createFacetedLathe, createLathe, createSphere } from '../../scene/primitives';
+import type { Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createHumpedBridge } from './humpedBridge';
 
 function createStoneBridgeScene(): Scene {
-  const stone = createStone('#b5a88e', 3);
-  const deck = mapRange(41, (_, fraction): Point2 => {
-    const x = 7 - 14 * fraction;
-    return [x, 0.7 + 2.15 * Math.exp(-((x / 3.6) ** 2))];
-  });
-  const archStone = createBox([0.285, 2.1, 0.36], createPlaster('#e8e0cc'), {
-    position: [0, 1, 1.99],
-    bevelRadius: 0.02,
-  });
-  const post = createBox([0.1, 0.1, 0.62], stone);
   const tree = createTree(['#7f9c48', '#c3c765']);
   return {
     nodes: [
       createStillWater('#c2d4c6', 0.002),
-      createPaintedSky(['#f5e6c8', '#d5e0d8', '#9fc2d0'], { extent: 0.25 }),
-      createExtrusion([[-7, -1], [7, -1], ...deck], 2, stone, {
-        holes: [createArchOutline(4.04, 2.1)],
-        position: [0, 0, -0.06],
-      }),
-      ...mapRange(22, (_, fraction) => createGroup([archStone], { rotation: [0, 180 * fraction - 90, 0] })),
-      ...deck.filter((_, index) => index % 2 === 0).map(([x, z]) => placeNode(post, [x, 0.08, z - 0.1])),
-      ...[0.18, 0.42].map((height) =>
-        createTube(
-          deck.map(([x, z]) => [x, 0.08, z + height]),
-          0.04,
-          stone,
-        ),
-      ),
+      createPaintedSky(['#f5e6c8', '#b4d0d6', '#9cc2d4', '#8eb8d0', '#82aecb'], { extent: 0.25 }),
+      createHumpedBridge(),
       placeNode(tree, [-4.8, 6, 0.3], 0, 1.45),
-      placeNode(createRidge([600, 42], '#a3b9b0', '#e6e2cc', 4), [40, 800, 0]),
-      createSun({ direction: [-1, -0.8, 0.45], strength: 1.3, color: '#ffe9c8' }),
+      placeNode(createRidge([420, 25], '#a9bfb9', '#eee4c9', 4), [-30, 900, 0]),
+      placeNode(createRidge([170, 19], '#86a39a', '#dcdcc4', 7), [62, 700, 0]),
+      createSun({ direction: [-1, -0.65, 0.5], strength: 1.7, color: '#ffe9c8' }),
     ],
     sky: createClearSky(),
     camera: createFrontalCamera([-4.6, 6.4], 1.1),
+    sampleCount: 6,
   };
 }
 

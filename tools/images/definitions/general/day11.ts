@@ -18,7 +18,7 @@ import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 function createArcadeScene(isSunny: boolean): Scene {
   const plaster = createPlaster('#ecc9a0', 0);
   const openings = mapRange(11, (index) => createArchOutline(1.5, 3, (index - 5) * 2.1));
-  const rib = createPiercedWall([3.4, 0.4, 4.8], [createArchOutline(2.7, 4.1)], plaster);
+  const rib = createPiercedWall([3.4, 0.4, 4.95], [createArchOutline(2.7, 4.1)], plaster);
   return {
     nodes: [
       createTabletop(createPlaster('#dcae8a', 0), [30, 60]),

@@ -23,14 +23,14 @@ import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 const ARCH_COLOR = '#c8603c';
 
 function sampleBrickwork(u: number, v: number): TileSample {
-  const { isJoint, shade } = sampleRunningBond([u, v], [6, 14], [0.055, 0.13]);
-  return isJoint ? [1, 0] : [0.3 * shade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
+  const { isJoint, shade } = sampleRunningBond([u, v], [13, 32], [0.06, 0.16]);
+  return isJoint ? [1, 0] : [0.32 * shade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
 }
 
 const BRICKWORK: Material = {
-  ...createMatte(darkenColor(ARCH_COLOR, 0.1)),
-  secondColor: '#e0a884',
-  pattern: { tile: sampleBrickwork, size: 3.6, bumpDepth: 0.03 },
+  ...createMatte(darkenColor(ARCH_COLOR, 0.14)),
+  secondColor: '#d8966c',
+  pattern: { tile: sampleBrickwork, size: 3.6, bumpDepth: 0.012 },
 };
 
 function createTallArchScene(wall: Material): Scene {

@@ -3,6 +3,7 @@ import { createBicycle } from '../../props/bicycle';
 import { createSailingBoat } from '../../props/boats';
 import { createTiledCoping } from '../../props/chineseGarden';
 import { createLemon } from '../../props/fruit/citrus';
+import { createPaintedSky, createRidge } from '../../props/landscape';
 import { createPottedGeranium } from '../../props/pottedPlants';
 import { createBeachHut, createDeckchair, createParasol } from '../../props/seaside';
 import { createBoulder } from '../../props/stones';
@@ -18,7 +19,11 @@ import { placeInstances, placeNode, rotateNode } from '../../scene/nodes';
 import { createArchOutline, createPolygonOutline } from '../../scene/outlines';
 import { parsePoints3 } from '../../scene/points';
 import { createBox, createExtrusion, createPlane, createSphere } from '../../scene/primitives';
+import { offsetPoint } from '../../scene/transforms';
 import type { Point2, Point3, Scene } from '../../scene/types';
+import { createOpenSea, createSeashore } from './seashore';
+
+const SUMMER_SKY_COLORS = ['#dcebee', '#9cc8e6', '#5f9fd8'];
 
 /** The opening is a regular polygon, which reads as a circle when sideCount is high. */
 function createGardenGateScene(sideCount: number, radius: number): Scene {
@@ -52,13 +57,14 @@ function createGardenGateScene(sideCount: number, radius: number): Scene {
 }
 
 function createDeckchairBeachScene(focalLength: number, target: Point3): Scene {
+  const cameraPosition: Point3 = [0, -20, 4];
   const huts = ['#4f86a0', '#e6b84c', '#7fa58a', '#d9785a'].map((color, index) =>
     placeNode(createBeachHut(color), [-3.6 - index * 2.4, 3, 0]),
   );
   return {
     nodes: [
-      createBox([80, 50, 0.1], createPlaster('#ecd9b2', 0.02), { position: [0, -17, -0.1] }),
-      createPlane([6000, 6000], createMatte('#4a93a6'), { position: [0, 0, -0.05] }),
+      createSeashore(9, cameraPosition),
+      createPaintedSky(SUMMER_SKY_COLORS, { cloudColor: '#f6f6f0', extent: 0.19, seed: 4 }),
       rotateNode(createDeckchair('#d9482a'), 25),
       ...huts,
       ...parsePoints3('-2.6,-0.4,0 -3.9,-2.6,0 -5.2,-1,0 -2,-4.6,0', 'm').map((position, index) =>
@@ -69,7 +75,8 @@ function createDeckchairBeachScene(focalLength: number, target: Point3): Scene {
       createSun({ direction: [0.8, -0.8, 1], strength: 1.35 }),
     ],
     sky: createClearSky(),
-    camera: { position: [0, -20, 4], target, focalLength },
+    camera: { position: cameraPosition, target, focalLength },
+    sampleCount: 8,
   };
 }
 
@@ -95,18 +102,22 @@ function createYellowHouseScene(): Scene {
 }
 
 function createSeaWindowScene(): Scene {
+  const cameraPosition: Point3 = [0.75, -4.2, 1.6];
   const opening = createArchOutline(0.95, 1.45).map(([x, z]): Point2 => [x, z + 0.85]);
   return {
     nodes: [
       createPiercedWall([8, 0.6, 5], [opening], createPlaster('#f0dcc0')),
       createBox([1.15, 0.7, 0.05], createStone('#c9764c'), { position: [0, 0.24, 0.81] }),
-      createPlane([9000, 9000], createMatte('#256a8a'), { position: [0, 4502, -12] }),
+      placeNode(createOpenSea(60, offsetPoint(cameraPosition, [0, 0, 12])), [0, 0, -12]),
+      placeNode(createPaintedSky(SUMMER_SKY_COLORS, { cloudColor: '#f6f6f0', extent: 0.2, seed: 2 }), [0, 0, -14]),
+      placeNode(createRidge([420, 62], '#7fa3bd', '#b4cdd9', 3), [-700, 2600, -12]),
+      createPlane([400, 60], createMatte('#2b8c9c'), { position: [0, 30, -12] }),
       placeNode(createSailingBoat('#ffffff', '#ffffff'), [-21, 150, -12], -50, 1.5),
       placeNode(createLemon(), [-0.2, 0.06, 0.86], 20, 1.4),
       createSun({ direction: [1, 0.5, 1], strength: 1.8 }),
     ],
     sky: { ...createClearSky(1), color: '#f0ece6', backdrop: ['#cfe6f2', '#1f7fd9'] },
-    camera: { position: [0.75, -4.2, 1.6], target: [0, 0, 1.52], focalLength: 66 },
+    camera: { position: cameraPosition, target: [0, 0, 1.52], focalLength: 66 },
   };
 }
 

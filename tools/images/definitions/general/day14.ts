@@ -5,27 +5,27 @@ import { createJetty, createParasol } from '../../props/seaside';
 import { createStreetDoor } from '../../props/street';
 import { createPaving, createWall } from '../../props/surfaces';
 import { createFrontalCamera } from '../../scene/cameras';
-import { createGradient, mixColors } from '../../scene/colors';
+import { createGradient } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
 import { createSurfaceGeometry, paintGeometry } from '../../scene/geometry';
 import { createClearSky } from '../../scene/lightRigs';
 import { createSun } from '../../scene/lights';
 import { createMatte, createPaint, createPlaster } from '../../scene/materials';
 import { createGroup, createMesh, placeNode, repeatNode } from '../../scene/nodes';
-import { sampleNoise } from '../../scene/noise';
+import { sampleFractalNoise, sampleNoise } from '../../scene/noise';
 import { createCylinder, createHoop } from '../../scene/primitives';
 import type { Scene } from '../../scene/types';
+import { getShoreColor, shadeWave } from './seashore';
 
 function createParasolRowsScene(): Scene {
   const parasolRow = repeatNode(createParasol('#d9512e'), 4, [3.2, 0, 0]);
-  const shore = createSurfaceGeometry((u, v) => [(u - 0.5) * 20, (v - 0.5) * 25, 0], [260, 520]);
+  const shore = createSurfaceGeometry((u, v) => [(u - 0.5) * 20, (v - 0.5) * 25, 0], [640, 800]);
   const getSeaColor = createGradient('#a9d6c4', '#4fb0b0', '#26869f', '#1c6488');
   const geometry = paintGeometry(shore, ([x, y]) => {
-    const depth = y + 0.5 + x * 0.16 + 0.9 * sampleNoise(x * 0.25) + 0.22 * sampleNoise(x * 1.3, y * 1.3);
-    if (depth < 0) return mixColors('#ecd9b2', '#c9b48c', Math.exp(depth * 1.3));
-    const shoreFoam = Math.exp(-((depth / 0.35) ** 2));
-    const waveFoam = 0.6 * Math.exp(-(((depth - 1.6 - sampleNoise(x * 0.4, 5.5)) / 0.14) ** 2));
-    return mixColors(getSeaColor(depth / 14), '#ffffff', Math.min(1, shoreFoam + waveFoam));
+    const shoreDistance = y + 0.5 + x * 0.16 + 0.9 * sampleNoise(x * 0.25) + 0.22 * sampleNoise(x * 1.3, y * 1.3);
+    const ripples = 0.46 - 0.75 * Math.sqrt(Math.abs(sampleFractalNoise(x * 0.8, shoreDistance * 1.6, 1.5)));
+    const wave = ripples + 0.25 * sampleNoise(x * 0.15, shoreDistance * 0.7);
+    return getShoreColor(x, shoreDistance, shadeWave(getSeaColor(shoreDistance / 14), 0.7 * wave));
   });
   return {
     nodes: [

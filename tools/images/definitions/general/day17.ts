@@ -16,6 +16,7 @@ import { placeNode, repeatNode } from '../../scene/nodes';
 import { createBox } from '../../scene/primitives';
 import type { Color, Material, Scene } from '../../scene/types';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
+import { createSeashore } from './seashore';
 
 const TILE_SIZE = 270;
 
@@ -54,16 +55,18 @@ function createPotteryShelvesScene(colors: Color[]): Scene {
 }
 
 function createHutRowScene(colors: Color[]): Scene {
+  const camera = createFrontalCamera([-3.2, 9.8]);
   const huts = colors.map((color, index) => placeNode(createBeachHut(color), [(index - 1.5) * 2.42, 0, 0]));
   return {
     nodes: [
-      createBox([60, 40, 0.1], createPlaster('#ecd9b2', 0.03), { position: [0, -14, -0.1] }),
+      createSeashore(8, camera.position),
       ...huts,
       createPaintedSky(['#dcebee', '#8fbfe0', '#4f92cf'], { cloudColor: '#f6f6f0', extent: 0.3, seed: 4 }),
       createSun({ direction: [-0.7, -1, 0.8], strength: 1.4 }),
     ],
     sky: createClearSky(),
-    camera: createFrontalCamera([-3.2, 9.8]),
+    camera,
+    sampleCount: 8,
   };
 }
 

@@ -1,17 +1,22 @@
+import { MathUtils } from 'three';
+
+import { mapRange } from '../../mapRange';
 import { createVeinedGinkgoLeaf } from '../../props/flowers/ginkgo';
-import { createLiquidSurface } from '../../props/liquids';
 import { createCushion } from '../../props/softFurnishings';
 import { createTabletop } from '../../props/surfaces';
 import { createTeapot } from '../../props/teaware';
 import { createVessel } from '../../props/vessels';
+import { createGradient } from '../../scene/colors';
 import { defineScene } from '../../scene/defineScene';
+import { createLatheGeometry, paintGeometry } from '../../scene/geometry';
 import { ASH, OAK } from '../../scene/materialPresets';
 import { createGlaze, createPaint, createPlaster, createReliefFabric } from '../../scene/materials';
-import { createGroup, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { createGroup, createMesh, placeNode, rotateNode, scaleNode } from '../../scene/nodes';
+import { sampleNoiseAt } from '../../scene/noise';
 import { parsePoints2 } from '../../scene/points';
 import { createExtrusion, createFacetedLathe } from '../../scene/primitives';
 import { createKnitTile } from '../../scene/tiles';
-import type { GroupNode, Material, Scene, SceneNode } from '../../scene/types';
+import type { GroupNode, Material, MeshNode, Point2, Scene, SceneNode } from '../../scene/types';
 import { createPaintedBackdrop, createPlasterBackdrop } from '../../stillLife/backdrops';
 import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 
@@ -32,11 +37,25 @@ function createTeapotScene(teapot: SceneNode): Scene {
   return createStillLifeScene(nodes, { target: [0, 0, 0.075], frameSize: 0.36, elevation: 15 });
 }
 
+/** A disc of dark water at z = 0, painted with circular ripples that spread from [centerX, centerY]. */
+function createRippledWater(radius: number, [centerX, centerY]: Point2): MeshNode {
+  const getColor = createGradient('#06122a', ['#11254a', 0.3], '#6f9cc8');
+  const profile = mapRange(240, (_, fraction): Point2 => [radius * (1 - fraction), 0]);
+  const geometry = paintGeometry(createLatheGeometry(profile, 480), ([x, y]) => {
+    const distance = Math.hypot(x - centerX, y - centerY) + 0.002 * sampleNoiseAt([x, y, 0], 0.04);
+    const slope = Math.sin(190 * Math.sqrt(Math.abs(distance)));
+    const amplitude = MathUtils.smoothstep(distance, 0.01, 0.04) * (1 - MathUtils.smoothstep(distance, 0.03, 0.14));
+    const skyFacing = 0.6 + 0.4 * Math.cos(2 * Math.atan2(y - centerY, x - centerX) + 1.4);
+    return getColor(0.3 + amplitude * skyFacing * (slope > 0 ? 0.6 * slope ** 4 : 0.3 * slope));
+  });
+  return createMesh(geometry, { color: '#ffffff', hasVertexColors: true, roughness: 0.04, specular: 0.25 });
+}
+
 function createLeafBowlScene(): Scene {
   const nodes = [
     createTabletop(createPlaster('#b9b5a8')),
     scaleNode(createVessel('bowl', createGlaze('#1c3050')), [1.5, 1.5, 0.9]),
-    createLiquidSurface(0.099, 0.047, '#12223c'),
+    placeNode(createRippledWater(0.099, [0.02, 0.008]), [0, 0, 0.047]),
     placeNode(createVeinedGinkgoLeaf(), [0.018, 0, 0.048], -30, 1.15),
   ];
   return createStillLifeScene(nodes, {
