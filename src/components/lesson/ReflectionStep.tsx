@@ -10,6 +10,9 @@ import { ZoomableContentImage } from '../ui/ZoomableContentImage';
 import { ReflectionField, type ReflectionFieldProps } from './ReflectionField';
 import { StepLayout } from './StepLayout';
 
+/** In one column, a single image leaves room for the field below it. */
+const SINGLE_IMAGE_HEIGHT_FRACTION = 0.45;
+
 export function ReflectionStep(props: ReflectionFieldProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -17,9 +20,12 @@ export function ReflectionStep(props: ReflectionFieldProps): ReactNode {
   const { prompt, imageIds } = props.reflection;
 
   function renderImages(maxSize: Size): ReactNode {
-    if (!isWide) return <ContentImageRow imageIds={imageIds} width={textWidth} />;
-    if (imageIds.length === 1) return <ZoomableContentImage imageId={imageIds[0]} maxSize={maxSize} />;
-    return <ContentImageRow imageIds={imageIds} width={maxSize.width} columnCount={imageIds.length} />;
+    if (imageIds.length === 1) {
+      const imageSize = isWide ? maxSize : { width: textWidth, height: maxSize.height * SINGLE_IMAGE_HEIGHT_FRACTION };
+      return <ZoomableContentImage imageId={imageIds[0]} maxSize={imageSize} />;
+    }
+    if (isWide) return <ContentImageRow imageIds={imageIds} width={maxSize.width} columnCount={imageIds.length} />;
+    return <ContentImageRow imageIds={imageIds} width={textWidth} />;
   }
 
   return (

@@ -51,6 +51,7 @@ export function ScrollContent({
       <KeyboardAwareScrollView
         ref={scrollRef}
         onScroll={onScroll}
+        onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ export const lesson = {
   principle: { en: 'The idea', zh: '其中的道理' },
   termHint: { en: 'Shows what this word means', zh: '查看这个词的意思' },
   flipHint: { en: 'Tap to flip between them', zh: '轻点，来回切换着看' },
-  chooseAny: { en: 'Choose as many as you like', zh: '可以多选' },
+  chooseAny: { en: 'Choose any of these {{optionCount}}', zh: '共 {{optionCount}} 项，可多选' },
   othersNotice: { en: 'Others often notice…', zh: '别人常会留意到……' },
   reflectionOverline: { en: 'In your own words · Optional', zh: '用自己的话说 · 可跳过' },
   reflectionLabel: { en: 'Your reflection', zh: '你的感想' },
