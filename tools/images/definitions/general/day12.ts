@@ -23,8 +23,8 @@ import { createStillLifeScene } from '../../stillLife/stillLifeScene';
 const ARCH_COLOR = '#c8603c';
 
 function sampleBrickwork(u: number, v: number): TileSample {
-  const { isJoint, shade } = sampleRunningBond([u, v], [13, 32], [0.06, 0.16]);
-  return isJoint ? [1, 0] : [0.32 * shade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
+  const { isJoint, shade } = sampleRunningBond([u, v], [10, 22], [0.065, 0.16]);
+  return isJoint ? [1, 0] : [0.4 * shade ** 2, 0.7 + 0.3 * sampleTileNoise(u, v, 90)];
 }
 
 const BRICKWORK: Material = {
