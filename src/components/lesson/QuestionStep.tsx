@@ -24,7 +24,7 @@ export function QuestionStep({ question, editor }: { question: Question; editor:
   const imageScale = useImageScale(question.imageRefs.length);
   return (
     <StepLayout
-      overline={question.multi ? t('lesson.chooseAny', { optionCount: question.options.length }) : undefined}
+      overline={t(question.multi ? 'lesson.chooseAny' : 'lesson.chooseOne', { optionCount: question.options.length })}
       title={question.prompt[language]}
       renderMedia={({ width, height }) => (
         <QuestionImages question={question} maxSize={{ width, height: height * imageScale }} />
