@@ -3,7 +3,7 @@ import { LANGUAGES } from '@/lib/catalogue/schemas/primitives';
 import { PAIR_LETTERS, POLES_BY_AXIS } from '@/lib/catalogue/schemas/question';
 import { parseTermLinks } from '@/lib/catalogue/termLinks';
 
-import { collectImageIds, collectValues, countWords, findDuplicates, findMissing, lessonFiles } from './contentFiles';
+import { collectImageIds, collectValues, countWords, findDuplicates, lessonFiles } from './contentFiles';
 
 function getIds(items) {
   return items.map((item) => item.id);
